@@ -1,0 +1,22 @@
+import { expect, test } from 'vitest';
+import { createSymbolListSchema, normalizeSymbol, symbolSchema } from './symbols';
+
+test.each([
+  [' 2330.tw ', '2330'],
+  ['6488.TWO', '6488'],
+  ['２３３０', '2330'],
+  ['700.hk', '0700.HK'],
+  ['00700.HK', '0700.HK'],
+  ['600600.ss', '600600.SS'],
+  ['0050', '0050'],
+])('normalizes "%s" to %s', (input, expectedSymbol) => {
+  expect(normalizeSymbol(input)).toBe(expectedSymbol);
+});
+
+test('symbolSchema rejects text that is not a symbol', () => {
+  expect(symbolSchema.safeParse('2330; DROP').success).toBe(false);
+});
+
+test('a symbol list holds each symbol once', () => {
+  expect(createSymbolListSchema().parse('2330,intc,2330.TW')).toEqual(['2330', 'INTC']);
+});

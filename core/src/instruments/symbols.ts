@@ -1,0 +1,23 @@
+import { z } from 'zod';
+
+export const MAX_SYMBOLS_PER_REQUEST = 200;
+
+/** Converts typed input to the canonical symbol: ` 2330.tw ` → `2330`, `700.hk` → `0700.HK`. */
+export function normalizeSymbol(input: string): string {
+  const symbol = input.normalize('NFKC').trim().toUpperCase();
+  const hongKongCode = /^0*(\d{1,5})\.HK$/.exec(symbol)?.[1];
+  return hongKongCode ? `${hongKongCode.padStart(4, '0')}.HK` : symbol.replace(/\.TWO?$/, '');
+}
+
+export const symbolSchema = z
+  .string()
+  .overwrite(normalizeSymbol)
+  .regex(/^\^?[A-Z0-9][A-Z0-9.=-]{0,19}$/, 'must be a symbol such as 2330, INTC or 0700.HK');
+
+/** Parses the comma-separated `symbols` query parameter into distinct canonical symbols. */
+export function createSymbolListSchema(maxSymbolCount = MAX_SYMBOLS_PER_REQUEST) {
+  return z
+    .string()
+    .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))])
+    .pipe(z.array(z.string()).max(maxSymbolCount, `must list at most ${maxSymbolCount} symbols`));
+}

@@ -1,0 +1,51 @@
+import { ConfigurationError } from '@hongpan/server/configurationError';
+import { connectPool } from '@hongpan/server/database/pool';
+import pg from 'pg';
+
+const UNDEFINED_DATABASE_CODE = '3D000';
+
+export function getDatabaseUrl(): string {
+  return process.env.DATABASE_URL || 'postgres://postgres:postgres@localhost:5432/hongpan';
+}
+
+export function replaceDatabaseName(databaseUrl: string, databaseName: string): string {
+  const url = new URL(databaseUrl);
+  url.pathname = databaseName;
+  return url.href;
+}
+
+function getDatabaseIdentifier(databaseUrl: string): string {
+  return pg.escapeIdentifier(decodeURIComponent(new URL(databaseUrl).pathname.slice(1)));
+}
+
+async function runMaintenanceStatement(databaseUrl: string, statement: string): Promise<void> {
+  const pool = await connectPool(replaceDatabaseName(databaseUrl, 'postgres'));
+  try {
+    await pool.query(statement);
+  } finally {
+    await pool.end();
+  }
+}
+
+export function createDatabase(databaseUrl: string): Promise<void> {
+  const identifier = getDatabaseIdentifier(databaseUrl);
+  const statement = `CREATE DATABASE ${identifier} TEMPLATE template0 ENCODING 'UTF8' LOCALE 'C'`;
+  return runMaintenanceStatement(databaseUrl, statement);
+}
+
+export function dropDatabase(databaseUrl: string): Promise<void> {
+  const statement = `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`;
+  return runMaintenanceStatement(databaseUrl, statement);
+}
+
+export async function createDatabaseIfMissing(databaseUrl: string): Promise<void> {
+  try {
+    const pool = await connectPool(databaseUrl);
+    await pool.end();
+  } catch (error) {
+    const cause = error instanceof ConfigurationError ? error.cause : null;
+    const isMissing = cause instanceof pg.DatabaseError && cause.code === UNDEFINED_DATABASE_CODE;
+    if (!isMissing) throw error;
+    await createDatabase(databaseUrl);
+  }
+}

@@ -1,0 +1,52 @@
+import type { Clock } from './clock';
+import { ChannelListener } from './database/channelListener';
+import { connectPool } from './database/pool';
+import { createHttpServer, type LogLevel } from './http/createHttpServer';
+import { InstrumentCatalog } from './instruments/instrumentCatalog';
+import { CacheReloader } from './marketData/cacheReloader';
+import { registerMarketRoutes } from './markets/marketRoutes';
+import { MarketStatusCache } from './markets/marketStatusCache';
+import { registerReadinessRoutes } from './operations/readinessRoutes';
+import type { ServerContext } from './serverContext';
+
+/** What differs between the production entry point, the dev entry point and a test. */
+export interface ServerDependencies {
+  /** The address of a migrated database. */
+  databaseUrl: string;
+  clock: Clock;
+  logLevel: LogLevel;
+}
+
+/** Assembles the server and loads its caches. `http.listen` starts it and `http.close` stops it. */
+export async function createServer(dependencies: ServerDependencies): Promise<ServerContext> {
+  const { databaseUrl, clock, logLevel } = dependencies;
+
+  const { http } = await createHttpServer(logLevel);
+  const pool = await connectPool(databaseUrl);
+  const listener = new ChannelListener(databaseUrl, http.log);
+  const cacheReloader = new CacheReloader(listener, http.log);
+  // onClose hooks run in reverse order, so the modules below stop before the pool ends.
+  http.addHook('onClose', async () => {
+    await listener.close();
+    await cacheReloader.close();
+    await pool.end();
+  });
+
+  const context: ServerContext = {
+    http,
+    pool,
+    clock,
+    listener,
+    cacheReloader,
+    marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
+    instruments: cacheReloader.addCache(new InstrumentCatalog(pool)),
+  };
+
+  registerReadinessRoutes(context);
+  registerMarketRoutes(context);
+
+  // Listening starts first, so that a change made while the caches load is not missed.
+  await listener.connect();
+  await cacheReloader.reloadCaches();
+  return context;
+}

@@ -1,0 +1,70 @@
+import type { FastifyBaseLogger } from 'fastify';
+import pg from 'pg';
+import type { Queryable } from './pool';
+
+const RECONNECT_DELAY_MS = 500;
+
+export interface ChannelSubscriber {
+  onMessage(payload: string): void;
+  /** Messages sent while the connection was down are lost, so the subscriber reloads its state. */
+  onReconnect(): void;
+}
+
+/** Sends `payload` to every server. Inside a transaction, it is delivered at commit. */
+export async function publishMessage(
+  database: Queryable,
+  channel: string,
+  payload = '',
+): Promise<void> {
+  await database.query('SELECT pg_notify($1, $2)', [channel, payload]);
+}
+
+/** The server's one LISTEN connection, which reconnects when it is lost. */
+export class ChannelListener {
+  private readonly subscribers = new Map<string, ChannelSubscriber>();
+  private client: pg.Client | null = null;
+  private reconnectTimer: NodeJS.Timeout | undefined;
+  private isClosed = false;
+
+  constructor(
+    private readonly databaseUrl: string,
+    private readonly logger: FastifyBaseLogger,
+  ) {}
+
+  /** Sets the subscriber of `channel`. Call it before `connect`. */
+  addSubscriber(channel: string, subscriber: ChannelSubscriber): void {
+    this.subscribers.set(channel, subscriber);
+  }
+
+  async connect(): Promise<void> {
+    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true });
+    this.client = client;
+    client.on('notification', ({ channel, payload }) => {
+      this.subscribers.get(channel)?.onMessage(payload ?? '');
+    });
+    client.on('error', (error) => this.logger.warn(error, 'LISTEN connection failed'));
+    client.once('end', () => this.scheduleReconnect());
+
+    await client.connect();
+    for (const channel of this.subscribers.keys()) {
+      await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
+    }
+  }
+
+  async close(): Promise<void> {
+    this.isClosed = true;
+    clearTimeout(this.reconnectTimer);
+    await this.client?.end();
+  }
+
+  private scheduleReconnect(): void {
+    if (this.isClosed) return;
+    this.reconnectTimer = setTimeout(() => {
+      this.connect().then(
+        () => this.subscribers.forEach((subscriber) => subscriber.onReconnect()),
+        // The failed client emits 'end', which schedules the next attempt.
+        (error) => this.logger.warn(error, 'LISTEN reconnection failed'),
+      );
+    }, RECONNECT_DELAY_MS);
+  }
+}

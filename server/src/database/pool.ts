@@ -1,0 +1,62 @@
+import pg from 'pg';
+import { ConfigurationError } from '../configurationError';
+
+/** A pool, or the client of an open transaction. */
+export type Queryable = pg.Pool | pg.PoolClient;
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+// Rows arrive in the API's own representation: numbers, YYYY-MM-DD dates and ISO timestamps.
+const { builtins } = pg.types;
+const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+const typeParsers = new pg.TypeOverrides();
+typeParsers.setTypeParser(builtins.NUMERIC, Number);
+typeParsers.setTypeParser(builtins.INT8, Number);
+typeParsers.setTypeParser(builtins.DATE, String);
+typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+
+/** Opens a pool and checks the connection. Throws a ConfigurationError if that fails. */
+export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: typeParsers,
+  });
+  // A lost connection rejects its own query, and the pool replaces it. Without these listeners,
+  // the 'error' event that pg also emits would end the process.
+  pool.on('error', () => undefined);
+  pool.on('connect', (client) => client.on('error', () => undefined));
+
+  try {
+    await pool.query('SELECT 1');
+  } catch (error) {
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new ConfigurationError(
+      `Cannot connect to PostgreSQL (${message || code}). Start the server, or set DATABASE_URL to postgres://USER:PASSWORD@HOST:PORT/DATABASE.`,
+      { cause: error },
+    );
+  }
+  return pool;
+}
+
+/** Commits if `work` resolves, and rolls back if it rejects. */
+export async function runInTransaction<Result>(
+  pool: pg.Pool,
+  work: (client: pg.PoolClient) => Promise<Result>,
+): Promise<Result> {
+  const client = await pool.connect();
+  try {
+    await client.query('BEGIN');
+    const result = await work(client);
+    await client.query('COMMIT');
+    client.release();
+    return result;
+  } catch (error) {
+    // A connection that cannot roll back is broken, so it is destroyed instead of reused.
+    await client.query('ROLLBACK').then(
+      () => client.release(),
+      () => client.release(true),
+    );
+    throw error;
+  }
+}

@@ -1,0 +1,36 @@
+import { expect, test } from 'vitest';
+import { z } from 'zod';
+import { createHttpServer } from './createHttpServer';
+
+test('answers an unknown route with a 404 in the error format', async () => {
+  const { http } = await createHttpServer('silent');
+
+  const response = await http.inject('/unknown');
+
+  expect(response.json()).toEqual({
+    error: { code: 'not_found', message: 'No route matches GET /unknown.' },
+  });
+});
+
+test('names the parameter that fails validation', async () => {
+  const { http } = await createHttpServer('silent');
+  http.get('/items', { schema: { querystring: z.object({ limit: z.coerce.number() }) } }, () => []);
+
+  const response = await http.inject('/items?limit=many');
+
+  expect(response.json().error).toEqual({
+    code: 'invalid_request',
+    message: expect.stringContaining('limit'),
+  });
+});
+
+test('hides the message of an unexpected error', async () => {
+  const { http } = await createHttpServer('silent');
+  http.get('/failure', () => Promise.reject(new Error('password=secret')));
+
+  const response = await http.inject('/failure');
+
+  expect(response.json()).toEqual({
+    error: { code: 'internal_error', message: 'The server failed to handle the request.' },
+  });
+});

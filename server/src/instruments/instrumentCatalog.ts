@@ -1,0 +1,33 @@
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import type { Queryable } from '../database/pool';
+import { HttpError } from '../http/httpError';
+import type { ReloadableCache } from '../marketData/cacheReloader';
+
+/** Every instrument, in memory. */
+export class InstrumentCatalog implements ReloadableCache {
+  private instrumentsBySymbol = new Map<string, Instrument>();
+
+  constructor(private readonly database: Queryable) {}
+
+  async reload(): Promise<void> {
+    const { rows } = await this.database.query<Instrument>(
+      'SELECT symbol, name, name_en, kind, market, currency, sector FROM instruments ORDER BY symbol',
+    );
+    this.instrumentsBySymbol = new Map(rows.map((instrument) => [instrument.symbol, instrument]));
+  }
+
+  listInstruments(): Instrument[] {
+    return [...this.instrumentsBySymbol.values()];
+  }
+
+  findInstrument(symbol: string): Instrument | undefined {
+    return this.instrumentsBySymbol.get(symbol);
+  }
+
+  /** Throws a 404 HttpError for an unknown symbol. */
+  requireInstrument(symbol: string): Instrument {
+    const instrument = this.findInstrument(symbol);
+    if (!instrument) throw new HttpError(404, 'not_found', `No instrument has symbol ${symbol}.`);
+    return instrument;
+  }
+}

@@ -1,0 +1,128 @@
+import type { InstrumentKind } from '@hongpan/core/instruments/instrumentSchemas';
+import type { Market } from '@hongpan/core/markets/marketSchemas';
+import type { MarketClosure } from '@hongpan/core/markets/tradingCalendar';
+
+// Each record is a row of the table of the same name. The migrations describe the columns.
+
+/** Columns that a source may omit. An omitted column and a null both mean unknown. */
+type OptionalColumns<Name extends string, Value> = { [Column in Name]?: Value | null };
+
+interface DailyKey {
+  symbol: string;
+  date: string;
+}
+
+export type InstrumentRecord = {
+  symbol: string;
+  name: string;
+  kind: InstrumentKind;
+  market: Market;
+  currency: string;
+} & OptionalColumns<'name_en' | 'sector' | 'full_name' | 'aliases' | 'listed_on', string> &
+  OptionalColumns<'issued_shares', number>;
+
+export type DailyBarRecord = DailyKey & { close: number } & OptionalColumns<
+    'open' | 'high' | 'low' | 'volume' | 'trade_value' | 'reference_price',
+    number
+  >;
+
+export interface IntradayBarRecord {
+  symbol: string;
+  ts: string;
+  open: number;
+  high: number;
+  low: number;
+  close: number;
+  cumulative_volume: number | null;
+}
+
+export type CorporateActionRecord = { symbol: string; ex_date: string } & OptionalColumns<
+  'payment_date',
+  string
+> &
+  OptionalColumns<
+    | 'cash_dividend'
+    | 'shares_before'
+    | 'shares_after'
+    | 'subscription_ratio'
+    | 'subscription_price'
+    | 'previous_close'
+    | 'reference_price'
+    | 'upper_limit'
+    | 'lower_limit',
+    number
+  >;
+
+export type RatioRecord = DailyKey & OptionalColumns<'pe' | 'pb' | 'published_yield_pct', number>;
+
+export type InstitutionalTradeRecord = DailyKey &
+  OptionalColumns<'foreign_net_shares' | 'trust_net_shares' | 'dealer_net_shares', number>;
+
+export type MarginBalanceRecord = DailyKey &
+  OptionalColumns<'margin_lots' | 'margin_limit_lots' | 'short_lots', number>;
+
+export type ForeignHoldingRecord = DailyKey & OptionalColumns<'foreign_holding_pct', number>;
+
+export interface MonthlyRevenueRecord {
+  symbol: string;
+  month: string;
+  revenue: number | null;
+}
+
+export type StatementRecord = { symbol: string; year: number; quarter: number } & OptionalColumns<
+  | 'revenue'
+  | 'gross_profit'
+  | 'operating_income'
+  | 'net_income'
+  | 'eps'
+  | 'total_assets'
+  | 'total_liabilities'
+  | 'current_assets'
+  | 'current_liabilities'
+  | 'equity'
+  | 'book_value_per_share'
+  | 'operating_cash_flow'
+  | 'capital_expenditure'
+  | 'cash'
+  | 'receivables'
+  | 'inventory',
+  number
+>;
+
+export type MarketEventRecord = DailyKey & {
+  type: 'agm' | 'investor_conf' | 'underwriting';
+} & OptionalColumns<
+    'detail' | 'location' | 'subscription_starts_on' | 'subscription_ends_on',
+    string
+  > &
+  OptionalColumns<'subscription_price' | 'offered_shares', number>;
+
+export type EtfFactsRecord = { symbol: string } & OptionalColumns<'issuer' | 'benchmark', string> &
+  OptionalColumns<'expense_ratio', number>;
+
+export type EtfNavRecord = DailyKey & OptionalColumns<'nav' | 'price' | 'unit_count', number>;
+
+export type EtfHoldingRecord = {
+  etf_symbol: string;
+  symbol: string;
+  weight: number;
+} & OptionalColumns<'name', string>;
+
+/** Rows to write, by table name. */
+export interface MarketRecords {
+  instruments?: InstrumentRecord[];
+  market_closures?: MarketClosure[];
+  daily_bars?: DailyBarRecord[];
+  intraday_bars?: IntradayBarRecord[];
+  corporate_actions?: CorporateActionRecord[];
+  ratios?: RatioRecord[];
+  institutional_trades?: InstitutionalTradeRecord[];
+  margin_balances?: MarginBalanceRecord[];
+  foreign_holdings?: ForeignHoldingRecord[];
+  monthly_revenue?: MonthlyRevenueRecord[];
+  statements?: StatementRecord[];
+  market_events?: MarketEventRecord[];
+  etf_facts?: EtfFactsRecord[];
+  etf_navs?: EtfNavRecord[];
+  etf_holdings?: EtfHoldingRecord[];
+}

@@ -1,0 +1,43 @@
+import { onTestFinished } from 'vitest';
+import { createServer } from '../src/createServer';
+import { createTestDatabase } from './testDatabase';
+
+/** A Friday, during Taiwan's trading session. */
+const DEFAULT_TIME = '2026-09-11T10:00:00+08:00';
+
+export function createManualClock(timestamp = DEFAULT_TIME) {
+  let time = Date.parse(timestamp);
+  return {
+    getTime: () => time,
+    setTime(newTimestamp) {
+      time = Date.parse(newTimestamp);
+    },
+    advanceTime(durationMs) {
+      time += durationMs;
+    },
+  };
+}
+
+/**
+ * Starts a server on a new database, and stops it when the current test finishes.
+ * `overrides` replace dependencies: pass another server's `databaseUrl` to share its database.
+ */
+export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}) {
+  const databaseUrl = overrides.databaseUrl ?? (await createTestDatabase()).databaseUrl;
+  const context = await createServer({
+    databaseUrl,
+    clock: createManualClock(time),
+    logLevel: 'error',
+    ...overrides,
+  });
+  onTestFinished(() => context.http.close());
+  const url = await context.http.listen({ host: '127.0.0.1', port: 0 });
+
+  async function sendRequest(method, path, { body, token } = {}) {
+    const headers = token ? { authorization: `Bearer ${token}` } : {};
+    const response = await context.http.inject({ method, url: path, body, headers });
+    return { status: response.statusCode, body: response.body ? response.json() : null };
+  }
+
+  return { ...context, databaseUrl, url, sendRequest };
+}
