@@ -8,6 +8,15 @@ CREATE TABLE market_data_state (
 );
 INSERT INTO market_data_state (origin, version) VALUES ('empty', 0);
 
+-- Which source each value came from, so that sources can arrive in any order.
+-- Only src/marketData/upsertRows.ts uses these columns.
+CREATE TYPE precedence_columns AS (
+  -- That of the source that inserted the row. NULL if the live feed did.
+  precedence integer,
+  -- One for each column outside the primary key, once a source has updated the row.
+  column_precedences integer[]
+);
+
 CREATE TABLE instruments (
   symbol text PRIMARY KEY,
   name text NOT NULL,
@@ -20,12 +29,14 @@ CREATE TABLE instruments (
   -- Other names that search accepts, separated by "|".
   aliases text,
   listed_on date,
-  issued_shares bigint
+  issued_shares bigint,
+  LIKE precedence_columns
 );
 
 CREATE TABLE market_closures (
   market text NOT NULL,
   date date NOT NULL,
+  LIKE precedence_columns,
   PRIMARY KEY (market, date)
 );
 
@@ -56,6 +67,9 @@ CREATE TABLE daily_bars (
   trade_value numeric,
   -- The reference price as a report or the feed published it.
   reference_price numeric,
+  -- True if a report flagged the day as an ex-date instead of publishing a change.
+  is_ex_date boolean,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -69,6 +83,7 @@ CREATE TABLE intraday_bars (
   close numeric NOT NULL,
   -- The day's total volume at the end of the minute.
   cumulative_volume bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, ts)
 );
 
@@ -87,6 +102,7 @@ CREATE TABLE corporate_actions (
   reference_price numeric,
   upper_limit numeric,
   lower_limit numeric,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, ex_date)
 );
 
@@ -96,6 +112,7 @@ CREATE TABLE ratios (
   pe numeric,
   pb numeric,
   published_yield_pct numeric,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -105,6 +122,7 @@ CREATE TABLE institutional_trades (
   foreign_net_shares bigint,
   trust_net_shares bigint,
   dealer_net_shares bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -114,6 +132,7 @@ CREATE TABLE margin_balances (
   margin_lots bigint,
   margin_limit_lots bigint,
   short_lots bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -121,6 +140,7 @@ CREATE TABLE foreign_holdings (
   symbol text NOT NULL,
   date date NOT NULL,
   foreign_holding_pct numeric,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -130,6 +150,7 @@ CREATE TABLE monthly_revenue (
   month text NOT NULL,
   -- Thousand TWD.
   revenue bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, month)
 );
 
@@ -155,6 +176,7 @@ CREATE TABLE statements (
   cash bigint,
   receivables bigint,
   inventory bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, year, quarter)
 );
 
@@ -170,6 +192,7 @@ CREATE TABLE market_events (
   subscription_starts_on date,
   subscription_ends_on date,
   offered_shares bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, type, date)
 );
 
@@ -178,7 +201,8 @@ CREATE TABLE etf_facts (
   issuer text,
   benchmark text,
   -- 0.43 means 0.43% a year.
-  expense_ratio numeric
+  expense_ratio numeric,
+  LIKE precedence_columns
 );
 
 CREATE TABLE etf_navs (
@@ -188,6 +212,7 @@ CREATE TABLE etf_navs (
   -- The market price when nav was published.
   price numeric,
   unit_count bigint,
+  LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
 
@@ -198,5 +223,6 @@ CREATE TABLE etf_holdings (
   name text,
   -- 57.5 means 57.5% of the fund.
   weight numeric NOT NULL,
+  LIKE precedence_columns,
   PRIMARY KEY (etf_symbol, symbol)
 );

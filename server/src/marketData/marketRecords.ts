@@ -24,7 +24,8 @@ export type InstrumentRecord = {
 export type DailyBarRecord = DailyKey & { close: number } & OptionalColumns<
     'open' | 'high' | 'low' | 'volume' | 'trade_value' | 'reference_price',
     number
-  >;
+  > &
+  OptionalColumns<'is_ex_date', boolean>;
 
 export interface IntradayBarRecord {
   symbol: string;
@@ -126,3 +127,5 @@ export interface MarketRecords {
   etf_navs?: EtfNavRecord[];
   etf_holdings?: EtfHoldingRecord[];
 }
+
+export type MarketTableName = keyof MarketRecords;

@@ -1,0 +1,136 @@
+import Big from 'big.js';
+import type { Instrument } from '../instruments/instrumentSchemas';
+import type { Quote } from '../quotes/quoteSchemas';
+import { isTaiwanMarket, type Market } from './marketSchemas';
+import { getSecurityType } from './taiwanCodes';
+import { roundToTick } from './tickSizes';
+import type { TradingCalendar } from './tradingCalendar';
+
+const STANDARD_LIMIT_PCT = 10;
+const NEW_LISTING_DAY_COUNT = 5;
+
+export type DayPrices = Pick<Quote, 'reference_price' | 'upper_limit' | 'lower_limit'>;
+
+type Listing = Pick<Instrument, 'symbol' | 'market'>;
+
+/** A row of corporate_actions. A missing field is unknown. */
+export interface ExDateTerms {
+  cash_dividend?: number | null;
+  shares_before?: number | null;
+  shares_after?: number | null;
+  subscription_ratio?: number | null;
+  subscription_price?: number | null;
+  previous_close?: number | null;
+  reference_price?: number | null;
+  upper_limit?: number | null;
+  lower_limit?: number | null;
+}
+
+export interface TradingDayFacts {
+  /** The close of the previous trading day, never that of an earlier day. */
+  previousClose?: number | null;
+  /** The corporate action whose ex-date is this day. */
+  action?: ExDateTerms | null;
+  /** The reference price that came with a tick. */
+  feedReference?: number | null;
+  /** The day's row of daily_bars, once a report has closed the day. */
+  bar?: { close: number; reference_price?: number | null; is_ex_date?: boolean | null } | null;
+  isNewListing?: boolean;
+}
+
+const NO_LIMITS = { upper_limit: null, lower_limit: null };
+
+/** Returns a day's reference price and limits. Each is null if it is unknown or does not apply. */
+export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): DayPrices {
+  const { action, feedReference, previousClose } = facts;
+  const limitPct = facts.isNewListing ? null : getLimitPct(listing);
+
+  let exDatePrices: DayPrices | null = null;
+  if (action?.reference_price) {
+    const { reference_price, upper_limit = null, lower_limit = null } = action;
+    exDatePrices = { reference_price, upper_limit, lower_limit };
+  } else if (action) {
+    const terms = { ...action, previous_close: action.previous_close ?? previousClose };
+    exDatePrices = calculateExDatePrices(listing, terms, limitPct);
+  }
+
+  const reference = feedReference ?? exDatePrices?.reference_price ?? findReportedReference(facts);
+  if (reference === null) return { reference_price: null, ...NO_LIMITS };
+  if (reference === exDatePrices?.reference_price) return exDatePrices;
+  return { reference_price: reference, ...calculateLimits(listing.symbol, [reference], limitPct) };
+}
+
+/** Applies the exchange's formulas. Returns null if a term that they need is unknown. */
+export function calculateExDatePrices(
+  { symbol, market }: Listing,
+  terms: ExDateTerms,
+  limitPct: number | null,
+): DayPrices | null {
+  const { previous_close, cash_dividend = null, shares_before, shares_after } = terms;
+  if (!previous_close || cash_dividend === null || !shares_before || !shares_after) return null;
+  if (cash_dividend >= previous_close) return null;
+
+  const netValue = new Big(previous_close).minus(cash_dividend).times(shares_before);
+  const dividendReference = netValue.div(shares_after);
+  if (!isTaiwanMarket(market)) {
+    return { reference_price: dividendReference.round(4).toNumber(), ...NO_LIMITS };
+  }
+
+  const subscribedShares = new Big(terms.subscription_ratio ?? 0).times(shares_before);
+  const subscriptionReference = netValue
+    .plus(subscribedShares.times(terms.subscription_price ?? 0))
+    .div(subscribedShares.plus(shares_after));
+  const isSubscriptionUnpriced = subscribedShares.gt(0) && !terms.subscription_price;
+
+  // TWSE truncates both references before any use. TPEx rounds them, and only for the limits.
+  const roundToCents = (price: Big) =>
+    price.round(2, market === 'TWSE' ? Big.roundDown : Big.roundHalfUp).toNumber();
+  const openingBase = market === 'TWSE' ? roundToCents(dividendReference) : dividendReference;
+  const limitBases = [dividendReference, subscriptionReference].map(roundToCents);
+  return {
+    reference_price: roundToTick(symbol, openingBase),
+    ...calculateLimits(symbol, limitBases, isSubscriptionUnpriced ? null : limitPct),
+  };
+}
+
+/** The upper limit is measured from the highest of `references`, and the lower from the lowest. */
+export function calculateLimits(code: string, references: number[], limitPct: number | null) {
+  if (limitPct === null) return NO_LIMITS;
+  const upperPrice = new Big(Math.max(...references)).times(100 + limitPct).div(100);
+  const lowerPrice = new Big(Math.min(...references)).times(100 - limitPct).div(100);
+  return {
+    upper_limit: roundToTick(code, upperPrice, Big.roundDown),
+    lower_limit: roundToTick(code, lowerPrice, Big.roundUp),
+  };
+}
+
+/** A stock has no daily limits on its first five trading days. */
+export function isNewListing(
+  calendar: TradingCalendar,
+  { market, listed_on }: { market: Market; listed_on: string | null },
+  date: string,
+): boolean {
+  if (listed_on === null || date < listed_on) return false;
+  let lastDate = listed_on;
+  for (let dayCount = 1; dayCount < NEW_LISTING_DAY_COUNT; dayCount++) {
+    lastDate = calendar.getNextTradingDate(market, lastDate);
+  }
+  return date <= lastDate;
+}
+
+/** An ETF's or ETN's limit is 10%, 20% or none, and its code does not tell which. */
+function getLimitPct({ symbol, market }: Listing): number | null {
+  const securityType = isTaiwanMarket(market) ? getSecurityType(symbol) : null;
+  const hasKnownLimit = securityType !== null && securityType !== 'etf' && securityType !== 'etn';
+  return hasKnownLimit ? STANDARD_LIMIT_PCT : null;
+}
+
+function findReportedReference({ bar, action, previousClose = null }: TradingDayFacts) {
+  const isExDate = Boolean(action ?? bar?.is_ex_date);
+  if (!bar?.reference_price) return isExDate ? null : previousClose;
+  if (bar.reference_price !== bar.close) return bar.reference_price;
+
+  // Some reports publish a change of 0 on an ex-date, without a flag.
+  const isUnchanged = !isExDate && (previousClose ?? bar.close) === bar.close;
+  return isUnchanged ? bar.close : null;
+}

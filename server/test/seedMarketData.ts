@@ -1,0 +1,17 @@
+import { writeMarketRecords } from '../src/marketData/writeMarketRecords';
+
+/** Returns a listed Taiwan stock, unless `overrides` say otherwise. */
+export function createInstrument(symbol, overrides = {}) {
+  return { symbol, name: symbol, kind: 'stock', market: 'TWSE', currency: 'TWD', ...overrides };
+}
+
+/** Returns a daily bar that traded only at `close`, unless `overrides` say otherwise. */
+export function createDailyBar(symbol, date, close, overrides = {}) {
+  return { symbol, date, open: close, high: close, low: close, close, volume: 1000, ...overrides };
+}
+
+/** Writes `records` to the database of a test server, and waits until its caches hold them. */
+export async function seedMarketData(server, records, source = 'report') {
+  await writeMarketRecords(server, records, source);
+  await server.cacheReloader.reloadCaches();
+}
