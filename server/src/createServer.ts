@@ -7,7 +7,11 @@ import { CacheReloader } from './marketData/cacheReloader';
 import { registerMarketRoutes } from './markets/marketRoutes';
 import { MarketStatusCache } from './markets/marketStatusCache';
 import { registerReadinessRoutes } from './operations/readinessRoutes';
+import { QuoteCache } from './quotes/quoteCache';
+import { registerQuoteRoutes } from './quotes/quoteRoutes';
 import type { ServerContext } from './serverContext';
+import { createSocketServer } from './socket/createSocketServer';
+import { registerQuoteEvents } from './socket/quoteEvents';
 
 /** What differs between the production entry point, the dev entry point and a test. */
 export interface ServerDependencies {
@@ -34,16 +38,20 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
 
   const context: ServerContext = {
     http,
+    io: await createSocketServer(http, databaseUrl),
     pool,
     clock,
     listener,
     cacheReloader,
     marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
     instruments: cacheReloader.addCache(new InstrumentCatalog(pool)),
+    quotes: cacheReloader.addCache(new QuoteCache(pool, listener)),
   };
 
   registerReadinessRoutes(context);
   registerMarketRoutes(context);
+  registerQuoteRoutes(context);
+  registerQuoteEvents(context);
 
   // Listening starts first, so that a change made while the caches load is not missed.
   await listener.connect();

@@ -5,14 +5,18 @@ import type { HttpServer } from './http/createHttpServer';
 import type { InstrumentCatalog } from './instruments/instrumentCatalog';
 import type { CacheReloader } from './marketData/cacheReloader';
 import type { MarketStatusCache } from './markets/marketStatusCache';
+import type { QuoteCache } from './quotes/quoteCache';
+import type { SocketServer } from './socket/createSocketServer';
 
 /** The infrastructure and shared caches that every domain module receives. */
 export interface ServerContext {
   http: HttpServer;
+  io: SocketServer;
   pool: pg.Pool;
   clock: Clock;
   listener: ChannelListener;
   cacheReloader: CacheReloader;
   marketStatus: MarketStatusCache;
   instruments: InstrumentCatalog;
+  quotes: QuoteCache;
 }
