@@ -1,0 +1,22 @@
+import type { Holding, WatchGroup, WatchItem } from './watchlistSchemas';
+
+export function findGroup(groups: WatchGroup[], groupId: string | null): WatchGroup | undefined {
+  return groups.find((group) => group.id === groupId);
+}
+
+export function findItem(group: WatchGroup | undefined, symbol: string): WatchItem | undefined {
+  return group?.items.find((item) => item.symbol === symbol);
+}
+
+export function listItems(groups: WatchGroup[]): WatchItem[] {
+  return groups.flatMap((group) => group.items);
+}
+
+export function listHoldings(groups: WatchGroup[]): Holding[] {
+  return listItems(groups).flatMap((item) => item.holdings);
+}
+
+/** Returns the distinct symbols of all groups. */
+export function listSymbols(groups: WatchGroup[]): string[] {
+  return [...new Set(listItems(groups).map((item) => item.symbol))];
+}
