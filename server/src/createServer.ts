@@ -1,8 +1,14 @@
+import { registerAuthRoutes } from './auth/authRoutes';
+import { createGuards } from './auth/guards';
+import { registerSocketSessions } from './auth/socketSessions';
+import { registerBillingRoutes } from './billing/billingRoutes';
+import type { ReceiptVerifier } from './billing/receiptVerifier';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
 import { connectPool } from './database/pool';
 import { createHttpServer, type LogLevel } from './http/createHttpServer';
 import { InstrumentCatalog } from './instruments/instrumentCatalog';
+import { createMailer } from './mail/createMailer';
 import { CacheReloader } from './marketData/cacheReloader';
 import { registerMarketRoutes } from './markets/marketRoutes';
 import { MarketStatusCache } from './markets/marketStatusCache';
@@ -12,6 +18,7 @@ import { registerQuoteRoutes } from './quotes/quoteRoutes';
 import type { ServerContext } from './serverContext';
 import { createSocketServer } from './socket/createSocketServer';
 import { registerQuoteEvents } from './socket/quoteEvents';
+import { registerWatchlistRoutes } from './watchlists/watchlistRoutes';
 
 /** What differs between the production entry point, the dev entry point and a test. */
 export interface ServerDependencies {
@@ -19,6 +26,11 @@ export interface ServerDependencies {
   databaseUrl: string;
   clock: Clock;
   logLevel: LogLevel;
+  smtpUrl: string;
+  mailFrom: string;
+  /** The HMAC key of sign-in codes. Servers that share a database share it too. */
+  authSecret: string;
+  receiptVerifier: ReceiptVerifier;
 }
 
 /** Assembles the server and loads its caches. `http.listen` starts it and `http.close` stops it. */
@@ -41,6 +53,9 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     io: await createSocketServer(http, databaseUrl),
     pool,
     clock,
+    mailer: createMailer(dependencies.smtpUrl, dependencies.mailFrom),
+    authSecret: dependencies.authSecret,
+    guards: createGuards({ pool, clock }),
     listener,
     cacheReloader,
     marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
@@ -52,6 +67,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerMarketRoutes(context);
   registerQuoteRoutes(context);
   registerQuoteEvents(context);
+  registerAuthRoutes(context);
+  registerSocketSessions(context);
+  registerBillingRoutes(context, dependencies.receiptVerifier);
+  registerWatchlistRoutes(context);
 
   // Listening starts first, so that a change made while the caches load is not missed.
   await listener.connect();

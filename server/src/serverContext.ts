@@ -1,8 +1,10 @@
 import type pg from 'pg';
+import type { Guards } from './auth/guards';
 import type { Clock } from './clock';
 import type { ChannelListener } from './database/channelListener';
 import type { HttpServer } from './http/createHttpServer';
 import type { InstrumentCatalog } from './instruments/instrumentCatalog';
+import type { Mailer } from './mail/createMailer';
 import type { CacheReloader } from './marketData/cacheReloader';
 import type { MarketStatusCache } from './markets/marketStatusCache';
 import type { QuoteCache } from './quotes/quoteCache';
@@ -14,6 +16,9 @@ export interface ServerContext {
   io: SocketServer;
   pool: pg.Pool;
   clock: Clock;
+  mailer: Mailer;
+  authSecret: string;
+  guards: Guards;
   listener: ChannelListener;
   cacheReloader: CacheReloader;
   marketStatus: MarketStatusCache;

@@ -1,3 +1,5 @@
+import { createAccountDependencies } from '@hongpan/dev/server/accounts/accountDependencies';
+import { startLocalMailServer } from '@hongpan/dev/server/accounts/localMailServer';
 import { onTestFinished } from 'vitest';
 import { createServer } from '../src/createServer';
 import { createTestDatabase } from './testDatabase';
@@ -24,10 +26,13 @@ export function createManualClock(timestamp = DEFAULT_TIME) {
  */
 export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}) {
   const databaseUrl = overrides.databaseUrl ?? (await createTestDatabase()).databaseUrl;
+  const mailServer = await startLocalMailServer();
+  onTestFinished(() => mailServer.close());
   const context = await createServer({
     databaseUrl,
     clock: createManualClock(time),
     logLevel: 'error',
+    ...createAccountDependencies(mailServer),
     ...overrides,
   });
   onTestFinished(() => context.http.close());
@@ -39,5 +44,5 @@ export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}
     return { status: response.statusCode, body: response.body ? response.json() : null };
   }
 
-  return { ...context, databaseUrl, url, sendRequest };
+  return { ...context, databaseUrl, url, mailServer, sendRequest };
 }

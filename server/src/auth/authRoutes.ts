@@ -1,0 +1,72 @@
+import {
+  codeRequestSchema,
+  codeVerificationSchema,
+  signInReplySchema,
+  userSchema,
+  userUpdateSchema,
+} from '@hongpan/core/auth/authSchemas';
+import { runInTransaction } from '../database/pool';
+import type { ServerContext } from '../serverContext';
+import { getSession } from './guards';
+import { createSession } from './sessions';
+import { consumeSignInCode, sendSignInCode } from './signInCodes';
+import { disconnectRoom, getSessionRoom, getUserRoom } from './socketSessions';
+import { upsertUser } from './users';
+
+export function registerAuthRoutes(context: ServerContext): void {
+  const { http, pool, guards } = context;
+
+  http.post('/auth/request', { schema: { body: codeRequestSchema } }, async ({ body }) => {
+    await sendSignInCode(context, body.email, body.language);
+    return {};
+  });
+
+  http.post(
+    '/auth/verify',
+    { schema: { body: codeVerificationSchema, response: { 200: signInReplySchema } } },
+    async ({ body }) => {
+      const language = await consumeSignInCode(context, body.email, body.code);
+      const user = await upsertUser(context, body.email, language);
+      return { token: await createSession(context, user.id), user };
+    },
+  );
+
+  http.post('/auth/sign-out', { onRequest: guards.requireUser }, async (request) => {
+    const session = getSession(request);
+    await runInTransaction(pool, async (client) => {
+      await client.query('DELETE FROM sessions WHERE id = $1', [session.id]);
+      await disconnectRoom(client, getSessionRoom(session.id));
+    });
+    return {};
+  });
+
+  http.get(
+    '/me',
+    { onRequest: guards.requireUser, schema: { response: { 200: userSchema } } },
+    (request) => getSession(request).user,
+  );
+
+  http.patch(
+    '/me',
+    {
+      onRequest: guards.requireUser,
+      schema: { body: userUpdateSchema, response: { 200: userSchema } },
+    },
+    async (request) => {
+      const { user } = getSession(request);
+      const { language } = request.body;
+      await pool.query('UPDATE users SET language = $2 WHERE id = $1', [user.id, language]);
+      return { ...user, language };
+    },
+  );
+
+  // Every table of user records references users with ON DELETE CASCADE.
+  http.delete('/me', { onRequest: guards.requireUser }, async (request) => {
+    const { user } = getSession(request);
+    await runInTransaction(pool, async (client) => {
+      await client.query('DELETE FROM users WHERE id = $1', [user.id]);
+      await disconnectRoom(client, getUserRoom(user.id));
+    });
+    return {};
+  });
+}
