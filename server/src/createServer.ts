@@ -3,18 +3,24 @@ import { createGuards } from './auth/guards';
 import { registerSocketSessions } from './auth/socketSessions';
 import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
+import { registerBarRoutes } from './bars/barRoutes';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
 import { connectPool } from './database/pool';
 import { createHttpServer, type LogLevel } from './http/createHttpServer';
 import { InstrumentCatalog } from './instruments/instrumentCatalog';
 import { createMailer } from './mail/createMailer';
+import { registerInstrumentRoutes } from './instruments/instrumentRoutes';
 import { CacheReloader } from './marketData/cacheReloader';
 import { registerMarketRoutes } from './markets/marketRoutes';
 import { MarketStatusCache } from './markets/marketStatusCache';
 import { registerReadinessRoutes } from './operations/readinessRoutes';
+import type { MarketFeed } from './quotes/marketFeed';
 import { QuoteCache } from './quotes/quoteCache';
 import { registerQuoteRoutes } from './quotes/quoteRoutes';
+import { startMarketFeed } from './quotes/startMarketFeed';
+import { registerRankingRoutes } from './rankings/rankingRoutes';
+import { registerSearchRoutes } from './search/searchRoutes';
 import type { ServerContext } from './serverContext';
 import { createSocketServer } from './socket/createSocketServer';
 import { registerQuoteEvents } from './socket/quoteEvents';
@@ -26,6 +32,7 @@ export interface ServerDependencies {
   databaseUrl: string;
   clock: Clock;
   logLevel: LogLevel;
+  marketFeeds: MarketFeed[];
   smtpUrl: string;
   mailFrom: string;
   /** The HMAC key of sign-in codes. Servers that share a database share it too. */
@@ -35,7 +42,7 @@ export interface ServerDependencies {
 
 /** Assembles the server and loads its caches. `http.listen` starts it and `http.close` stops it. */
 export async function createServer(dependencies: ServerDependencies): Promise<ServerContext> {
-  const { databaseUrl, clock, logLevel } = dependencies;
+  const { databaseUrl, clock, logLevel, marketFeeds } = dependencies;
 
   const { http } = await createHttpServer(logLevel);
   const pool = await connectPool(databaseUrl);
@@ -61,12 +68,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
     instruments: cacheReloader.addCache(new InstrumentCatalog(pool)),
     quotes: cacheReloader.addCache(new QuoteCache(pool, listener)),
+    tickObservers: [],
   };
 
   registerReadinessRoutes(context);
   registerMarketRoutes(context);
   registerQuoteRoutes(context);
   registerQuoteEvents(context);
+  registerBarRoutes(context);
+  registerInstrumentRoutes(context);
+  registerSearchRoutes(context);
+  registerRankingRoutes(context);
   registerAuthRoutes(context);
   registerSocketSessions(context);
   registerBillingRoutes(context, dependencies.receiptVerifier);
@@ -75,5 +87,6 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   // Listening starts first, so that a change made while the caches load is not missed.
   await listener.connect();
   await cacheReloader.reloadCaches();
+  for (const feed of marketFeeds) await startMarketFeed(context, feed);
   return context;
 }

@@ -8,6 +8,7 @@ import type { Mailer } from './mail/createMailer';
 import type { CacheReloader } from './marketData/cacheReloader';
 import type { MarketStatusCache } from './markets/marketStatusCache';
 import type { QuoteCache } from './quotes/quoteCache';
+import type { TickObserver } from './quotes/tickObserver';
 import type { SocketServer } from './socket/createSocketServer';
 
 /** The infrastructure and shared caches that every domain module receives. */
@@ -24,4 +25,6 @@ export interface ServerContext {
   marketStatus: MarketStatusCache;
   instruments: InstrumentCatalog;
   quotes: QuoteCache;
+  /** A module adds its observer here to see every tick that this server accepts. */
+  tickObservers: TickObserver[];
 }

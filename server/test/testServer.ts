@@ -2,10 +2,13 @@ import { createAccountDependencies } from '@hongpan/dev/server/accounts/accountD
 import { startLocalMailServer } from '@hongpan/dev/server/accounts/localMailServer';
 import { onTestFinished } from 'vitest';
 import { createServer } from '../src/createServer';
+import { createHttpFeed } from '../src/quotes/httpFeed';
 import { createTestDatabase } from './testDatabase';
 
 /** A Friday, during Taiwan's trading session. */
 const DEFAULT_TIME = '2026-09-11T10:00:00+08:00';
+
+export const FEED_TOKEN = 'test-feed-token';
 
 export function createManualClock(timestamp = DEFAULT_TIME) {
   let time = Date.parse(timestamp);
@@ -32,6 +35,7 @@ export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}
     databaseUrl,
     clock: createManualClock(time),
     logLevel: 'error',
+    marketFeeds: [createHttpFeed(FEED_TOKEN)],
     ...createAccountDependencies(mailServer),
     ...overrides,
   });
@@ -44,5 +48,12 @@ export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}
     return { status: response.statusCode, body: response.body ? response.json() : null };
   }
 
-  return { ...context, databaseUrl, url, mailServer, sendRequest };
+  /** Posts `ticks` to the feed route. A tick without `ts` gets the server's time. */
+  function postTicks(...ticks) {
+    const ts = new Date(context.clock.getTime()).toISOString();
+    const body = { ticks: ticks.map((tick) => ({ ts, ...tick })) };
+    return sendRequest('POST', '/feed/quotes', { body, token: FEED_TOKEN });
+  }
+
+  return { ...context, databaseUrl, url, mailServer, sendRequest, postTicks };
 }

@@ -72,6 +72,12 @@ export function getTradingDate(market: Market, time: number): string {
   return hasRolledOver ? addToDate(localDate, { days: 1 }) : localDate;
 }
 
+/** Returns the first instant (epoch milliseconds) whose trading date is `date`. */
+export function getTradingDayStart(market: Market, date: string): number {
+  const midnight = DateTime.fromISO(date, { zone: getTimeZone(market) }).toMillis();
+  return Math.min(midnight, getTradingSession(market, date).openTime);
+}
+
 /** Returns the scheduled hours on `date`, whether or not the market trades that day. */
 export function getTradingSession(market: Market, date: string): TradingSession {
   const { timeZone, open, close, lunchBreak, opensOnPreviousDay } = MARKET_HOURS[market];

@@ -3,6 +3,7 @@ import pg from 'pg';
 import type { Queryable } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
+const QUERY_TIMEOUT_MS = 5_000;
 
 export interface ChannelSubscriber {
   onMessage(payload: string): void;
@@ -37,7 +38,11 @@ export class ChannelListener {
   }
 
   async connect(): Promise<void> {
-    const client = new pg.Client({ connectionString: this.databaseUrl, keepAlive: true });
+    const client = new pg.Client({
+      connectionString: this.databaseUrl,
+      keepAlive: true,
+      query_timeout: QUERY_TIMEOUT_MS,
+    });
     this.client = client;
     client.on('notification', ({ channel, payload }) => {
       this.subscribers.get(channel)?.onMessage(payload ?? '');
@@ -49,6 +54,14 @@ export class ChannelListener {
     for (const channel of this.subscribers.keys()) {
       await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
     }
+  }
+
+  /** Resolves once the subscribers have every message committed so far, if the connection is up. */
+  async waitForPendingMessages(): Promise<void> {
+    // PostgreSQL delivers pending notifications before it completes a query.
+    await this.client
+      ?.query('SELECT 1')
+      .catch((error) => this.logger.warn(error, 'LISTEN connection does not answer'));
   }
 
   async close(): Promise<void> {

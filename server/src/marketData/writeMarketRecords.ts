@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type { Clock } from '../clock';
 import { runInTransaction } from '../database/pool';
+import { refreshClosingQuotes, selectAffectedSymbols } from '../quotes/refreshClosingQuotes';
 import { publishMarketDataChange } from './marketDataState';
 import type { MarketRecords, MarketTableName } from './marketRecords';
 import { deleteSampleData, lockSampleData } from './sampleDataGuards';
@@ -17,7 +18,7 @@ export interface WriteContext {
  * Real records first delete the sample data. Sample records are dropped if real data is stored.
  */
 export async function writeMarketRecords(
-  { pool }: WriteContext,
+  { pool, clock }: WriteContext,
   records: MarketRecords,
   source: Source,
 ): Promise<void> {
@@ -30,6 +31,9 @@ export async function writeMarketRecords(
     for (const [tableName, rows] of Object.entries(records) as [MarketTableName, Row[]][]) {
       if (rows.length > 0) await upsertRows(client, tableName, rows, calculatePrecedence(source));
     }
-    await publishMarketDataChange(client, source === 'sample' ? 'sample' : 'real');
+    const origin = source === 'sample' ? 'sample' : 'real';
+    const symbols = await selectAffectedSymbols(client, records);
+    await refreshClosingQuotes(client, symbols, { origin, clock, observers: [] });
+    await publishMarketDataChange(client, origin);
   });
 }

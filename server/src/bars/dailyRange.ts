@@ -1,0 +1,44 @@
+import { addToDate } from '@hongpan/core/dates/calendarDates';
+import type { ChartRange } from '@hongpan/core/quotes/barSchemas';
+import { adjustBars, type DatedBar } from '@hongpan/core/quotes/splitAdjustment';
+import type { Queryable } from '../database/pool';
+import { selectDailyBars, selectShareActions } from './barTables';
+
+const MAX_DAYS_PER_MONTH = 31;
+
+const RANGE_LENGTHS: Record<ChartRange, { barCount: number } | { monthCount: number }> = {
+  '1D': { barCount: 1 },
+  '5D': { barCount: 5 },
+  '1M': { monthCount: 1 },
+  '6M': { monthCount: 6 },
+  '1Y': { monthCount: 12 },
+  '5Y': { monthCount: 60 },
+};
+
+export interface DailyRange {
+  bars: DatedBar[];
+  /** The close before `bars`. Null if the stored history starts inside the range. */
+  previousClose: number | null;
+}
+
+/** Returns the split-adjusted daily bars of `range`, counted back from the latest bar. */
+export async function loadDailyRange(
+  database: Queryable,
+  symbol: string,
+  range: ChartRange,
+): Promise<DailyRange> {
+  const length = RANGE_LENGTHS[range];
+  const maxBarCount =
+    'barCount' in length ? length.barCount : length.monthCount * MAX_DAYS_PER_MONTH;
+  const storedBars = await selectDailyBars(database, symbol, maxBarCount + 1);
+  const latestDate = storedBars.at(-1)?.date;
+  if (!latestDate) return { bars: [], previousClose: null };
+
+  const history = adjustBars(storedBars, await selectShareActions(database, symbol), latestDate);
+  let bars = history.slice(-maxBarCount);
+  if ('monthCount' in length) {
+    const startDate = addToDate(latestDate, { months: -length.monthCount });
+    bars = bars.filter((bar) => bar.date > startDate);
+  }
+  return { bars, previousClose: history.at(-bars.length - 1)?.close ?? null };
+}

@@ -1,0 +1,55 @@
+import { loadSampleData } from '../sample-data/loadSampleData';
+import { activationCodeVerifier } from './billing/activationCodes';
+import { systemClock } from './clock';
+import { ConfigurationError, runEntryPoint } from './configurationError';
+import { createServer } from './createServer';
+import { migrateDatabase } from './database/migrateDatabase';
+import { connectPool } from './database/pool';
+import type { HttpServer } from './http/createHttpServer';
+import { createHttpFeed } from './quotes/httpFeed';
+import { loadSettings, settingsSchema } from './settings';
+
+const SHUTDOWN_TIMEOUT_MS = 10_000;
+
+async function prepareDatabase(databaseUrl: string): Promise<void> {
+  const pool = await connectPool(databaseUrl);
+  try {
+    await migrateDatabase(pool);
+    await loadSampleData(pool, systemClock);
+  } finally {
+    await pool.end();
+  }
+}
+
+/** Finishes the requests in progress, after which the process has nothing left to run. */
+async function shutDownServer(http: HttpServer): Promise<void> {
+  setTimeout(() => {
+    http.log.error(`Shutdown did not finish within ${SHUTDOWN_TIMEOUT_MS} ms`);
+    process.exit(1);
+  }, SHUTDOWN_TIMEOUT_MS).unref();
+  await http.close();
+}
+
+await runEntryPoint(async () => {
+  const settings = loadSettings(settingsSchema);
+  await prepareDatabase(settings.DATABASE_URL);
+
+  const { http } = await createServer({
+    databaseUrl: settings.DATABASE_URL,
+    clock: systemClock,
+    logLevel: settings.LOG_LEVEL,
+    marketFeeds: [createHttpFeed(settings.FEED_TOKEN)],
+    smtpUrl: settings.SMTP_URL,
+    mailFrom: settings.MAIL_FROM,
+    authSecret: settings.AUTH_SECRET,
+    receiptVerifier: activationCodeVerifier,
+  });
+  const url = await http
+    .listen({ host: settings.HOST, port: settings.PORT })
+    .catch(({ message }: Error) => {
+      throw new ConfigurationError(`Cannot listen (${message}). Set another HOST or PORT.`);
+    });
+
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDownServer(http));
+  console.log(`Hongpan is listening at ${url}`);
+});

@@ -1,0 +1,46 @@
+import { ingestResultSchema, MAX_TICKS_PER_REQUEST } from '@hongpan/core/quotes/tickSchemas';
+import { createHash, timingSafeEqual } from 'node:crypto';
+import { z } from 'zod';
+import { HttpError } from '../http/httpError';
+import type { MarketFeed } from './marketFeed';
+
+const MAX_BODY_BYTES = 2 * 1024 * 1024;
+
+// Each tick is validated on its own later, so that a bad one does not fail the request.
+const feedBodySchema = z.object({
+  ticks: z
+    .array(z.unknown())
+    .max(MAX_TICKS_PER_REQUEST, `must list at most ${MAX_TICKS_PER_REQUEST} ticks`),
+});
+
+/** Compares digests, which have one length, so the duration reveals nothing of `feedToken`. */
+function isAuthorized(authorization: string | undefined, feedToken: string): boolean {
+  const receivedToken = /^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '';
+  const hashToken = (token: string) => createHash('sha256').update(token).digest();
+  return timingSafeEqual(hashToken(receivedToken), hashToken(feedToken));
+}
+
+/** The production feed: ticks posted to /feed/quotes. Without `feedToken`, the route is absent. */
+export function createHttpFeed(feedToken: string | undefined): MarketFeed {
+  return {
+    origin: 'real',
+    start(sendTicks, { http }) {
+      if (!feedToken) return;
+      http.post(
+        '/feed/quotes',
+        {
+          schema: { body: feedBodySchema, response: { 200: ingestResultSchema } },
+          bodyLimit: MAX_BODY_BYTES,
+          // This hook runs before the body is read.
+          onRequest({ headers }, _reply, done) {
+            if (!isAuthorized(headers.authorization, feedToken)) {
+              throw new HttpError(401, 'unauthorized', 'The bearer token must be FEED_TOKEN.');
+            }
+            done();
+          },
+        },
+        ({ body }) => sendTicks(body.ticks),
+      );
+    },
+  };
+}

@@ -1,0 +1,35 @@
+import type pg from 'pg';
+import type { Clock } from '../clock';
+import type { MarketFeed } from './marketFeed';
+import type { QuoteRow } from './quoteTable';
+
+/** The quote as one tick, or one imported close, left it. */
+export interface AcceptedTick extends QuoteRow {
+  /** The price before this tick, which can be an earlier day's. Null for a symbol's first tick. */
+  previous_last: number | null;
+}
+
+/**
+ * Receives every accepted tick, oldest first for each symbol, inside the transaction that stores
+ * them. What it writes through `client` commits with the ticks, and an error rolls both back.
+ */
+export type TickObserver = (
+  client: pg.PoolClient,
+  ticks: readonly AcceptedTick[],
+  origin: MarketFeed['origin'],
+) => Promise<void>;
+
+export interface QuoteWriteOptions {
+  origin: MarketFeed['origin'];
+  clock: Clock;
+  observers: readonly TickObserver[];
+}
+
+export async function notifyObservers(
+  client: pg.PoolClient,
+  ticks: readonly AcceptedTick[],
+  { origin, observers }: QuoteWriteOptions,
+): Promise<void> {
+  if (ticks.length === 0) return;
+  for (const observeTicks of observers) await observeTicks(client, ticks, origin);
+}

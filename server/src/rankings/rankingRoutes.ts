@@ -1,0 +1,68 @@
+import { boardSchema } from '@hongpan/core/markets/marketSchemas';
+import { namedQuoteListSchema, type NamedQuote } from '@hongpan/core/quotes/quoteSchemas';
+import {
+  breadthSchema,
+  rankingOrderSchema,
+  sectorListSchema,
+} from '@hongpan/core/quotes/rankingSchemas';
+import { z } from 'zod';
+import type { ServerContext } from '../serverContext';
+import { BoardQuotes, type BoardQuote } from './boardQuotes';
+import { rankQuotes } from './rankQuotes';
+import { calculateBreadth, calculateMarketValue, summarizeSectors } from './summarizeSectors';
+
+const boardQuerySchema = z.object({ market: boardSchema });
+
+const rankingQuerySchema = boardQuerySchema.extend({
+  sort_by: rankingOrderSchema,
+  limit: z.coerce.number().int().min(1).max(200).default(50),
+});
+
+function convertToNamedQuote({ instrument, quote }: BoardQuote): NamedQuote {
+  return { ...quote, ...instrument };
+}
+
+export function registerRankingRoutes(context: ServerContext): void {
+  const { http, cacheReloader } = context;
+  const boardQuotes = cacheReloader.addCache(new BoardQuotes(context));
+
+  http.get(
+    '/rankings',
+    { schema: { querystring: rankingQuerySchema, response: { 200: namedQuoteListSchema } } },
+    ({ query }) => ({
+      items: rankQuotes(boardQuotes.listSecurities(query.market), query.sort_by)
+        .slice(0, query.limit)
+        .map(convertToNamedQuote),
+    }),
+  );
+
+  http.get(
+    '/breadth',
+    { schema: { querystring: boardQuerySchema, response: { 200: breadthSchema } } },
+    ({ query }) => calculateBreadth(boardQuotes.listStocks(query.market)),
+  );
+
+  http.get(
+    '/sectors',
+    { schema: { querystring: boardQuerySchema, response: { 200: sectorListSchema } } },
+    ({ query }) => ({ items: summarizeSectors(boardQuotes.listStocks(query.market)) }),
+  );
+
+  http.get(
+    '/sectors/:sector',
+    {
+      schema: {
+        params: z.object({ sector: z.string() }),
+        querystring: boardQuerySchema,
+        response: { 200: namedQuoteListSchema },
+      },
+    },
+    ({ params, query }) => ({
+      items: boardQuotes
+        .listStocks(query.market)
+        .filter(({ instrument }) => instrument.sector === params.sector)
+        .sort((first, second) => calculateMarketValue(second) - calculateMarketValue(first))
+        .map(convertToNamedQuote),
+    }),
+  );
+}
