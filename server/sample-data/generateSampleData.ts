@@ -1,7 +1,18 @@
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import type { MarketRecords } from '../src/marketData/marketRecords';
 import { convertToInstrumentRecord } from './bundledInstruments';
-import { SAMPLE_INSTRUMENTS } from './instruments/sampleInstruments';
+import { generateChipFlows } from './chipFlows';
+import { requireEntry } from './collections';
+import { generateCompanyRecords } from './companies/companyRecords';
+import { generateMarketEvents } from './companies/marketEvents';
+import { listReportingPeriods } from './companies/reportingPeriods';
+import { convertToEtfFacts, generateEtfNavs, listTopHoldings } from './etfRecords';
+import {
+  SAMPLE_INSTRUMENTS,
+  TAIWAN_ETFS,
+  TAIWAN_STOCKS,
+  type SampleInstrument,
+} from './instruments/sampleInstruments';
 import { generatePriceHistories } from './prices/priceHistories';
 import { createTimeline } from './timeline';
 
@@ -9,7 +20,16 @@ import { createTimeline } from './timeline';
 export function generateSampleData(calendar: TradingCalendar, time: number): MarketRecords {
   const timeline = createTimeline(calendar, time);
   const historiesBySymbol = generatePriceHistories(timeline);
-  const histories = [...historiesBySymbol.values()];
+  const getHistory = ({ symbol }: SampleInstrument) => requireEntry(historiesBySymbol, symbol);
+  const histories = SAMPLE_INSTRUMENTS.map(getHistory);
+
+  const periods = listReportingPeriods(timeline);
+  const companies = TAIWAN_STOCKS.map((stock) =>
+    generateCompanyRecords(stock, getHistory(stock), periods),
+  );
+  const chipFlows = [...TAIWAN_STOCKS, ...TAIWAN_ETFS].map((security) =>
+    generateChipFlows(security, getHistory(security)),
+  );
 
   return {
     instruments: SAMPLE_INSTRUMENTS.map((instrument) => ({
@@ -19,5 +39,15 @@ export function generateSampleData(calendar: TradingCalendar, time: number): Mar
     daily_bars: histories.flatMap(({ bars }) => bars),
     intraday_bars: histories.flatMap(({ intradayBars }) => intradayBars),
     corporate_actions: histories.flatMap(({ actions }) => actions),
+    monthly_revenue: companies.flatMap(({ monthlyRevenue }) => monthlyRevenue),
+    statements: companies.flatMap(({ statements }) => statements),
+    ratios: companies.flatMap(({ ratios }) => ratios),
+    market_events: TAIWAN_STOCKS.flatMap((stock) => generateMarketEvents(stock, timeline)),
+    institutional_trades: chipFlows.flatMap(({ trades }) => trades),
+    foreign_holdings: chipFlows.flatMap(({ foreignHoldings }) => foreignHoldings),
+    margin_balances: chipFlows.flatMap(({ marginBalances }) => marginBalances),
+    etf_facts: TAIWAN_ETFS.map(convertToEtfFacts),
+    etf_navs: TAIWAN_ETFS.flatMap((etf) => generateEtfNavs(etf, getHistory(etf))),
+    etf_holdings: TAIWAN_ETFS.flatMap(listTopHoldings),
   };
 }

@@ -14,6 +14,8 @@ export interface Timeline {
   /** The date in Taipei. No market's latest session is later. */
   today: string;
   year: number;
+  /** The date of the latest session that has closed in Taiwan. */
+  latestCloseDate: string;
   /** Every calendar date through today, oldest first. */
   dates: string[];
   /** Returns the dates of the sessions that have opened, oldest first. */
@@ -37,10 +39,12 @@ export function createTimeline(calendar: TradingCalendar, time: number): Timelin
     );
   }
 
+  const hasClosedToday = calendar.getMarketState('TWSE', time) === 'closed';
   return {
     time,
     today,
     year: Number(today.slice(0, 4)),
+    latestCloseDate: hasClosedToday ? today : calendar.getPreviousTradingDate('TWSE', today),
     dates,
     listTradingDates: (market) => requireEntry(tradingDatesByMarket, market),
     rollToTradingDate: (date) =>

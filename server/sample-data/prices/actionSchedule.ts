@@ -28,6 +28,10 @@ const SPLIT_DAYS = new Map([
   ['2327', '09-22'],
 ]);
 
+export function getStockPayoutsPerYear(symbol: string): number {
+  return symbol === QUARTERLY_DIVIDEND_SYMBOL ? 4 : 1;
+}
+
 /** Returns the ex-dates of a payout that recurs around `anchorDate`, oldest first. */
 function listExDates(timeline: Timeline, anchorDate: string, payoutsPerYear: number): string[] {
   const firstDate = addToDate(timeline.today, { years: -5 });
@@ -51,22 +55,21 @@ function scheduleStockDividends(stock: SampleStock, timeline: Timeline): Schedul
   const annualYield = drawAnnualYield(stock, random);
   if (annualYield === 0) return [];
 
-  const schedulePayouts = (anchorDate: string, payoutsPerYear = 1) =>
+  const payoutsPerYear = getStockPayoutsPerYear(stock.symbol);
+  const schedulePayouts = (anchorDate: string) =>
     listExDates(timeline, anchorDate, payoutsPerYear).map((exDate) => ({
       exDate,
       cashYield: annualYield / payoutsPerYear,
       shareRatio: 1,
     }));
-  const drawDate = (startDate: string, minDays: number, maxDays: number) =>
-    addToDate(startDate, { days: random.drawInteger(minDays, maxDays) });
   const shareRatio = 1 + random.drawInteger(1, 6) / 100;
 
-  if (stock.symbol === QUARTERLY_DIVIDEND_SYMBOL) return schedulePayouts(`${year}-03-16`, 4);
+  if (payoutsPerYear > 1) return schedulePayouts(`${year}-03-16`);
 
   // Some ex-dates surround today, so that the calendar has both kinds in any season.
   if (random.drawBoolean(0.15)) {
     const hasStockDividend = random.drawBoolean(0.3);
-    return schedulePayouts(drawDate(today, -20, 45)).map((action) =>
+    return schedulePayouts(random.drawDate(today, -20, 45)).map((action) =>
       hasStockDividend && action.exDate > today ? { ...action, shareRatio } : action,
     );
   }
@@ -74,10 +77,10 @@ function scheduleStockDividends(stock: SampleStock, timeline: Timeline): Schedul
   // Share counts change only between a filing deadline and the end of the next quarter. Each
   // statement's per-share figures are then the same at its period's end and at its publication.
   if (random.drawBoolean(stock.style === 'financial' ? 0.6 : 0.04)) {
-    const actions = schedulePayouts(drawDate(`${year}-08-17`, 0, 25));
+    const actions = schedulePayouts(random.drawDate(`${year}-08-17`, 0, 25));
     return actions.map((action) => ({ ...action, shareRatio }));
   }
-  return schedulePayouts(drawDate(`${year}-06-20`, 0, 70));
+  return schedulePayouts(random.drawDate(`${year}-06-20`, 0, 70));
 }
 
 function scheduleEtfDividends(etf: SampleEtf, timeline: Timeline): ScheduledAction[] {

@@ -4,12 +4,14 @@ import { SAMPLE_INSTRUMENTS, type SampleInstrument } from '../instruments/sample
 import type { Timeline } from '../timeline';
 import { scheduleActions } from './actionSchedule';
 import type { Path } from './correlatedPaths';
-import { generateDailyHistory, type DailyHistory } from './dailyBars';
+import { generateDailyHistory, type DailyHistory, type SampleBar } from './dailyBars';
 import { generateIntradayBars, generateSessionPaths, summarizeSession } from './intradayBars';
 import { downsampleItems, listSessionMinutes } from './sessionMinutes';
 import { generateTargetPrices } from './targetPrices';
 
 export interface PriceHistory extends DailyHistory {
+  /** The bars through Taiwan's latest close. */
+  closedBars: SampleBar[];
   intradayBars: IntradayBarRecord[];
 }
 
@@ -21,7 +23,7 @@ function addIntradayBars(
   instrument: SampleInstrument,
   { bars, actions }: DailyHistory,
   sessionPaths: Path[],
-  time: number,
+  { time, latestCloseDate }: Timeline,
 ): PriceHistory {
   const sessions = bars.slice(-MAX_BAR_COUNTS.length).map((dailyBar, index) => {
     const minutes = listSessionMinutes(instrument.market, dailyBar.date);
@@ -32,8 +34,10 @@ function addIntradayBars(
     );
     return { intradayBars, dailyBar: summarizeSession(dailyBar, intradayBars) };
   });
+  const allBars = [...bars.slice(0, -sessions.length), ...sessions.map(({ dailyBar }) => dailyBar)];
   return {
-    bars: [...bars.slice(0, -sessions.length), ...sessions.map(({ dailyBar }) => dailyBar)],
+    bars: allBars,
+    closedBars: allBars.filter(({ date }) => date <= latestCloseDate),
     intradayBars: sessions.flatMap(({ intradayBars }) => intradayBars),
     actions,
   };
@@ -51,7 +55,7 @@ export function generatePriceHistories(timeline: Timeline): Map<string, PriceHis
     const actions = actionsBySymbol.get(symbol) ?? [];
     const dailyHistory = generateDailyHistory(instrument, actions, getTargetPrice, timeline);
     const sessionPaths = pathsBySession.map((paths) => requireEntry(paths, symbol));
-    histories.set(symbol, addIntradayBars(instrument, dailyHistory, sessionPaths, timeline.time));
+    histories.set(symbol, addIntradayBars(instrument, dailyHistory, sessionPaths, timeline));
   }
   return histories;
 }

@@ -12,14 +12,17 @@ export function getDailyVolatility(annualVolatility: number): number {
   return annualVolatility / Math.sqrt(TRADING_DAYS_PER_YEAR);
 }
 
+export function getPriceStep({ symbol, decimals }: SampleInstrument, price: number): number {
+  return decimals === undefined ? getTickSize(symbol, price) : 10 ** -decimals;
+}
+
 /**
  * Returns the nearest price at which `instrument` can trade. The decimal arithmetic of
  * `roundToTick` would add many seconds to the millions of prices in the sample data.
  */
-export function roundPrice({ symbol, decimals }: SampleInstrument, price: number): number {
-  if (decimals !== undefined) return roundToDecimals(price, decimals);
-  const tickSize = getTickSize(symbol, price);
-  return roundToDecimals(Math.round(price / tickSize) * tickSize, 2);
+export function roundPrice(instrument: SampleInstrument, price: number): number {
+  const step = getPriceStep(instrument, price);
+  return roundToDecimals(Math.round(price / step) * step, instrument.decimals ?? 2);
 }
 
 /** Rounds `price`, and keeps it within the daily limits around `referencePrice`. */
