@@ -1,0 +1,35 @@
+// Jest loads this file as CommonJS, so it can use neither import.meta nor an ESM-only package.
+import { fork } from 'node:child_process';
+import { randomBytes } from 'node:crypto';
+import { once } from 'node:events';
+import { createRequire } from 'node:module';
+import { join } from 'node:path';
+import { dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../server/devDatabase';
+
+function resolveEntryPath() {
+  return createRequire(join(process.cwd(), 'package.json')).resolve('@hongpan/dev/server/main');
+}
+
+/** Starts the dev API on a new database and a free port. `stop` ends it and drops the database. */
+export async function startDevServerProcess({ isFeedPaused = false } = {}) {
+  const databaseName = `hongpan_test_${randomBytes(6).toString('hex')}`;
+  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  const child = fork(resolveEntryPath(), isFeedPaused ? ['--pause-feed'] : [], {
+    execArgv: ['--import', 'tsx'],
+    env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0' },
+  });
+  const exit = once(child, 'exit');
+
+  async function stop() {
+    if (child.connected) child.disconnect();
+    await exit;
+    await dropDatabase(databaseUrl);
+  }
+
+  const [url] = await Promise.race([once(child, 'message'), exit]);
+  if (typeof url !== 'string') {
+    await stop();
+    throw new Error(`dev/server/main.ts exited with code ${child.exitCode} before it listened`);
+  }
+  return { url, databaseUrl, stop };
+}
