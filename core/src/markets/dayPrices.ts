@@ -42,7 +42,7 @@ const NO_LIMITS = { upper_limit: null, lower_limit: null };
 
 /** Returns a day's reference price and limits. Each is null if it is unknown or does not apply. */
 export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): DayPrices {
-  const { action, feedReference, previousClose } = facts;
+  const { action, previousClose } = facts;
   const limitPct = facts.isNewListing ? null : getLimitPct(listing);
 
   let exDatePrices: DayPrices | null = null;
@@ -54,7 +54,7 @@ export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): Da
     exDatePrices = calculateExDatePrices(listing, terms, limitPct);
   }
 
-  const reference = feedReference ?? exDatePrices?.reference_price ?? findReportedReference(facts);
+  const reference = findReferencePrice(facts, exDatePrices);
   if (reference === null) return { reference_price: null, ...NO_LIMITS };
   if (reference === exDatePrices?.reference_price) return exDatePrices;
   return { reference_price: reference, ...calculateLimits(listing.symbol, [reference], limitPct) };
@@ -125,12 +125,13 @@ function getLimitPct({ symbol, market }: Listing): number | null {
   return hasKnownLimit ? STANDARD_LIMIT_PCT : null;
 }
 
-function findReportedReference({ bar, action, previousClose = null }: TradingDayFacts) {
-  const isExDate = Boolean(action ?? bar?.is_ex_date);
-  if (!bar?.reference_price) return isExDate ? null : previousClose;
-  if (bar.reference_price !== bar.close) return bar.reference_price;
+function findReferencePrice(facts: TradingDayFacts, exDatePrices: DayPrices | null): number | null {
+  const { action, bar, feedReference, previousClose } = facts;
+  if (feedReference) return feedReference;
+  if (bar?.reference_price && bar.reference_price !== bar.close) return bar.reference_price;
+  if (action || bar?.is_ex_date) return exDatePrices?.reference_price ?? null;
+  if (!bar?.reference_price) return previousClose ?? null;
 
-  // Some reports publish a change of 0 on an ex-date, without a flag.
-  const isUnchanged = !isExDate && (previousClose ?? bar.close) === bar.close;
-  return isUnchanged ? bar.close : null;
+  // A published change of 0 from a different close is an ex-date that the report did not flag.
+  return !previousClose || previousClose === bar.close ? bar.close : null;
 }

@@ -129,3 +129,27 @@ export interface MarketRecords {
 }
 
 export type MarketTableName = keyof MarketRecords;
+
+export type MarketRow = Partial<Record<string, string | number | boolean | null>>;
+
+export const KEY_COLUMNS: Record<MarketTableName, string[]> = {
+  instruments: ['symbol'],
+  market_closures: ['market', 'date'],
+  daily_bars: ['symbol', 'date'],
+  intraday_bars: ['symbol', 'ts'],
+  corporate_actions: ['symbol', 'ex_date'],
+  ratios: ['symbol', 'date'],
+  institutional_trades: ['symbol', 'date'],
+  margin_balances: ['symbol', 'date'],
+  foreign_holdings: ['symbol', 'date'],
+  monthly_revenue: ['symbol', 'month'],
+  statements: ['symbol', 'year', 'quarter'],
+  market_events: ['symbol', 'type', 'date'],
+  etf_facts: ['symbol'],
+  etf_navs: ['symbol', 'date'],
+  etf_holdings: ['etf_symbol', 'symbol'],
+};
+
+export function listTables(records: MarketRecords): [MarketTableName, MarketRow[]][] {
+  return Object.entries(records) as [MarketTableName, MarketRow[]][];
+}

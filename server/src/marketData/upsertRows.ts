@@ -1,14 +1,7 @@
 import { pipeline } from 'node:stream/promises';
 import pg from 'pg';
 import { from as copyFrom } from 'pg-copy-streams';
-import type { MarketTableName } from './marketRecords';
-
-export type Row = Partial<Record<string, string | number | boolean | null>>;
-
-interface TableColumns {
-  keyColumns: string[];
-  valueColumns: string[];
-}
+import { KEY_COLUMNS, type MarketRow, type MarketTableName } from './marketRecords';
 
 const UNIQUE_VIOLATION_CODE = '23505';
 const COPY_CHUNK_LENGTH = 65_536;
@@ -20,11 +13,11 @@ const COPY_CHUNK_LENGTH = 65_536;
 export async function upsertRows(
   client: pg.PoolClient,
   tableName: MarketTableName,
-  rows: readonly Row[],
+  rows: readonly MarketRow[],
   precedence: number,
 ): Promise<void> {
-  const tableColumns = await selectTableColumns(client, tableName);
-  const columns = [...tableColumns.keyColumns, ...tableColumns.valueColumns];
+  const valueColumns = await selectValueColumns(client, tableName);
+  const columns = [...KEY_COLUMNS[tableName], ...valueColumns];
   const copyRows = (targetName: string) =>
     pipeline(
       formatCsvChunks(rows, columns, precedence),
@@ -40,28 +33,19 @@ export async function upsertRows(
     await client.query('ROLLBACK TO before_copy');
     await client.query(`CREATE TEMPORARY TABLE incoming_rows (LIKE ${tableName})`);
     await copyRows('incoming_rows');
-    await client.query(createMergeStatement(tableName, tableColumns));
+    await client.query(createMergeStatement(tableName, valueColumns));
     await client.query('DROP TABLE incoming_rows');
   }
   await client.query('RELEASE before_copy');
 }
 
-async function selectTableColumns(client: pg.PoolClient, tableName: string): Promise<TableColumns> {
-  const { rows } = await client.query<{ name: string; is_key: boolean }>(
-    `SELECT attname AS name, attnum = ANY (indkey) AS is_key
-     FROM pg_attribute JOIN pg_index ON indrelid = attrelid AND indisprimary
-     WHERE attrelid = $1::regclass AND attnum > 0 AND NOT attisdropped
-       AND attname NOT IN ('precedence', 'column_precedences')
-     ORDER BY attnum`,
-    [tableName],
-  );
-  return {
-    keyColumns: rows.filter((column) => column.is_key).map((column) => column.name),
-    valueColumns: rows.filter((column) => !column.is_key).map((column) => column.name),
-  };
+async function selectValueColumns(client: pg.PoolClient, tableName: MarketTableName) {
+  const { fields } = await client.query(`SELECT * FROM ${tableName} LIMIT 0`);
+  const otherColumns = [...KEY_COLUMNS[tableName], 'precedence', 'column_precedences'];
+  return fields.map((field) => field.name).filter((name) => !otherColumns.includes(name));
 }
 
-function* formatCsvChunks(rows: readonly Row[], columns: string[], precedence: number) {
+function* formatCsvChunks(rows: readonly MarketRow[], columns: string[], precedence: number) {
   let chunk = '';
   for (const row of rows) {
     for (const column of columns) {
@@ -77,9 +61,9 @@ function* formatCsvChunks(rows: readonly Row[], columns: string[], precedence: n
   yield chunk;
 }
 
-function createMergeStatement(tableName: string, { keyColumns, valueColumns }: TableColumns) {
+function createMergeStatement(tableName: MarketTableName, valueColumns: string[]): string {
   const insertion = `INSERT INTO ${tableName} AS stored SELECT * FROM incoming_rows
-    ON CONFLICT (${keyColumns.join()})`;
+    ON CONFLICT (${KEY_COLUMNS[tableName].join()})`;
   if (valueColumns.length === 0) return `${insertion} DO NOTHING`;
 
   const merges = valueColumns.map((column, index) => {

@@ -1,16 +1,35 @@
+import type { Tick } from '@hongpan/core/quotes/tickSchemas';
 import type pg from 'pg';
 import type { Clock } from '../clock';
 import { runInTransaction } from '../database/pool';
+import { selectTradingCalendar } from '../markets/marketStatusCache';
+import { ingestTicks } from '../quotes/ingestTicks';
+import { lockMarketData } from '../quotes/lockMarketData';
 import { refreshClosingQuotes, selectAffectedSymbols } from '../quotes/refreshClosingQuotes';
+import type { TickObserver } from '../quotes/tickObserver';
 import { publishMarketDataChange } from './marketDataState';
-import type { MarketRecords, MarketTableName } from './marketRecords';
-import { deleteSampleData, lockSampleData } from './sampleDataGuards';
+import { listTables, type MarketRecords } from './marketRecords';
 import { calculatePrecedence, type Source } from './sourcePrecedence';
-import { upsertRows, type Row } from './upsertRows';
+import { upsertRows } from './upsertRows';
+
+const ROWS_PER_BATCH = 100_000;
 
 export interface WriteContext {
   pool: pg.Pool;
   clock: Clock;
+  /** Receive the new prices of the clock's latest trading day, and none of an earlier day. */
+  tickObservers?: readonly TickObserver[];
+}
+
+export interface WriteOptions {
+  /** The day that the source reports on; see `calculatePrecedence`. */
+  reportDate?: string;
+  /** Records that the source only implies, which get the lowest precedence. */
+  inferredRecords?: MarketRecords;
+  /** The prices of an unfinished Taiwan session on `reportDate`. */
+  ticks?: Tick[];
+  /** Receives the fraction of `records` that has been written. */
+  onProgress?: (fraction: number) => void;
 }
 
 /**
@@ -18,22 +37,56 @@ export interface WriteContext {
  * Real records first delete the sample data. Sample records are dropped if real data is stored.
  */
 export async function writeMarketRecords(
-  { pool, clock }: WriteContext,
+  { pool, clock, tickObservers = [] }: WriteContext,
   records: MarketRecords,
   source: Source,
+  { reportDate, inferredRecords = {}, ticks = [], onProgress }: WriteOptions = {},
 ): Promise<void> {
+  const origin = source === 'sample' ? 'sample' : 'real';
   await runInTransaction(pool, async (client) => {
-    // Writers take turns, because two that update the same rows could deadlock.
-    await client.query("SELECT pg_advisory_xact_lock(hashtext('write_market_records'))");
-    if (source !== 'sample') await deleteSampleData(client);
-    else if (!(await lockSampleData(client))) return;
+    if (!(await lockMarketData(client, origin))) return;
 
-    for (const [tableName, rows] of Object.entries(records) as [MarketTableName, Row[]][]) {
-      if (rows.length > 0) await upsertRows(client, tableName, rows, calculatePrecedence(source));
+    await deleteEarlierHoldings(client, records);
+    await upsertRecords(client, inferredRecords, calculatePrecedence('inferred'));
+    await upsertRecords(client, records, calculatePrecedence(source, reportDate), onProgress);
+
+    if (ticks.length > 0) {
+      const calendar = await selectTradingCalendar(client);
+      const isCurrent = reportDate === calendar.getLatestTradingDate('TWSE', clock.getTime());
+      await ingestTicks(client, ticks, {
+        origin,
+        clock,
+        observers: isCurrent ? tickObservers : [],
+      });
     }
-    const origin = source === 'sample' ? 'sample' : 'real';
     const symbols = await selectAffectedSymbols(client, records);
-    await refreshClosingQuotes(client, symbols, { origin, clock, observers: [] });
+    await refreshClosingQuotes(client, symbols, { origin, clock, observers: tickObservers });
     await publishMarketDataChange(client, origin);
   });
+}
+
+/** A fund's holdings are one list, which a new list replaces whole. */
+async function deleteEarlierHoldings(client: pg.PoolClient, records: MarketRecords): Promise<void> {
+  if (!records.etf_holdings) return;
+  const etfSymbols = new Set(records.etf_holdings.map((holding) => holding.etf_symbol));
+  await client.query('DELETE FROM etf_holdings WHERE etf_symbol = ANY ($1)', [[...etfSymbols]]);
+}
+
+async function upsertRecords(
+  client: pg.PoolClient,
+  records: MarketRecords,
+  precedence: number,
+  onProgress?: (fraction: number) => void,
+): Promise<void> {
+  const tables = listTables(records);
+  const totalRowCount = tables.reduce((sum, [, rows]) => sum + rows.length, 0);
+  let writtenRowCount = 0;
+  for (const [tableName, rows] of tables) {
+    for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_BATCH) {
+      const batch = rows.slice(startIndex, startIndex + ROWS_PER_BATCH);
+      await upsertRows(client, tableName, batch, precedence);
+      writtenRowCount += batch.length;
+      onProgress?.(writtenRowCount / totalRowCount);
+    }
+  }
 }

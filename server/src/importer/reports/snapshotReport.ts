@@ -1,0 +1,71 @@
+import { BOARD_INDEX_SYMBOLS } from '@hongpan/core/markets/marketSchemas';
+import { truncateToMinute } from '../../bars/mergeBars';
+import { createTaiwanInstrument } from '../inferInstrument';
+import * as column from './columns';
+import { normalizeLimits } from './publishedPrices';
+import { defineReport, SkippedRow, type Column } from './report';
+
+const SHARES_PER_LOT = 1000;
+
+const INDEX_SYMBOLS = new Map([
+  ['t00', BOARD_INDEX_SYMBOLS.listed],
+  ['o00', BOARD_INDEX_SYMBOLS.otc],
+]);
+
+const code = column.symbol('c');
+
+const time: Column<number> = {
+  headers: ['tlong'],
+  expectation: 'a time in epoch milliseconds',
+  parseCell: (cell) => (/^\d{13}$/.test(cell) ? Number(cell) : undefined),
+};
+
+export const snapshotReport = defineReport({
+  name: 'Intraday snapshot',
+  source: 'snapshot',
+  columns: {
+    symbol: { ...code, parseCell: (cell) => INDEX_SYMBOLS.get(cell) ?? code.parseCell(cell) },
+    name: column.nonEmpty(column.text('n')),
+    exchange: column.oneOf(['tse', 'otc'], 'ex'),
+    date: column.date('d'),
+    time,
+    currentPrice: column.positive('z'),
+    lastTradePrice: column.optional(column.positive('trade.z')),
+    reference_price: column.positive('y'),
+    open: column.optional(column.positive('o')),
+    high: column.optional(column.positive('h')),
+    low: column.optional(column.positive('l')),
+    upper_limit: column.optional(column.positive('u')),
+    lower_limit: column.optional(column.positive('w')),
+    lotCount: column.optional(column.count('v')),
+  },
+  createRecords: (row) => {
+    const last = row.currentPrice ?? row.lastTradePrice;
+    if (last === null) return new SkippedRow('no trade');
+
+    const { symbol, date, open, high, low, reference_price } = row;
+    const volume = row.lotCount === null ? null : row.lotCount * SHARES_PER_LOT;
+    const dayFigures = { symbol, open, high, low, volume, reference_price };
+    const market = row.exchange === 'otc' ? 'TPEX' : 'TWSE';
+    const minute = new Date(truncateToMinute(row.time)).toISOString();
+    return {
+      instruments: symbol.startsWith('^') ? [] : [createTaiwanInstrument(symbol, row.name, market)],
+      ticks: [
+        { ...dayFigures, ...normalizeLimits(row), last, ts: new Date(row.time).toISOString() },
+      ],
+      // A tick older than the stored quote is dropped, so the bars are written separately.
+      daily_bars: [{ ...dayFigures, date, close: last }],
+      intraday_bars: [
+        {
+          symbol,
+          ts: minute,
+          open: last,
+          high: last,
+          low: last,
+          close: last,
+          cumulative_volume: volume,
+        },
+      ],
+    };
+  },
+});
