@@ -20,6 +20,6 @@ await runEntryPoint(async () => {
   for (const event of ['SIGINT', 'SIGTERM', 'disconnect']) {
     process.once(event, () => void server.stop());
   }
-  if (process.send) process.send(server.url);
-  else console.log(`The Hongpan dev API is listening at ${server.url}`);
+  process.send?.(server.url);
+  console.log(`The Hongpan dev API is listening at ${server.url}`);
 });

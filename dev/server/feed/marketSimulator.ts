@@ -96,10 +96,11 @@ export class MarketSimulator {
 
     const quote = this.sources.findQuote(symbol);
     if (!quote) return undefined;
+    const previousClose = currentWalk?.lastPrice ?? quote.last;
     const start =
       quote.trading_date === date
         ? resumeSession(quote)
-        : openSession(instrument, quote, date, this.sources.findAction(symbol, date));
+        : openSession(instrument, date, previousClose, this.sources.findAction(symbol, date));
     const walk = new PriceWalk(instrument, start);
     this.walksBySymbol.set(symbol, walk);
     return walk;

@@ -26,6 +26,8 @@ export interface WalkStart {
 
 /** One instrument's mean-reverting random walk through one session. */
 export class PriceWalk {
+  /** The price of the latest tick, which may not be stored yet. */
+  lastPrice: number;
   private readonly state: WalkStart;
   private readonly random: Random;
 
@@ -33,6 +35,7 @@ export class PriceWalk {
     private readonly instrument: SampleInstrument,
     start: WalkStart,
   ) {
+    this.lastPrice = start.price;
     this.state = { ...start };
     this.random = createRandom(`walk ${instrument.symbol} ${start.time}`);
   }
@@ -73,6 +76,7 @@ export class PriceWalk {
 
   private recordTick(last: number, time: number): Tick {
     const { instrument, state } = this;
+    this.lastPrice = last;
     state.time = Math.max(state.time, time);
     return {
       symbol: instrument.symbol,

@@ -36,21 +36,21 @@ export function resumeSession(quote: Quote): WalkStart {
   };
 }
 
-/** Opens the session of `tradingDate`, with `quote` as the previous close. */
+/** Opens the session of `tradingDate`. `action` is the one whose ex-date is that day. */
 export function openSession(
   instrument: SampleInstrument,
-  quote: Quote,
   tradingDate: string,
+  previousClose: number,
   action: ExDateTerms | undefined,
 ): WalkStart {
-  const dayPrices = calculateDayPrices(instrument, { previousClose: quote.last, action });
-  const referencePrice = dayPrices.reference_price ?? quote.last;
+  const dayPrices = calculateDayPrices(instrument, { previousClose, action });
+  const referencePrice = dayPrices.reference_price ?? previousClose;
   return {
     tradingDate,
     referencePrice,
     price: referencePrice,
     meanPrice: referencePrice * Math.exp(getDayReturn(instrument.symbol, tradingDate)),
-    volume: quote.volume === null ? null : 0,
+    volume: instrument.shareCount > 0 ? 0 : null,
     time: getTradingSession(instrument.market, tradingDate).openTime,
   };
 }

@@ -34,7 +34,9 @@ function generateDailyFactor(factorKey: string, dailyDeviations: number[]): Path
   let deviation = 0;
   for (const dailyDeviation of dailyDeviations.toReversed()) {
     path.push(deviation - dailyTrend * path.length);
-    deviation = deviation * DAILY_PERSISTENCE + random.drawNormal(dailyDeviation);
+    // A random scale gives fat tails: most days are quiet and a few move far. Its mean square is 1.
+    const scale = 0.7 * random.drawMultiplier(0.6);
+    deviation = deviation * DAILY_PERSISTENCE + random.drawNormal(dailyDeviation * scale);
   }
   return path.reverse();
 }
