@@ -27,11 +27,10 @@ export function registerControlRoutes(
   const { http, marketStatus, quotes } = context;
 
   function getStatus() {
-    const isSample = marketStatus.dataState.origin === 'sample';
     return {
       time: new Date(clock.getTime()).toISOString(),
-      is_sample: isSample,
-      paused: feed.isPaused || !isSample,
+      is_sample: marketStatus.dataState.origin === 'sample',
+      paused: feed.isPaused,
     };
   }
 

@@ -1,5 +1,6 @@
 import { ConfigurationError } from '@hongpan/server/configurationError';
 import { connectPool } from '@hongpan/server/database/pool';
+import { randomBytes } from 'node:crypto';
 import pg from 'pg';
 
 const UNDEFINED_DATABASE_CODE = '3D000';
@@ -12,6 +13,11 @@ export function replaceDatabaseName(databaseUrl: string, databaseName: string): 
   const url = new URL(databaseUrl);
   url.pathname = databaseName;
   return url.href;
+}
+
+/** Returns an unused database address on the configured PostgreSQL server. */
+export function generateTestDatabaseUrl(): string {
+  return replaceDatabaseName(getDatabaseUrl(), `hongpan_test_${randomBytes(6).toString('hex')}`);
 }
 
 function getDatabaseIdentifier(databaseUrl: string): string {

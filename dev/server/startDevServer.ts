@@ -24,8 +24,6 @@ export interface DevServerOptions {
   host: string;
   /** 0 selects a free port. */
   port: number;
-  /** The bearer token of POST /feed/quotes. Defaults to FEED_TOKEN, or else to a random token. */
-  feedToken?: string;
   isFeedPaused?: boolean;
 }
 
@@ -64,7 +62,7 @@ function subscribeToRealData(context: ServerContext, listener: () => void): void
 /** Starts the API with the stand-ins. Real data turns the fake feed and the dev clock off. */
 export async function startDevServer(options: DevServerOptions): Promise<DevServer> {
   const { databaseUrl, host, port, isFeedPaused = false } = options;
-  const feedToken = options.feedToken || process.env.FEED_TOKEN || randomBytes(16).toString('hex');
+  const feedToken = process.env.FEED_TOKEN || randomBytes(16).toString('hex');
   const { clock, hasRealData } = await prepareDatabase(databaseUrl);
   const httpFeed = createHttpFeed(feedToken);
   const fakeFeed = new FakeFeed(isFeedPaused);

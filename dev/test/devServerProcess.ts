@@ -1,10 +1,9 @@
 // Jest loads this file as CommonJS, so it can use neither import.meta nor an ESM-only package.
 import { fork } from 'node:child_process';
-import { randomBytes } from 'node:crypto';
 import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
-import { dropDatabase, getDatabaseUrl, replaceDatabaseName } from '../server/devDatabase';
+import { dropDatabase, generateTestDatabaseUrl } from '../server/devDatabase';
 
 function resolveEntryPath() {
   return createRequire(join(process.cwd(), 'package.json')).resolve('@hongpan/dev/server/main');
@@ -12,8 +11,7 @@ function resolveEntryPath() {
 
 /** Starts the dev API on a new database and a free port. `stop` ends it and drops the database. */
 export async function startDevServerProcess({ isFeedPaused = false } = {}) {
-  const databaseName = `hongpan_test_${randomBytes(6).toString('hex')}`;
-  const databaseUrl = replaceDatabaseName(getDatabaseUrl(), databaseName);
+  const databaseUrl = generateTestDatabaseUrl();
   const child = fork(resolveEntryPath(), isFeedPaused ? ['--pause-feed'] : [], {
     execArgv: ['--import', 'tsx'],
     env: { ...process.env, DATABASE_URL: databaseUrl, HOST: '127.0.0.1', PORT: '0' },

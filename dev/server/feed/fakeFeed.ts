@@ -47,6 +47,7 @@ export class FakeFeed implements MarketFeed {
   stop(): void {
     clearTimeout(this.batchTimer);
     this.connection = null;
+    this.paused = true;
   }
 
   /** After pausing resolves, no quote changes until a price is set or the feed resumes. */

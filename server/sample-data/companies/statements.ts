@@ -26,13 +26,16 @@ function drawProportions({ symbol, style }: SampleStock) {
 type Proportions = ReturnType<typeof drawProportions>;
 
 const DAYS_PER_QUARTER = 91;
+const MIN_GROSS_MARGIN = 0.03;
+// Cash, receivables and inventory then add up to less than current assets.
 const MAX_SHARE_OF_CURRENT_ASSETS = 0.27;
 
 function calculateOperatingFlows(proportions: Proportions, revenue: number, netIncome: number) {
   const operatingIncome = netIncome * proportions.operatingToNetIncome;
+  const grossProfit = operatingIncome + revenue * proportions.expensesToRevenue;
   const depreciation = revenue * proportions.depreciationToRevenue;
   return {
-    gross_profit: Math.round(operatingIncome + revenue * proportions.expensesToRevenue),
+    gross_profit: Math.round(Math.max(grossProfit, revenue * MIN_GROSS_MARGIN)),
     operating_income: Math.round(operatingIncome),
     operating_cash_flow: Math.round(netIncome + depreciation),
     capital_expenditure: Math.round(depreciation * proportions.investmentToDepreciation),

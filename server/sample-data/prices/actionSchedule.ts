@@ -67,8 +67,8 @@ function scheduleStockDividends(stock: SampleStock, timeline: Timeline): Schedul
   if (payoutsPerYear > 1) return schedulePayouts(`${year}-03-16`);
 
   // Some ex-dates surround today, so that the calendar has both kinds in any season.
-  if (random.drawBoolean(0.15)) {
-    const hasStockDividend = random.drawBoolean(0.3);
+  if (random.drawBoolean(0.2)) {
+    const hasStockDividend = random.drawBoolean(0.4);
     return schedulePayouts(random.drawDate(today, -20, 45)).map((action) =>
       hasStockDividend && action.exDate > today ? { ...action, shareRatio } : action,
     );
