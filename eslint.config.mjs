@@ -46,7 +46,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['**/*.{ts,tsx,mts,js,mjs}'],
+    files: ['**/*.{ts,tsx,mts,cjs,mjs}'],
     extends: [typescriptEslint.configs.strict],
     rules: {
       eqeqeq: 'error',
@@ -63,7 +63,7 @@ export default defineConfig(
     languageOptions: { parserOptions: { projectService: true } },
   },
   {
-    files: ['**/*.js'],
+    files: ['**/*.cjs'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   restrictImports('core', [

@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-// Vitest runs every `.test.ts` file. Screen tests (`.test.tsx`) run under Jest: see mobile/jest.config.js.
+// Vitest runs every `.test.ts` file. Screen tests (`.test.tsx`) run under Jest: see mobile/jest.config.cjs.
 export default defineConfig({
   test: {
     include: ['{core,server,mobile,dev,bench}/**/*.test.ts'],

@@ -1,0 +1,16 @@
+import type { ExpoConfig } from 'expo/config';
+
+const config: ExpoConfig = {
+  name: 'Hongpan',
+  slug: 'hongpan',
+  version: '1.0.0',
+  scheme: 'hongpan',
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  ios: { bundleIdentifier: 'tw.hongpan.app' },
+  android: { package: 'tw.hongpan.app' },
+  extra: { apiUrl: process.env.HONGPAN_API_URL },
+};
+
+export default config;

@@ -1,0 +1,32 @@
+// These packages publish syntax that Node cannot load without Babel.
+const UNTRANSPILED_PACKAGES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  '@shopify/flash-list',
+  'lucide-react-native',
+];
+
+function createProject(platform) {
+  // Watch plugins are a global option, which Jest rejects inside a project.
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  return {
+    ...preset,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/test/nodeNetworkEnvironment.cjs',
+    transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
+  };
+}
+
+module.exports = {
+  projects: [createProject('ios'), createProject('android')],
+  globalSetup: '<rootDir>/test/startServers.ts',
+  globalTeardown: '<rootDir>/test/stopServers.ts',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+};

@@ -1,0 +1,40 @@
+import type { PriceSeries } from './priceSeries';
+
+/** Keeps the line and the crosshair's dot inside the plot. */
+const PLOT_INSET = 5;
+
+/** Leaves room for a price label above the highest point and below the lowest. */
+export const LABEL_HEIGHT = 20;
+
+export interface ChartScale {
+  width: number;
+  height: number;
+  minPrice: number;
+  maxPrice: number;
+  slotWidth: number;
+  getX: (slot: number) => number;
+  /** Measured from the top of the plot. */
+  getY: (price: number) => number;
+}
+
+/** Fits the prices and the reference price into a plot. A single or constant value is centered. */
+export function createChartScale(series: PriceSeries, width: number, height: number): ChartScale {
+  const prices = series.points.map((point) => point.price);
+  if (series.referencePrice !== null) prices.push(series.referencePrice);
+  const minPrice = Math.min(...prices);
+  const maxPrice = Math.max(...prices);
+  const slotWidth = (width - 2 * PLOT_INSET) / Math.max(series.lastSlot, 1);
+
+  function getX(slot: number): number {
+    return series.lastSlot === 0 ? width / 2 : PLOT_INSET + slot * slotWidth;
+  }
+
+  function getY(price: number): number {
+    if (maxPrice === minPrice) return height / 2;
+    return (
+      LABEL_HEIGHT + ((maxPrice - price) / (maxPrice - minPrice)) * (height - 2 * LABEL_HEIGHT)
+    );
+  }
+
+  return { width, height, minPrice, maxPrice, slotWidth, getX, getY };
+}

@@ -1,0 +1,59 @@
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
+import { getTickSize } from '@hongpan/core/markets/tickSizes';
+import type { Language } from '../i18n/defineMessages';
+import { formatLargeAmount, formatNumber, MISSING_VALUE, type OptionalNumber } from './numbers';
+
+export type PricedInstrument = Pick<Instrument, 'symbol' | 'kind' | 'market'>;
+
+const SHARES_PER_LOT = 1_000;
+
+const VOLUME_UNITS: Record<Language, { lots: string; shares: string }> = {
+  en: { lots: 'lots', shares: 'sh' },
+  'zh-TW': { lots: '張', shares: '股' },
+};
+
+/** Returns the number of decimals that shows `digitCount` significant digits of `value`. */
+function countDecimals(value: number, digitCount: number): number {
+  return Math.max(0, digitCount - 1 - Math.floor(Math.log10(Math.abs(value) || 1)));
+}
+
+function getDecimalRange(price: number, instrument: PricedInstrument): [min: number, max: number] {
+  if (instrument.kind === 'fx') {
+    const decimals = Math.max(2, countDecimals(price, price < 1 ? 4 : 5));
+    return [decimals, decimals];
+  }
+  if (isTaiwanMarket(instrument.market) && instrument.kind !== 'index') {
+    return [countDecimals(getTickSize(instrument.symbol, price), 1), 2];
+  }
+  return [2, Math.max(2, countDecimals(price, 4))];
+}
+
+export function formatPrice(price: OptionalNumber, instrument: PricedInstrument): string {
+  return formatNumber(price, ...getDecimalRange(price ?? 0, instrument));
+}
+
+/** Formats `change` with an arrow and the precision of `price`: `▼40`, `▲0.15`. */
+export function formatPriceChange(
+  change: OptionalNumber,
+  price: OptionalNumber,
+  instrument: PricedInstrument,
+): string {
+  const decimalRange = getDecimalRange(price ?? 0, instrument);
+  if (!change) return formatNumber(change, ...decimalRange);
+  return (change > 0 ? '▲' : '▼') + formatNumber(Math.abs(change), ...decimalRange);
+}
+
+/** Taiwan counts volume in whole lots, and other markets in shares. */
+export function formatVolume(
+  shareCount: OptionalNumber,
+  instrument: PricedInstrument,
+  language: Language,
+): string {
+  if (typeof shareCount !== 'number') return MISSING_VALUE;
+  if (!isTaiwanMarket(instrument.market)) return formatLargeAmount(shareCount, language);
+
+  const units = VOLUME_UNITS[language];
+  const lotCount = Math.floor(shareCount / SHARES_PER_LOT);
+  return lotCount > 0 ? `${formatNumber(lotCount)} ${units.lots}` : `${shareCount} ${units.shares}`;
+}

@@ -1,0 +1,85 @@
+import { getSectorNames } from '@hongpan/core/markets/sectors';
+import { NavigationContainer } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useTranslation } from 'react-i18next';
+import { getDisplayName } from '../format/names';
+import { useLanguage } from '../i18n/useLanguage';
+import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { RankingsScreen } from '../screens/market/RankingsScreen';
+import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
+import { SectorsScreen } from '../screens/market/SectorsScreen';
+import { SearchScreen } from '../screens/search/SearchScreen';
+import { StockDetailScreen } from '../screens/stockDetail/StockDetailScreen';
+import { LINKING_OPTIONS } from './linking';
+import type { StackRoutes } from './routes';
+import { renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
+import { SearchButton } from './SearchButton';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export function RootNavigator() {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const theme = useNavigationTheme();
+
+  return (
+    <NavigationContainer theme={theme} linking={LINKING_OPTIONS}>
+      <Stack.Navigator
+        screenOptions={{
+          headerBackButtonDisplayMode: 'minimal',
+          headerTintColor: theme.colors.text,
+          headerTitleStyle: { fontSize: 16, fontWeight: '700' },
+        }}
+      >
+        <Stack.Screen
+          name="Tabs"
+          component={TabNavigator}
+          options={{ headerShown: false, title: t('common.appName') }}
+        />
+
+        <Stack.Group screenLayout={renderMarketDataLayout}>
+          <Stack.Screen
+            name="Rankings"
+            component={RankingsScreen}
+            options={{ title: t('market.rankings') }}
+          />
+          <Stack.Screen
+            name="SectorQuotes"
+            component={SectorQuotesScreen}
+            options={({ route }) => ({
+              title: getDisplayName(getSectorNames(route.params.sector), language),
+            })}
+          />
+          <Stack.Screen
+            name="Sectors"
+            component={SectorsScreen}
+            options={{ title: t('market.sectors') }}
+          />
+          <Stack.Screen
+            name="StockDetail"
+            component={StockDetailScreen}
+            options={({ route }) => ({
+              title: route.params.symbol,
+              headerRight: () => <SearchButton />,
+            })}
+          />
+        </Stack.Group>
+
+        <Stack.Group screenLayout={renderPlainLayout}>
+          <Stack.Screen
+            name="Disclaimer"
+            component={DisclaimerScreen}
+            options={{ title: t('disclaimer.title') }}
+          />
+          <Stack.Screen
+            name="Search"
+            component={SearchScreen}
+            options={{ headerShown: false, title: t('search.title') }}
+          />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

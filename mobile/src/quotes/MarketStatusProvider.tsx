@@ -1,0 +1,50 @@
+import { marketsReplySchema } from '@hongpan/core/markets/marketSchemas';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
+import { createQueryOptions } from '../api/useApiQuery';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { MarketStatusContext } from './useMarketStatus';
+
+const MINUTE_MS = 60_000;
+
+/** Polls the markets' states, and reloads market data when the server's copy is replaced. */
+export function MarketStatusProvider({ children }: PropsWithChildren) {
+  const { apiClient, queryClient, quoteStore, quoteSubscriptions } = useRuntime();
+  const { data: markets, dataUpdatedAt } = useQuery(
+    createQueryOptions(
+      apiClient,
+      { path: '/markets', replySchema: marketsReplySchema },
+      { refetchInterval: 15_000, staleTime: 0, isPersisted: true },
+    ),
+  );
+
+  const { data_version: dataVersion, is_sample: isSample, items } = markets ?? {};
+  const previousDataVersion = useRef(dataVersion);
+  useEffect(() => {
+    if (isSample === undefined) return;
+    const wasSampleReplaced = quoteStore.getState().isSample && !isSample;
+    const wasImported = (previousDataVersion.current ?? dataVersion) !== dataVersion;
+    previousDataVersion.current = dataVersion;
+
+    quoteStore.setState({ isSample });
+    if (wasSampleReplaced) {
+      quoteStore.setState({ quotes: {} });
+      queryClient.removeQueries({ type: 'inactive' });
+    }
+    if (wasSampleReplaced || wasImported) {
+      quoteSubscriptions.reloadSymbols();
+      void queryClient.invalidateQueries();
+    }
+  }, [dataVersion, isSample, queryClient, quoteStore, quoteSubscriptions]);
+
+  // Rounded to minutes, so that network latency does not re-render every consumer on each poll.
+  const clockOffsetMinutes = markets
+    ? Math.round((Date.parse(markets.server_time) - dataUpdatedAt) / MINUTE_MS)
+    : 0;
+  const marketStatus = useMemo(
+    () => ({ items: items ?? [], clockOffsetMs: clockOffsetMinutes * MINUTE_MS }),
+    [items, clockOffsetMinutes],
+  );
+
+  return <MarketStatusContext value={marketStatus}>{children}</MarketStatusContext>;
+}

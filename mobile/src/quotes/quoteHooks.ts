@@ -1,0 +1,41 @@
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { getDirectionColor, type ColorName } from '../theme/colors';
+import type { QuoteState } from './quoteStore';
+
+export function useQuoteStore<Selection>(selector: (state: QuoteState) => Selection): Selection {
+  return useStore(useRuntime().quoteStore, selector);
+}
+
+/** Keeps `symbols` live while the screen has focus. A list calls it once for all of its rows. */
+export function useQuoteSubscription(symbols: readonly string[]): void {
+  const { quoteSubscriptions } = useRuntime();
+  // A string compares by value, so a new or reordered array does not resubscribe.
+  const symbolsKey = [...symbols].sort().join(',');
+
+  useFocusEffect(
+    useCallback(() => {
+      if (symbolsKey) return quoteSubscriptions.subscribeToSymbols(symbolsKey.split(','));
+    }, [quoteSubscriptions, symbolsKey]),
+  );
+}
+
+/** Re-renders on each tick of `symbol`, so call it in the smallest component that shows it. */
+export function useQuote(symbol: string): Quote | undefined {
+  return useQuoteStore((state) => state.quotes[symbol]);
+}
+
+/** Returns undefined until a subscription to `symbol` has loaded its instrument. */
+export function useInstrument(symbol: string): Instrument | undefined {
+  return useQuoteStore((state) => state.instruments[symbol]);
+}
+
+/** Returns the direction color of `change` while quotes are live, and grey otherwise. */
+export function useLiveColor(change: number | null | undefined): ColorName {
+  const isLive = useQuoteStore((state) => state.connection === 'live');
+  return isLive ? getDirectionColor(change) : 'textHint';
+}

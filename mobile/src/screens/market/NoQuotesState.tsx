@@ -1,0 +1,10 @@
+import ChartLine from 'lucide-react-native/icons/chart-line';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../components/EmptyState';
+
+export function NoQuotesState() {
+  const { t } = useTranslation();
+  return (
+    <EmptyState icon={ChartLine} title={t('market.emptyTitle')} hint={t('market.emptyHint')} />
+  );
+}

@@ -1,0 +1,32 @@
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { OverviewTab } from './OverviewTab';
+
+/** Each tab's content, by the key of its label. */
+const TAB_COMPONENTS = {
+  'stockDetail.overview': OverviewTab,
+};
+type TabKey = keyof typeof TAB_COMPONENTS;
+
+export function DetailTabs({ instrument }: { instrument: Instrument }) {
+  const { t } = useTranslation();
+  const tabKeys: TabKey[] = ['stockDetail.overview'];
+  const [selectedKey, setSelectedKey] = useState<TabKey>('stockDetail.overview');
+  const SelectedTab = TAB_COMPONENTS[selectedKey];
+
+  return (
+    <>
+      {tabKeys.length > 1 && (
+        <UnderlineTabs
+          options={tabKeys}
+          selectedOption={selectedKey}
+          getLabel={(key) => t(key)}
+          onSelect={setSelectedKey}
+        />
+      )}
+      <SelectedTab instrument={instrument} />
+    </>
+  );
+}

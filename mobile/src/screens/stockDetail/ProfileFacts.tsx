@@ -1,0 +1,49 @@
+import type { InstrumentProfile } from '@hongpan/core/instruments/instrumentSchemas';
+import { useTranslation } from 'react-i18next';
+import { KeyValueRow } from '../../components/KeyValueRow';
+import { formatLargeAmount } from '../../format/numbers';
+import { formatPrice } from '../../format/prices';
+import { formatDate } from '../../format/times';
+import { useLanguage } from '../../i18n/useLanguage';
+import { useQuote } from '../../quotes/quoteHooks';
+
+export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const quote = useQuote(profile.symbol);
+  const { full_name, listed_on, issued_shares } = profile;
+
+  return (
+    <>
+      {full_name !== null && (
+        <KeyValueRow variant="body" label={t('stockDetail.fullName')} value={full_name} />
+      )}
+      <KeyValueRow
+        label={t('stockDetail.high52Week')}
+        value={formatPrice(profile.high_52w, profile)}
+      />
+      <KeyValueRow
+        label={t('stockDetail.low52Week')}
+        value={formatPrice(profile.low_52w, profile)}
+      />
+      {issued_shares !== null && (
+        <>
+          <KeyValueRow
+            label={t('stockDetail.marketCap')}
+            value={formatLargeAmount(quote && quote.last * issued_shares, language)}
+          />
+          <KeyValueRow
+            label={t('stockDetail.issuedShares')}
+            value={formatLargeAmount(issued_shares, language)}
+          />
+        </>
+      )}
+      {listed_on !== null && (
+        <KeyValueRow label={t('stockDetail.listedOn')} value={formatDate(listed_on)} />
+      )}
+      {profile.kind !== 'index' && (
+        <KeyValueRow label={t('stockDetail.currency')} value={profile.currency} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useTranslation } from 'react-i18next';
+import { hasErrorCode } from '../../api/apiError';
+import { useInstrumentProfile } from '../../api/useInstrumentProfile';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { RangePriceChart } from '../../components/priceChart/RangePriceChart';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SkeletonRows } from '../../components/Skeleton';
+import type { ScreenProps } from '../../navigation/routes';
+import { useInstrument, useQuoteSubscription } from '../../quotes/quoteHooks';
+import { DetailTabs } from './DetailTabs';
+import { InstrumentHeader } from './InstrumentHeader';
+
+export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetail'>) {
+  const { t } = useTranslation();
+  const { symbol } = route.params;
+  useQuoteSubscription([symbol]);
+  const { data: profile, error, refetch } = useInstrumentProfile(symbol);
+  const instrument = useInstrument(symbol) ?? profile;
+
+  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request')) {
+    return (
+      <EmptyState
+        icon={SearchX}
+        title={t('stockDetail.unknownTitle', { symbol })}
+        hint={t('stockDetail.unknownHint')}
+        action={{ label: t('search.title'), onPress: () => navigation.replace('Search') }}
+      />
+    );
+  }
+  if (!instrument) {
+    return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
+  }
+
+  return (
+    <ScreenScrollView key={symbol}>
+      <InstrumentHeader instrument={instrument} />
+      <RangePriceChart instrument={instrument} />
+      <DetailTabs instrument={instrument} />
+    </ScreenScrollView>
+  );
+}

@@ -1,0 +1,11 @@
+import Constants from 'expo-constants';
+import { z } from 'zod';
+import type { AppServices } from './appServices';
+
+const apiUrlSchema = z
+  .url({ protocol: /^https$/, error: 'Set HONGPAN_API_URL to an https:// address and rebuild.' })
+  .transform((url) => new URL(url).origin);
+
+export function createProductionServices(): AppServices {
+  return { apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl) };
+}
