@@ -1,0 +1,8 @@
+// `npm run export:mobile`: the production entry point's iOS and Android bundles, in mobile/dist.
+import { exportProject } from './expoCli';
+
+// Hermes publishes no bytecode compiler for Linux on Arm.
+const bytecodeArgs =
+  process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
+
+await exportProject('mobile', ['--platform', 'all', '--source-maps', ...bytecodeArgs]);

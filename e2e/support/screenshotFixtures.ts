@@ -1,0 +1,71 @@
+import { createInstance } from 'i18next';
+import { fileURLToPath } from 'node:url';
+import { RESOURCES } from '../../mobile/src/i18n/resources';
+import { test as baseTest, expect } from './fixtures';
+
+export { expect };
+
+const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
+
+/** Runs in the page. The browser preview has no system text size, so this imitates one. */
+function scaleText(textScale) {
+  const elements = [
+    ...document.querySelectorAll('[dir]:not([data-scaled]), input:not([data-scaled])'),
+  ];
+  const sizes = elements.map((element) => {
+    const { fontSize, lineHeight } = getComputedStyle(element);
+    return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
+  });
+  for (const { element, fontSize, lineHeight } of sizes) {
+    // The tab bar's labels have a fixed size.
+    if (element.closest('a[role=tab]')) continue;
+    element.dataset.scaled = 'true';
+    element.style.fontSize = `${fontSize * textScale}px`;
+    if (lineHeight) element.style.lineHeight = `${lineHeight * textScale}px`;
+  }
+}
+
+/** Runs in the page. Returns the height of the content that its scroll views hide. */
+function measureHiddenHeight() {
+  const scrollViews = [...document.querySelectorAll('div')].filter(
+    (element) => getComputedStyle(element).overflowY === 'auto',
+  );
+  return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
+}
+
+export const test = baseTest.extend({
+  theme: ['dark', { option: true }],
+  textScale: [1, { option: true }],
+
+  page: async ({ page, theme }, provideFixture) => {
+    const settings = { version: 1, value: { language: 'system', theme, upColor: 'red' } };
+    await page.addInitScript(
+      (text) => localStorage.setItem('hongpan.settings', text),
+      JSON.stringify(settings),
+    );
+    await provideFixture(page);
+  },
+
+  /** Translates a message key, so that one script finds its controls in both languages. */
+  t: async ({ locale }, provideFixture) => {
+    const options = { resources: RESOURCES, lng: locale, interpolation: { escapeValue: false } };
+    await provideFixture(await createInstance().init(options));
+  },
+
+  captureScreen: async ({ page, viewport, textScale }, provideFixture, testInfo) => {
+    await provideFixture(async (name, { isFullHeight = false, isLoading = false } = {}) => {
+      if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
+      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      if (isFullHeight) {
+        const height = viewport.height + (await page.evaluate(measureHiddenHeight));
+        await page.setViewportSize({ width: viewport.width, height });
+      }
+      await page.screenshot({
+        path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
+        animations: 'disabled',
+        style: '[data-testid=dev-menu-button] { display: none !important }',
+      });
+      await page.setViewportSize(viewport);
+    });
+  },
+});
