@@ -1,0 +1,66 @@
+import { io } from 'socket.io-client';
+import { expect, onTestFinished, test } from 'vitest';
+import { startQuoteServer } from '../../test/quoteServer';
+import { startTestServer } from '../../test/testServer';
+
+function waitForEvent(socket, eventName) {
+  return new Promise((resolve) => socket.once(eventName, (...values) => resolve(values)));
+}
+
+async function subscribeClient(server, symbols, options = {}) {
+  const socket = io(server.url, { forceNew: true, ...options });
+  onTestFinished(() => socket.disconnect());
+  socket.emit('subscribe', symbols);
+  return { socket, initialQuotes: await waitForEvent(socket, 'quote') };
+}
+
+test('sends the current quote to a client with default options', async () => {
+  const server = await startQuoteServer();
+
+  const { initialQuotes } = await subscribeClient(server, ['2330', '2317']);
+
+  expect(initialQuotes).toMatchObject([{ symbol: '2330', last: 100 }]);
+});
+
+test("sends another server's ticks to a batching client in one event", async () => {
+  const feedServer = await startQuoteServer();
+  const server = await startTestServer({ databaseUrl: feedServer.databaseUrl });
+  const options = { transports: ['websocket'], auth: { batch: true } };
+  const { socket } = await subscribeClient(server, ['2330', '2317'], options);
+  const quotes = waitForEvent(socket, 'quote');
+
+  await feedServer.postTicks({ symbol: '2330', last: 101 }, { symbol: '2317', last: 51 });
+
+  expect(await quotes).toMatchObject([{ last: 101 }, { last: 51 }]);
+});
+
+test("delivers an event for a room to another server's socket", async () => {
+  const server = await startQuoteServer();
+  const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });
+  const { socket } = await subscribeClient(server, ['2330']);
+
+  otherServer.io.to(socket.id).emit('message', 'x'.repeat(10_000));
+
+  expect((await waitForEvent(socket, 'message'))[0]).toHaveLength(10_000);
+});
+
+test('sends a price that changed while the LISTEN connections were cut', async () => {
+  const server = await startQuoteServer();
+  const { socket } = await subscribeClient(server, ['2330']);
+  await server.pool.query('UPDATE quotes SET last = 103');
+  const quotes = waitForEvent(socket, 'quote');
+
+  await server.pool.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
+    WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+
+  expect(await quotes).toMatchObject([{ last: 103 }]);
+});
+
+test('leaves a client reconnecting when the server closes', async () => {
+  const server = await startQuoteServer();
+  const { socket } = await subscribeClient(server, ['2330'], { transports: ['websocket'] });
+
+  await Promise.all([waitForEvent(socket, 'disconnect'), server.http.close()]);
+
+  expect(socket.active).toBe(true);
+});
