@@ -9,13 +9,10 @@ export async function startMarketFeed(context: ServerContext, feed: MarketFeed):
   const options = { origin: feed.origin, clock, observers: tickObservers };
 
   const storeTicks: TickSink = async (ticks) => {
+    const replacesSampleData = feed.origin === 'real' && marketStatus.dataState.origin !== 'real';
     const result = await runInTransaction(pool, (client) => ingestTicks(client, ticks, options));
     await listener.waitForPendingMessages();
-
-    const hasStoredRealTicks = feed.origin === 'real' && result.accepted_count > 0;
-    if (hasStoredRealTicks && marketStatus.dataState.origin !== 'real') {
-      await cacheReloader.reloadCaches();
-    }
+    if (replacesSampleData) await cacheReloader.reloadCaches();
     return result;
   };
 
