@@ -1,9 +1,9 @@
 import cors from '@fastify/cors';
 import { systemClock } from '@hongpan/server/clock';
-import { ConfigurationError } from '@hongpan/server/configurationError';
 import { createServer } from '@hongpan/server/createServer';
 import { migrateDatabase } from '@hongpan/server/database/migrateDatabase';
 import { connectPool } from '@hongpan/server/database/pool';
+import { startListening } from '@hongpan/server/http/startListening';
 import { selectTradingCalendar } from '@hongpan/server/markets/marketStatusCache';
 import { selectMarketDataState } from '@hongpan/server/marketData/marketDataState';
 import { createHttpFeed } from '@hongpan/server/quotes/httpFeed';
@@ -91,9 +91,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
   registerControlRoutes(context, clock, fakeFeed);
   registerTestLoginRoutes(context, mailServer);
 
-  const url = await http.listen({ host, port }).catch(({ message }: Error) => {
-    throw new ConfigurationError(`Cannot listen (${message}). Set another HOST or PORT.`);
-  });
+  const url = await startListening(http, host, port);
   return {
     url,
     async stop() {

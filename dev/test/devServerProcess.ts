@@ -18,7 +18,7 @@ export async function startDevServerProcess({ isFeedPaused = false } = {}) {
   });
   const exit = once(child, 'exit');
 
-  async function stop() {
+  async function stopProcess() {
     if (child.connected) child.disconnect();
     await exit;
     await dropDatabase(databaseUrl);
@@ -26,8 +26,8 @@ export async function startDevServerProcess({ isFeedPaused = false } = {}) {
 
   const [url] = await Promise.race([once(child, 'message'), exit]);
   if (typeof url !== 'string') {
-    await stop();
+    await stopProcess();
     throw new Error(`dev/server/main.ts exited with code ${child.exitCode} before it listened`);
   }
-  return { url, databaseUrl, stop };
+  return { url, databaseUrl, stop: stopProcess };
 }

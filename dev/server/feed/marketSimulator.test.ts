@@ -40,7 +40,7 @@ test('changes a popular price at least every other second on average', () => {
   expect(changes.length).toBeGreaterThanOrEqual(50);
 });
 
-test('trades on valid ticks around the current price', () => {
+test('trades on valid ticks', () => {
   const ticks = runSimulator(createSimulator());
 
   expect(new Set(ticks.map(({ last }) => last % 5))).toEqual(new Set([0]));
