@@ -1,0 +1,48 @@
+import type { PriceChange } from '../quotes/priceChange';
+import type { Quote } from '../quotes/quoteSchemas';
+import { calculateCrossRate, isLegOutdated, type CrossLeg } from './crossLegs';
+
+type QuotePrices = Omit<Quote, keyof PriceChange>;
+
+/** Returns the quote of a cross as of its newest leg, or null if its other leg is outdated. */
+export function calculateCrossQuote(
+  symbol: string,
+  legs: readonly CrossLeg<QuotePrices>[],
+): QuotePrices | null {
+  const { ts, trading_date } = legs
+    .map((leg) => leg.source)
+    .reduce((newest, quote) => (quote.ts > newest.ts ? quote : newest));
+  if (legs.some(({ source }) => isLegOutdated(source.trading_date, trading_date))) return null;
+
+  const dayLegs = legs.map((leg) => ({ ...leg, source: carryForward(leg.source, trading_date) }));
+  // Two legs reach their extremes at different times, so only a reciprocal has a known range.
+  const isReciprocal = legs.length === 1;
+  return {
+    symbol,
+    last: calculateCrossRate(dayLegs, (quote) => quote.last),
+    volume: null,
+    ts,
+    delayed: dayLegs.some(({ source }) => source.delayed),
+    trading_date,
+    open: calculateOptionalRate(dayLegs, 'open'),
+    high: isReciprocal ? calculateOptionalRate(dayLegs, 'low') : null,
+    low: isReciprocal ? calculateOptionalRate(dayLegs, 'high') : null,
+    reference_price: calculateOptionalRate(dayLegs, 'reference_price'),
+    upper_limit: null,
+    lower_limit: null,
+  };
+}
+
+/** A leg that has not traded on `date` counts as delayed and unchanged from its last price. */
+function carryForward(quote: QuotePrices, date: string): QuotePrices {
+  if (quote.trading_date === date) return quote;
+  return { ...quote, open: quote.last, reference_price: quote.last, delayed: true };
+}
+
+function calculateOptionalRate(
+  legs: readonly CrossLeg<QuotePrices>[],
+  field: 'open' | 'high' | 'low' | 'reference_price',
+): number | null {
+  if (legs.some(({ source }) => source[field] === null)) return null;
+  return calculateCrossRate(legs, (quote) => Number(quote[field]));
+}
