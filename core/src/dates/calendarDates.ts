@@ -1,5 +1,7 @@
 import { DateTime } from 'luxon';
 
+const DAY_MS = 86_400_000;
+
 export function formatIsoDate(dateTime: DateTime): string {
   const date = dateTime.toISODate();
   if (date === null) {
@@ -18,4 +20,9 @@ export function addToDate(
 
 export function isWeekend(date: string): boolean {
   return DateTime.fromISO(date, { zone: 'utc' }).weekday >= 6;
+}
+
+/** Returns the number of days from `fromDate` to `toDate`, which is negative if that is earlier. */
+export function countDays(fromDate: string, toDate: string): number {
+  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
 }

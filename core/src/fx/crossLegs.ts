@@ -1,10 +1,11 @@
+import { countDays } from '../dates/calendarDates';
 import { parsePairSymbol } from './currencyPairs';
 
 // Enough to convert an amount of a million to the cent.
 const SIGNIFICANT_DIGIT_COUNT = 9;
 
 // Longer than the Lunar New Year closure, during which USDTWD does not trade.
-const MAX_LEG_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
+const MAX_LEG_AGE_DAYS = 14;
 
 /** A stored pair with USD. The rate of a cross is the product of its legs' rates. */
 export interface CrossLeg<Source> {
@@ -63,5 +64,5 @@ export function calculateCrossRate<Source>(
 
 /** True if a leg's price of `legDate` is too old to cross with another leg's price of `date`. */
 export function isLegOutdated(legDate: string, date: string): boolean {
-  return Date.parse(date) - Date.parse(legDate) > MAX_LEG_AGE_MS;
+  return countDays(legDate, date) > MAX_LEG_AGE_DAYS;
 }

@@ -1,0 +1,54 @@
+import {
+  etfInfoSchema,
+  etfRankingSchema,
+  rankedEtfListSchema,
+} from '@hongpan/core/etfs/etfSchemas';
+import { symbolSchema } from '@hongpan/core/instruments/symbols';
+import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
+import { z } from 'zod';
+import { HttpError } from '../http/httpError';
+import type { ServerContext } from '../serverContext';
+import { EtfHistoryCache } from './etfHistoryCache';
+import { loadEtfInfo } from './loadEtfInfo';
+import { rankEtfs } from './rankEtfs';
+
+const rankingQuerySchema = etfRankingSchema.extend({
+  limit: z.coerce.number().int().min(1).max(500).default(100),
+});
+
+/** Returns Taiwan's ETFs that have a quote. REITs and ETNs share their kind, but not their codes. */
+function listQuotedEtfs({ instruments, quotes }: ServerContext) {
+  return instruments
+    .listInstruments()
+    .filter(({ kind, symbol }) => kind === 'etf' && getSecurityType(symbol) === 'etf')
+    .flatMap((instrument) => {
+      const quote = quotes.findQuote(instrument.symbol);
+      return quote ? { symbol: quote.symbol, as_of: quote.trading_date, instrument, quote } : [];
+    });
+}
+
+export function registerEtfRoutes(context: ServerContext): void {
+  const { http, pool, cacheReloader, instruments } = context;
+  const historyCache = cacheReloader.addCache(new EtfHistoryCache(pool));
+
+  http.get(
+    '/etfs',
+    { schema: { querystring: rankingQuerySchema, response: { 200: rankedEtfListSchema } } },
+    async ({ query }) => {
+      const etfs = await historyCache.attachHistories(listQuotedEtfs(context));
+      return { items: rankEtfs(etfs, query).slice(0, query.limit) };
+    },
+  );
+
+  http.get(
+    '/etf/:symbol',
+    { schema: { params: z.object({ symbol: symbolSchema }), response: { 200: etfInfoSchema } } },
+    ({ params: { symbol } }) => {
+      const instrument = instruments.findInstrument(symbol);
+      if (instrument?.kind !== 'etf') {
+        throw new HttpError(404, 'not_found', `No ETF has symbol ${symbol}.`);
+      }
+      return loadEtfInfo(context, instrument);
+    },
+  );
+}
