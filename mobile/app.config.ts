@@ -10,6 +10,8 @@ const config: ExpoConfig = {
   userInterfaceStyle: 'automatic',
   ios: { bundleIdentifier: 'tw.hongpan.app' },
   android: { package: 'tw.hongpan.app' },
+  // The token is not behind Face ID, so the app declares no use of it.
+  plugins: [['expo-secure-store', { faceIDPermission: false }]],
   extra: { apiUrl: process.env.HONGPAN_API_URL },
 };
 

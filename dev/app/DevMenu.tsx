@@ -4,10 +4,12 @@ import { Touchable } from '@hongpan/mobile/src/components/Touchable';
 import { RADIUS, SPACING } from '@hongpan/mobile/src/theme/layout';
 import { createStylesHook } from '@hongpan/mobile/src/theme/useTheme';
 import { useState } from 'react';
+import { AccountControls } from './accounts/AccountControls';
+import type { DevServices } from './devServices';
 import { MarketControls } from './MarketControls';
 
 /** A tab in the left gutter, which opens the controls of the stand-ins. */
-export function DevMenu() {
+export function DevMenu({ services }: { services: DevServices }) {
   const styles = useStyles();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -26,6 +28,10 @@ export function DevMenu() {
       </Touchable>
       {isOpen && (
         <Sheet title="Dev menu" onClose={() => setIsOpen(false)}>
+          <AccountControls
+            billingSandbox={services.billingSandbox}
+            onSignedIn={() => setIsOpen(false)}
+          />
           <MarketControls />
         </Sheet>
       )}

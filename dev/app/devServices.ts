@@ -1,5 +1,15 @@
+import { secureTokenStore } from '@hongpan/mobile/src/auth/tokenStore';
+import { SystemDateInput } from '@hongpan/mobile/src/components/SystemDateInput';
 import type { AppServices } from '@hongpan/mobile/src/services/appServices';
 import Constants from 'expo-constants';
+import { Platform } from 'react-native';
+import { browserTokenStore } from './accounts/browserTokenStore';
+import {
+  createBillingSandbox,
+  createFakeBillingService,
+  type BillingSandbox,
+} from './accounts/fakeBillingService';
+import { BrowserDateInput } from './BrowserDateInput';
 
 declare global {
   /** Set by the end-to-end tests, whose server listens on a free port. */
@@ -13,6 +23,19 @@ export function findDevApiUrl(): string {
   return `http://${hostname}:${process.env.EXPO_PUBLIC_API_PORT}`;
 }
 
-export function createDevServices(apiUrl: string): AppServices {
-  return { apiUrl };
+/** The app's services, with the controls of their stand-ins. */
+export interface DevServices extends AppServices {
+  billingSandbox: BillingSandbox;
+}
+
+export function createDevServices(apiUrl: string): DevServices {
+  const isBrowser = Platform.OS === 'web';
+  const billingSandbox = createBillingSandbox();
+  return {
+    apiUrl,
+    tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
+    DateInput: isBrowser ? BrowserDateInput : SystemDateInput,
+    createBillingService: (apiClient) => createFakeBillingService(apiClient, billingSandbox),
+    billingSandbox,
+  };
 }

@@ -8,7 +8,7 @@ const services = createDevServices(findDevApiUrl());
 function DevApp() {
   return (
     <App services={services}>
-      <DevMenu />
+      <DevMenu services={services} />
     </App>
   );
 }

@@ -15,6 +15,15 @@ jest.mock(
 jest.mock('react-native-worklets', () =>
   jest.requireActual('react-native-worklets/lib/module/mock'),
 );
+jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('expo-secure-store', () => {
+  const valuesByKey = new Map();
+  return {
+    getItemAsync: async (key) => valuesByKey.get(key) ?? null,
+    setItemAsync: async (key, value) => valuesByKey.set(key, value),
+    deleteItemAsync: async (key) => valuesByKey.delete(key),
+  };
+});
 
 // Jest has no layout engine, so FlashList is given a phone's size and a row's height.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({

@@ -9,7 +9,7 @@ import {
   type MutationContext,
   type MutationOutcome,
 } from './mutations/mutationOutcome';
-import type { Mutation } from './mutationSchemas';
+import type { Mutation, RejectionReason } from './mutationSchemas';
 import { findGroup } from './watchlistQueries';
 import type { WatchGroup } from './watchlistSchemas';
 
@@ -61,14 +61,18 @@ export function applyMutations(
   initialGroups: WatchGroup[],
   mutations: Mutation[],
   context: MutationContext,
-): { groups: WatchGroup[]; appliedMutations: Mutation[] } {
+): { groups: WatchGroup[]; appliedMutations: Mutation[]; rejectionReasons: RejectionReason[] } {
   let groups = initialGroups;
   const appliedMutations: Mutation[] = [];
+  const rejectionReasons: RejectionReason[] = [];
   for (const mutation of mutations) {
     const outcome = applyMutation(groups, mutation, context);
-    if (outcome.status === 'rejected') continue;
-    groups = outcome.groups;
-    appliedMutations.push(mutation);
+    if (outcome.status === 'applied') {
+      groups = outcome.groups;
+      appliedMutations.push(mutation);
+    } else {
+      rejectionReasons.push(outcome.reason);
+    }
   }
-  return { groups, appliedMutations };
+  return { groups, appliedMutations, rejectionReasons };
 }

@@ -20,3 +20,15 @@ export function listHoldings(groups: WatchGroup[]): Holding[] {
 export function listSymbols(groups: WatchGroup[]): string[] {
   return [...new Set(listItems(groups).map((item) => item.symbol))];
 }
+
+/** Returns what `element` would follow if it moved to `newIndex`; undefined for index 0. */
+export function findPredecessor<Element>(
+  elements: Element[],
+  element: Element,
+  newIndex: number,
+): Element | undefined {
+  return elements
+    .filter((other) => other !== element)
+    .slice(0, Math.max(0, newIndex))
+    .at(-1);
+}

@@ -14,6 +14,13 @@ export interface ApiRequest<Reply> {
   replySchema: z.ZodType<Reply>;
 }
 
+export interface Credentials {
+  /** Returns null for a guest. */
+  getToken: () => string | null;
+  /** Called with the token of a request that got a 401. */
+  onUnauthorized: (token: string) => void;
+}
+
 /** Returns null for an empty body, and for one that is not JSON, such as a proxy's error page. */
 function parseBody(text: string): unknown {
   try {
@@ -24,11 +31,16 @@ function parseBody(text: string): unknown {
 }
 
 export class ApiClient {
-  constructor(private readonly apiUrl: string) {}
+  constructor(
+    private readonly apiUrl: string,
+    private readonly credentials: Credentials,
+  ) {}
 
   /** Rejects with an ApiError. */
   async sendRequest<Reply>(request: ApiRequest<Reply>): Promise<Reply> {
-    const { status, body } = await this.fetchResponse(request);
+    const token = this.credentials.getToken();
+    const { status, body } = await this.fetchResponse(request, token);
+    if (status === 401 && token !== null) this.credentials.onUnauthorized(token);
     if (status >= 400) {
       const error = errorReplySchema.safeParse(body).data?.error;
       throw new ApiError(status, error?.code ?? 'unknown', error?.message ?? `HTTP ${status}`);
@@ -39,13 +51,17 @@ export class ApiClient {
     return reply.data;
   }
 
-  private async fetchResponse({ method = 'GET', path, query = {}, body }: ApiRequest<unknown>) {
+  private async fetchResponse(
+    { method = 'GET', path, query = {}, body }: ApiRequest<unknown>,
+    token: string | null,
+  ) {
     const url = new URL(path, this.apiUrl);
     for (const [name, value] of Object.entries(query)) {
       if (value !== undefined) url.searchParams.set(name, String(value));
     }
     const headers: Record<string, string> = {};
     if (body !== undefined) headers['content-type'] = 'application/json';
+    if (token !== null) headers.authorization = `Bearer ${token}`;
 
     const controller = new AbortController();
     const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);

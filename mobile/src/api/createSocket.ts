@@ -5,9 +5,9 @@ import { REQUEST_TIMEOUT_MS } from './apiClient';
 export type AppSocket = Socket<ServerToClientEvents, ClientToServerEvents>;
 
 /** Creates the app's one socket, disconnected. */
-export function createSocket(apiUrl: string): AppSocket {
+export function createSocket(apiUrl: string, getToken: () => string | null): AppSocket {
   return io(apiUrl, {
-    auth: { batch: true },
+    auth: (sendAuth) => sendAuth({ batch: true, token: getToken() ?? undefined }),
     autoConnect: false,
     forceNew: true,
     timeout: REQUEST_TIMEOUT_MS,

@@ -10,25 +10,41 @@ import { ConfirmDialog } from './ConfirmDialog';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 
-interface SheetProps extends PropsWithChildren {
+export interface SheetProps extends PropsWithChildren {
   title: string;
   onClose: () => void;
   /** Stays visible above the keyboard while the content scrolls. A form's button goes here. */
   footer?: ReactNode;
+  /** A `ConfirmDialog` over the sheet. */
+  dialog?: ReactNode;
   /** Makes the sheet ask before it closes. */
   hasUnsavedChanges?: boolean;
 }
 
 /** A bottom sheet, open for as long as it is rendered. */
-export function Sheet({ title, onClose, footer, hasUnsavedChanges, children }: SheetProps) {
+export function Sheet({ title, onClose, footer, dialog, hasUnsavedChanges, children }: SheetProps) {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
   const requestClose = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
 
+  const discardDialog = (
+    <ConfirmDialog
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.action')}
+      onConfirm={onClose}
+      onCancel={() => setIsConfirming(false)}
+    />
+  );
+
   return (
-    <ModalOverlay justifyContent="flex-end" onClose={requestClose}>
+    <ModalOverlay
+      justifyContent="flex-end"
+      onClose={requestClose}
+      dialog={isConfirming ? discardDialog : dialog}
+    >
       <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
         <View style={styles.header}>
           <AppText role="heading" variant="heading" numberOfLines={2} style={styles.title}>
@@ -41,15 +57,6 @@ export function Sheet({ title, onClose, footer, hasUnsavedChanges, children }: S
         </ScrollView>
         {footer && <View style={styles.content}>{footer}</View>}
       </View>
-      {isConfirming && (
-        <ConfirmDialog
-          title={t('common.discard.title')}
-          message={t('common.discard.message')}
-          confirmLabel={t('common.discard.action')}
-          onConfirm={onClose}
-          onCancel={() => setIsConfirming(false)}
-        />
-      )}
     </ModalOverlay>
   );
 }

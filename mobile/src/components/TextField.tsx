@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import {
   useController,
   type FieldPathByValue,
@@ -6,19 +7,25 @@ import {
 } from 'react-hook-form';
 import { View, type TextInputProps } from 'react-native';
 import { SPACING } from '../theme/layout';
+import { MONO_FONT } from '../theme/typography';
 import { createStylesHook } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { AppTextInput } from './AppTextInput';
+import { FormField } from './FormField';
 
 interface TextFieldProps<Values extends FieldValues, Output>
   extends
     TextInputProps,
     Pick<UseControllerProps<Values, FieldPathByValue<Values, string>, Output>, 'control' | 'name'> {
   label: string;
-  /** Shown under the field while it fails the form's schema. */
+  /** Shown while the field fails the form's schema. An error of type `submit` has its own text. */
   errorMessage: string;
   /** Shown under the field otherwise. */
   hint?: string;
+  /** Uses the monospace font, for a number or a code. */
+  isFigure?: boolean;
+  /** A unit or a control at the right of the input. */
+  accessory?: ReactNode;
 }
 
 /** A labelled text field of a React Hook Form. */
@@ -28,44 +35,44 @@ export function TextField<Values extends FieldValues, Output>({
   label,
   errorMessage,
   hint,
+  isFigure,
+  accessory,
   style,
   ...inputProps
 }: TextFieldProps<Values, Output>) {
   const styles = useStyles();
   const {
     field: { ref, value, onChange, onBlur },
-    fieldState: { invalid },
+    fieldState: { invalid, error },
   } = useController({ control, name });
+  const errorText = error?.type === 'submit' ? error.message : errorMessage;
 
   return (
-    <View style={styles.field}>
-      <AppText variant="caption" color="textSecondary">
-        {label}
-      </AppText>
-      <AppTextInput
-        ref={ref}
-        aria-label={label}
-        value={value}
-        onChangeText={onChange}
-        onBlur={onBlur}
-        style={[style, invalid && styles.invalidInput]}
-        {...inputProps}
-      />
-      {invalid && (
-        <AppText role="alert" variant="caption" color="error">
-          {errorMessage}
-        </AppText>
-      )}
+    <FormField label={label} errorMessage={invalid ? errorText : undefined}>
+      <View style={styles.row}>
+        <AppTextInput
+          ref={ref}
+          aria-label={label}
+          value={value}
+          onChangeText={onChange}
+          onBlur={onBlur}
+          style={[styles.input, isFigure && styles.figure, style, invalid && styles.invalidInput]}
+          {...inputProps}
+        />
+        {accessory}
+      </View>
       {!invalid && hint !== undefined && (
         <AppText variant="caption" color="textHint">
           {hint}
         </AppText>
       )}
-    </View>
+    </FormField>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
-  field: { gap: SPACING.xs },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  input: { flex: 1, minWidth: 0 },
+  figure: { fontFamily: MONO_FONT },
   invalidInput: { borderColor: colors.error },
 }));

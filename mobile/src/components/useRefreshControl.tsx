@@ -4,14 +4,14 @@ import { RefreshControl } from 'react-native';
 import { useTheme } from '../theme/useTheme';
 
 /** Returns the `refreshControl` of a list or scroll view, which refetches the screen's queries. */
-export function useRefreshControl() {
+export function useRefreshControl(refreshOtherData?: () => Promise<void>) {
   const queryClient = useQueryClient();
   const { colors } = useTheme();
   const [isRefreshing, setIsRefreshing] = useState(false);
 
   async function refetchQueries() {
     setIsRefreshing(true);
-    await queryClient.refetchQueries({ type: 'active' });
+    await Promise.all([queryClient.refetchQueries({ type: 'active' }), refreshOtherData?.()]);
     setIsRefreshing(false);
   }
 

@@ -6,7 +6,7 @@ import { formatLargeAmount, formatNumber, MISSING_VALUE, type OptionalNumber } f
 
 export type PricedInstrument = Pick<Instrument, 'symbol' | 'kind' | 'market'>;
 
-const SHARES_PER_LOT = 1_000;
+export const SHARES_PER_LOT = 1_000;
 
 const VOLUME_UNITS: Record<Language, { lots: string; shares: string }> = {
   en: { lots: 'lots', shares: 'sh' },

@@ -1,4 +1,4 @@
-export type Language = 'en' | 'zh-TW';
+export type { Language } from '@hongpan/core/auth/authSchemas';
 
 /** The keys of the English messages, less the `_one` plural form that Chinese does not have. */
 type ChineseMessages<English> = {

@@ -1,19 +1,29 @@
 import type { Language } from './defineMessages';
+import { accountMessages } from './messages/account';
 import { commonMessages } from './messages/common';
 import { disclaimerMessages } from './messages/disclaimer';
+import { holdingsMessages } from './messages/holdings';
 import { marketMessages } from './messages/market';
+import { moreMessages } from './messages/more';
+import { paywallMessages } from './messages/paywall';
 import { quoteMessages } from './messages/quote';
 import { searchMessages } from './messages/search';
 import { stockDetailMessages } from './messages/stockDetail';
+import { watchlistMessages } from './messages/watchlist';
 
 /** Each name is the first part of its messages' keys, as in `t('common.retry')`. */
 const MESSAGES = {
+  account: accountMessages,
   common: commonMessages,
   disclaimer: disclaimerMessages,
+  holdings: holdingsMessages,
   market: marketMessages,
+  more: moreMessages,
+  paywall: paywallMessages,
   quote: quoteMessages,
   search: searchMessages,
   stockDetail: stockDetailMessages,
+  watchlist: watchlistMessages,
 };
 
 declare module 'i18next' {

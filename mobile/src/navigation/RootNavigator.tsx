@@ -4,10 +4,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { SignInScreen } from '../screens/account/SignInScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
 import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
 import { SectorsScreen } from '../screens/market/SectorsScreen';
+import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StockDetailScreen } from '../screens/stockDetail/StockDetailScreen';
 import { LINKING_OPTIONS } from './linking';
@@ -41,6 +45,11 @@ export function RootNavigator() {
 
         <Stack.Group screenLayout={renderMarketDataLayout}>
           <Stack.Screen
+            name="Holdings"
+            component={HoldingsScreen}
+            options={{ title: t('holdings.title') }}
+          />
+          <Stack.Screen
             name="Rankings"
             component={RankingsScreen}
             options={{ title: t('market.rankings') }}
@@ -69,14 +78,29 @@ export function RootNavigator() {
 
         <Stack.Group screenLayout={renderPlainLayout}>
           <Stack.Screen
+            name="Account"
+            component={AccountScreen}
+            options={{ title: t('account.title') }}
+          />
+          <Stack.Screen
             name="Disclaimer"
             component={DisclaimerScreen}
             options={{ title: t('disclaimer.title') }}
           />
           <Stack.Screen
+            name="Paywall"
+            component={PaywallScreen}
+            options={{ title: t('paywall.productName') }}
+          />
+          <Stack.Screen
             name="Search"
             component={SearchScreen}
             options={{ headerShown: false, title: t('search.title') }}
+          />
+          <Stack.Screen
+            name="SignIn"
+            component={SignInScreen}
+            options={{ title: t('account.signIn') }}
           />
         </Stack.Group>
       </Stack.Navigator>

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/useTheme';
+import { AccountButton } from './AccountButton';
 import { MarketStatusPill } from './MarketStatusPill';
 import { SearchButton } from './SearchButton';
 
@@ -20,6 +21,7 @@ export function TabHeader() {
       </AppText>
       <MarketStatusPill />
       <SearchButton />
+      <AccountButton />
     </View>
   );
 }

@@ -4,16 +4,20 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { MarketScreen } from '../screens/market/MarketScreen';
+import { MoreScreen } from '../screens/more/MoreScreen';
+import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme/layout';
 import { createStylesHook } from '../theme/useTheme';
 import type { TabRoutes } from './routes';
-import { renderMarketDataLayout } from './screenLayouts';
+import { renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
 import { TabHeader } from './TabHeader';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
@@ -35,6 +39,17 @@ export function TabNavigator() {
         name="Market"
         component={MarketScreen}
         options={createTabOptions(t('market.title'), ChartLine)}
+      />
+      <Tab.Screen
+        name="Watchlist"
+        component={WatchlistScreen}
+        options={createTabOptions(t('watchlist.title'), Star)}
+      />
+      <Tab.Screen
+        name="More"
+        component={MoreScreen}
+        layout={renderPlainLayout}
+        options={createTabOptions(t('more.title'), LayoutGrid)}
       />
     </Tab.Navigator>
   );

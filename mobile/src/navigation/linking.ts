@@ -8,8 +8,10 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Market: '' } },
+      Tabs: { screens: { Market: '', Watchlist: 'watchlist', More: 'more' } },
+      Account: 'account',
       Disclaimer: 'disclaimer',
+      Paywall: 'vip',
       Search: 'search',
       StockDetail: { path: 'stock/:symbol', parse: { symbol: normalizeSymbol } },
     },

@@ -5,18 +5,26 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
+import type { PaywallReason } from '../billing/useOpenPaywall';
 
 export type TabRoutes = {
   Market: undefined;
+  Watchlist: undefined;
+  More: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  Account: undefined;
   Disclaimer: undefined;
+  Holdings: { groupId: string };
+  Paywall: { reason?: PaywallReason } | undefined;
   Rankings: { board: Board; order: RankingOrder };
-  Search: undefined;
+  /** `groupId` is the watchlist group that results are added to. */
+  Search: { groupId?: string } | undefined;
   SectorQuotes: { board: Board; sector: string };
   Sectors: { board: Board };
+  SignIn: undefined;
   StockDetail: { symbol: string };
 };
 

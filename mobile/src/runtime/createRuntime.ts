@@ -3,6 +3,8 @@ import type { i18n as I18n } from 'i18next';
 import { ApiClient } from '../api/apiClient';
 import { createSocket } from '../api/createSocket';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
+import { loadSessionStore } from '../auth/loadSessionStore';
+import { expireSession } from '../auth/sessionStore';
 import { readQuoteCache } from '../quotes/quoteCacheStorage';
 import { createQuoteStore } from '../quotes/quoteStore';
 import { QuoteSubscriptions } from '../quotes/quoteSubscriptions';
@@ -10,6 +12,8 @@ import { loadRecentSearchStore } from '../screens/search/recentSearchStore';
 import type { AppServices } from '../services/appServices';
 import { loadSettingsStore } from '../settings/settingsStore';
 import { createToastStore } from '../toasts/toastStore';
+import { loadSelectedGroupStore, loadWatchlistReplica } from '../watchlists/watchlistStorage';
+import { WatchlistSync } from '../watchlists/watchlistSync';
 
 /** The app's long-lived clients and stores. Components reach them through `useRuntime`. */
 export type Runtime = Awaited<ReturnType<typeof createRuntime>>;
@@ -20,17 +24,29 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
   const { showToast } = toastStore.getState();
   const reportWriteError = () => showToast({ message: i18n.t('common.errors.storage') });
 
-  const apiClient = new ApiClient(services.apiUrl);
-  const socket = createSocket(services.apiUrl);
+  const sessionStore = await loadSessionStore(services.tokenStore, reportWriteError);
+  const getToken = () => sessionStore.getState().token;
+  const apiClient = new ApiClient(services.apiUrl, {
+    getToken,
+    onUnauthorized(token) {
+      if (expireSession(sessionStore, token)) {
+        showToast({ message: i18n.t('account.sessionExpired') });
+      }
+    },
+  });
+  const socket = createSocket(services.apiUrl, getToken);
   const queryClient = createQueryClient(i18n, showToast);
 
-  const [settingsStore, recentSearchStore, quoteCache] = await Promise.all([
-    loadSettingsStore(reportWriteError),
-    loadRecentSearchStore(reportWriteError),
-    readQuoteCache(),
-    // The library discards a reply cache that it cannot read, and the app starts without it.
-    persistQueryClientRestore(createPersistOptions(queryClient)).catch(() => undefined),
-  ]);
+  const [settingsStore, recentSearchStore, watchlistReplica, selectedGroupStore, quoteCache] =
+    await Promise.all([
+      loadSettingsStore(reportWriteError),
+      loadRecentSearchStore(reportWriteError),
+      loadWatchlistReplica(sessionStore.getState().user, reportWriteError),
+      loadSelectedGroupStore(reportWriteError),
+      readQuoteCache(),
+      // The library discards a reply cache that it cannot read, and the app starts without it.
+      persistQueryClientRestore(createPersistOptions(queryClient)).catch(() => undefined),
+    ]);
   const quoteStore = createQuoteStore(quoteCache);
 
   return {
@@ -44,5 +60,10 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     recentSearchStore,
     quoteStore,
     quoteSubscriptions: new QuoteSubscriptions(quoteStore, socket, apiClient),
+    sessionStore,
+    billingService: services.createBillingService(apiClient),
+    watchlistReplica,
+    watchlistSync: new WatchlistSync(watchlistReplica, sessionStore, apiClient),
+    selectedGroupStore,
   };
 }

@@ -1,7 +1,9 @@
 import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-client';
 import { createPersistOptions } from '../api/queryClient';
+import { startSessionUpdates } from '../auth/startSessionUpdates';
 import { resolveLanguage } from '../i18n/createI18n';
 import { startQuoteCacheWrites } from '../quotes/quoteCacheStorage';
+import { startWatchlistSync } from '../watchlists/startWatchlistSync';
 import type { Runtime } from './createRuntime';
 import { startConnection } from './startConnection';
 
@@ -20,6 +22,8 @@ export function startRuntime(runtime: Runtime): () => void {
     persistQueryClientSubscribe(createPersistOptions(runtime.queryClient)),
     startQuoteCacheWrites(runtime.quoteStore),
     runtime.quoteSubscriptions.startPolling(),
+    startSessionUpdates(runtime),
+    startWatchlistSync(runtime),
     startConnection(runtime),
   ];
 

@@ -1,5 +1,14 @@
+import type { ComponentType } from 'react';
+import type { ApiClient } from '../api/apiClient';
+import type { TokenStore } from '../auth/tokenStore';
+import type { BillingService } from '../billing/billingService';
+import type { DateInputProps } from '../components/SystemDateInput';
+
 /** What differs between the production entry point, the dev entry point and a test. */
 export interface AppServices {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
+  tokenStore: TokenStore;
+  DateInput: ComponentType<DateInputProps>;
+  createBillingService: (apiClient: ApiClient) => BillingService;
 }

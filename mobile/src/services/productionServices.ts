@@ -1,5 +1,8 @@
 import Constants from 'expo-constants';
 import { z } from 'zod';
+import { secureTokenStore } from '../auth/tokenStore';
+import { createBillingService } from '../billing/createBillingService';
+import { SystemDateInput } from '../components/SystemDateInput';
 import type { AppServices } from './appServices';
 
 const apiUrlSchema = z
@@ -7,5 +10,10 @@ const apiUrlSchema = z
   .transform((url) => new URL(url).origin);
 
 export function createProductionServices(): AppServices {
-  return { apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl) };
+  return {
+    apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl),
+    tokenStore: secureTokenStore,
+    DateInput: SystemDateInput,
+    createBillingService,
+  };
 }

@@ -48,7 +48,7 @@ describe('a sign-in code', () => {
   });
 
   test.each([
-    ['zh-TW', /^\d{6} 是您的紅盤登入驗證碼$/],
+    ['zh-TW', /^\d{6} 是你的紅盤登入驗證碼$/],
     ['en', /^\d{6} is your Hongpan sign-in code$/],
   ])('is sent in %s, which becomes the language of the user', async (language, expectedSubject) => {
     const server = await startTestServer();

@@ -4,11 +4,11 @@ import type { MailMessage } from '../mail/createMailer';
 export function createSignInEmail(email: string, code: string, language: Language): MailMessage {
   const translations = {
     'zh-TW': {
-      subject: `${code} 是您的紅盤登入驗證碼`,
+      subject: `${code} 是你的紅盤登入驗證碼`,
       paragraphs: [
         '請在紅盤 App 輸入以下驗證碼：',
         code,
-        `驗證碼 ${SIGN_IN_CODE_LIFETIME_MINUTES} 分鐘內有效，請勿提供給他人。若您沒有要求登入，請忽略這封信。`,
+        `驗證碼 ${SIGN_IN_CODE_LIFETIME_MINUTES} 分鐘內有效，請勿提供給他人。若你沒有要求登入，請忽略這封信。`,
       ],
     },
     en: {

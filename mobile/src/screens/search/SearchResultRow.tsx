@@ -1,9 +1,13 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { useRoute } from '@react-navigation/native';
 import { InstrumentRow } from '../../components/InstrumentRow';
+import type { ScreenProps } from '../../navigation/routes';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
+import { WatchButton } from '../../watchlists/WatchButton';
 import { useRecentSearches } from './useRecentSearches';
 
 export function SearchResultRow({ instrument }: { instrument: Instrument }) {
+  const { params } = useRoute<ScreenProps<'Search'>['route']>();
   const openInstrument = useOpenInstrument();
   const { recordSearch } = useRecentSearches();
 
@@ -12,5 +16,11 @@ export function SearchResultRow({ instrument }: { instrument: Instrument }) {
     openInstrument(instrument.symbol);
   }
 
-  return <InstrumentRow instrument={instrument} onPress={openResult} />;
+  return (
+    <InstrumentRow
+      instrument={instrument}
+      onPress={openResult}
+      accessory={<WatchButton variant="icon" instrument={instrument} groupId={params?.groupId} />}
+    />
+  );
 }

@@ -10,6 +10,7 @@ import { SkeletonRows } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInstrument, useQuoteSubscription } from '../../quotes/quoteHooks';
 import { DetailTabs } from './DetailTabs';
+import { InstrumentActions } from './InstrumentActions';
 import { InstrumentHeader } from './InstrumentHeader';
 
 export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetail'>) {
@@ -36,6 +37,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
   return (
     <ScreenScrollView key={symbol}>
       <InstrumentHeader instrument={instrument} />
+      <InstrumentActions instrument={instrument} />
       <RangePriceChart instrument={instrument} />
       <DetailTabs instrument={instrument} />
     </ScreenScrollView>

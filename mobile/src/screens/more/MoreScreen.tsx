@@ -1,0 +1,43 @@
+import Crown from 'lucide-react-native/icons/crown';
+import UserRound from 'lucide-react-native/icons/user-round';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '../../auth/useUser';
+import { describeSubscription } from '../../billing/describeSubscription';
+import { useOpenPaywall } from '../../billing/useOpenPaywall';
+import { MenuCard } from '../../components/MenuCard';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { Section } from '../../components/Section';
+import { useStackNavigation } from '../../navigation/routes';
+import { useDisclaimerRow } from './useDisclaimerRow';
+
+export function MoreScreen() {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openPaywall = useOpenPaywall();
+  const user = useUser();
+  const disclaimerRow = useDisclaimerRow();
+
+  return (
+    <ScreenScrollView>
+      <Section title={t('account.title')}>
+        <MenuCard
+          rows={[
+            {
+              icon: UserRound,
+              title: t('more.account'),
+              hint: user?.email ?? t('more.accountHint'),
+              onPress: () => navigation.navigate('Account'),
+            },
+            {
+              icon: Crown,
+              title: t('paywall.productName'),
+              hint: user?.tier === 'vip' ? describeSubscription(user, t) : t('more.vipHint'),
+              onPress: openPaywall,
+            },
+            disclaimerRow,
+          ]}
+        />
+      </Section>
+    </ScreenScrollView>
+  );
+}

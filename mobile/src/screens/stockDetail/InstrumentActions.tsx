@@ -1,0 +1,25 @@
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { ScrollView, StyleSheet } from 'react-native';
+import { SPACING } from '../../theme/layout';
+import { WatchButton } from '../../watchlists/WatchButton';
+
+/** The row of action chips under the quote. It scrolls to the edges of the screen. */
+export function InstrumentActions({ instrument }: { instrument: Instrument }) {
+  return (
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      alwaysBounceHorizontal={false}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scrollView}
+      contentContainerStyle={styles.chips}
+    >
+      <WatchButton variant="chip" instrument={instrument} />
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { marginHorizontal: -SPACING.lg, marginVertical: -SPACING.sm },
+  chips: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
+});

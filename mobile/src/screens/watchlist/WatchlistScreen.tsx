@@ -1,0 +1,58 @@
+import Star from 'lucide-react-native/icons/star';
+import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { ScreenScrollView } from '../../components/ScreenScrollView';
+import { SkeletonRows } from '../../components/Skeleton';
+import { useStackNavigation } from '../../navigation/routes';
+import { useRuntime } from '../../runtime/RuntimeContext';
+import { useSelectedGroup, useWatchlistStore } from '../../watchlists/useWatchlists';
+import { GroupBar } from './GroupBar';
+import { ReadOnlyBanner } from './ReadOnlyBanner';
+import { SyncBanner } from './SyncBanner';
+import { WatchlistRows } from './WatchlistRows';
+
+export function WatchlistScreen() {
+  const { selectedGroup } = useSelectedGroup();
+  const isAwaitingSnapshot = useWatchlistStore((state) => state.isAwaitingSnapshot);
+  if (isAwaitingSnapshot && !selectedGroup) return <FirstSyncState />;
+
+  return (
+    <>
+      <SyncBanner />
+      {selectedGroup && <GroupBar selectedGroup={selectedGroup} />}
+      {selectedGroup && <ReadOnlyBanner group={selectedGroup} />}
+      {selectedGroup?.items.length ? (
+        <WatchlistRows key={selectedGroup.id} group={selectedGroup} />
+      ) : (
+        <EmptyGroupState groupId={selectedGroup?.id} />
+      )}
+    </>
+  );
+}
+
+function FirstSyncState() {
+  const { watchlistSync } = useRuntime();
+  const { error } = useStore(watchlistSync.store);
+  if (!error) return <SkeletonRows />;
+  return <ErrorState error={error} onRetry={() => void watchlistSync.requestSync()} />;
+}
+
+function EmptyGroupState({ groupId }: { groupId: string | undefined }) {
+  const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  return (
+    <ScreenScrollView>
+      <EmptyState
+        icon={Star}
+        title={t('watchlist.empty.title')}
+        hint={t('watchlist.empty.hint')}
+        action={{
+          label: t('watchlist.empty.action'),
+          onPress: () => navigation.navigate('Search', { groupId }),
+        }}
+      />
+    </ScreenScrollView>
+  );
+}
