@@ -16,7 +16,7 @@ function createProject(platform) {
   return {
     ...preset,
     testMatch: ['<rootDir>/**/*.test.tsx'],
-    testEnvironment: '<rootDir>/test/nodeNetworkEnvironment.cjs',
+    testEnvironment: '<rootDir>/test/screenTestEnvironment.cjs',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],

@@ -11,6 +11,7 @@ const DEV_MODULE_PATTERN =
   /^\/?(dev\/|(server|mobile)\/test\/|node_modules\/(react-native-web|smtp-server)\/)/;
 
 const mobileDirectory = getProjectDirectory('mobile');
+const rootDirectory = join(mobileDirectory, '..');
 
 function checkModules(name: string, entryPath: string, modulePaths: string[]): void {
   if (!modulePaths.includes(entryPath)) {
@@ -24,9 +25,11 @@ function checkModules(name: string, entryPath: string, modulePaths: string[]): v
 }
 
 async function checkServer(): Promise<void> {
+  const cliDirectory = join(rootDirectory, 'server/src/cli');
+  const cliFileNames = (await readdir(cliDirectory)).filter((name) => !name.endsWith('.test.ts'));
   const { metafile } = await build({
-    absWorkingDir: join(mobileDirectory, '..'),
-    entryPoints: ['server/src/main.ts', 'server/src/cli/*Command.ts'],
+    absWorkingDir: rootDirectory,
+    entryPoints: ['server/src/main.ts', ...cliFileNames.map((name) => join(cliDirectory, name))],
     bundle: true,
     platform: 'node',
     format: 'esm',

@@ -31,7 +31,7 @@ function printAddresses(apiPort: string, expoPort: number): void {
   if (phoneUrl) console.log(`\n${renderUnicodeCompact(phoneUrl)}`);
   console.log(`
 Hongpan is running. Ctrl-C stops it.
-  Browser preview  http://localhost:${expoPort}  (use a phone-sized window)
+  Browser preview  http://localhost:${expoPort}
   Phone (Expo Go)  ${phoneUrl ?? 'needs a network connection'}
   API              http://localhost:${apiPort}
 `);

@@ -3,7 +3,7 @@ import { getPointIn, startTouch } from '../support/touch';
 
 test('market', async ({ page, t, captureScreen }) => {
   await page.goto('/');
-  await expect(page.getByTestId('chart-readout')).toBeVisible();
+  await expect(page.getByRole('img', { name: t('quote.chart.label') })).toBeVisible();
   await captureScreen('market');
   await captureScreen('market-full', { isFullHeight: true });
 

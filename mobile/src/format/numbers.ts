@@ -47,6 +47,11 @@ export function formatSignedNumber(
   return isPositive ? `+${text}` : text;
 }
 
+/** Returns the number of decimals that shows `digitCount` significant digits of `value`. */
+export function countDecimals(value: number, digitCount: number): number {
+  return Math.max(0, digitCount - 1 - Math.floor(Math.log10(Math.abs(value) || 1)));
+}
+
 function appendPercentSign(text: string): string {
   return text === MISSING_VALUE ? text : `${text}%`;
 }
@@ -65,5 +70,6 @@ export function formatSignedPercent(percent: OptionalNumber, decimals = 2): stri
 export function formatLargeAmount(amount: OptionalNumber, language: Language): string {
   const unit = AMOUNT_UNITS[language].find(({ size }) => Math.abs(amount ?? 0) >= size);
   if (!amount || !unit) return formatNumber(amount);
-  return formatNumber(Number((amount / unit.size).toPrecision(4)), 0, 2) + unit.suffix;
+  const unitCount = amount / unit.size;
+  return formatNumber(unitCount, 0, Math.min(2, countDecimals(unitCount, 4))) + unit.suffix;
 }

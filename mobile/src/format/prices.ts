@@ -2,7 +2,13 @@ import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
 import { getTickSize } from '@hongpan/core/markets/tickSizes';
 import type { Language } from '../i18n/defineMessages';
-import { formatLargeAmount, formatNumber, MISSING_VALUE, type OptionalNumber } from './numbers';
+import {
+  countDecimals,
+  formatLargeAmount,
+  formatNumber,
+  MISSING_VALUE,
+  type OptionalNumber,
+} from './numbers';
 
 export type PricedInstrument = Pick<Instrument, 'symbol' | 'kind' | 'market'>;
 
@@ -12,11 +18,6 @@ const VOLUME_UNITS: Record<Language, { lots: string; shares: string }> = {
   en: { lots: 'lots', shares: 'sh' },
   'zh-TW': { lots: '張', shares: '股' },
 };
-
-/** Returns the number of decimals that shows `digitCount` significant digits of `value`. */
-function countDecimals(value: number, digitCount: number): number {
-  return Math.max(0, digitCount - 1 - Math.floor(Math.log10(Math.abs(value) || 1)));
-}
 
 function getDecimalRange(price: number, instrument: PricedInstrument): [min: number, max: number] {
   if (instrument.kind === 'fx') {

@@ -3,7 +3,7 @@ import { quoteCacheSchema, type QuoteCache, type QuoteStore } from './quoteStore
 
 const QUOTE_CACHE_FORMAT = { key: 'hongpan.quoteCache', schema: quoteCacheSchema, migrations: [] };
 
-export const WRITE_INTERVAL_MS = 5_000;
+const WRITE_INTERVAL_MS = 5_000;
 
 // Above a VIP's 1,000 watched symbols, and well under Android's 2 MB limit on one stored value.
 const MAX_CACHED_SYMBOLS = 1_500;

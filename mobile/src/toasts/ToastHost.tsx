@@ -30,6 +30,7 @@ export function ToastHost() {
     <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
       {toast && (
         <View
+          testID="toast"
           role="alert"
           style={[styles.toast, { marginBottom: insets.bottom + TAB_BAR_HEIGHT + SPACING.md }]}
         >

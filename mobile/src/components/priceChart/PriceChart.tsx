@@ -13,7 +13,7 @@ import { applyLiveQuote, createPriceSeries } from './priceSeries';
 import { VOLUME_HEIGHT } from './VolumeBars';
 
 /** The readout above the plot and the time axis below it. */
-const TEXT_LINES_HEIGHT = 38;
+const TEXT_LINES_HEIGHT = 44;
 
 interface PriceChartProps {
   instrument: PricedInstrument;

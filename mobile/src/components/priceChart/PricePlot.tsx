@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import type { PricedInstrument } from '../../format/prices';
+import { formatPrice, type PricedInstrument } from '../../format/prices';
 import { useLiveColor } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
@@ -32,16 +32,24 @@ export function PricePlot({ instrument, liveSeries, width, height }: PricePlotPr
   const scale = useMemo(() => createChartScale(series, width, height), [series, width, height]);
   const slotPoints = useMemo(() => fillEmptySlots(series.points), [series]);
   const lastPoint = slotPoints.at(-1);
-  const readoutPoint = crosshairIndex === null ? lastPoint : slotPoints[crosshairIndex];
+  // With no finger down, the readout gives the range's change. For one day, the headline has it.
+  const idlePoint = series.session || slotPoints.length === 1 ? undefined : lastPoint;
+  const readoutPoint = crosshairIndex === null ? idlePoint : slotPoints[crosshairIndex];
   const basePrice = series.referencePrice ?? slotPoints[0]?.price;
   const lineColor = useLiveColor(lastPoint && basePrice && lastPoint.price - basePrice);
   const timeLabels = getTimeAxisLabels(series, instrument.market);
 
   return (
     <View>
-      {readoutPoint && (
-        <PointReadout instrument={instrument} series={series} point={readoutPoint} />
-      )}
+      <View style={styles.readout}>
+        {readoutPoint ? (
+          <PointReadout instrument={instrument} series={series} point={readoutPoint} />
+        ) : (
+          <AppText variant="caption" color="textHint">
+            {t('quote.chart.reference', { price: formatPrice(series.referencePrice, instrument) })}
+          </AppText>
+        )}
+      </View>
       <View
         accessible
         role="img"
@@ -69,6 +77,7 @@ export function PricePlot({ instrument, liveSeries, width, height }: PricePlotPr
 }
 
 const styles = StyleSheet.create({
+  readout: { justifyContent: 'center', minHeight: SPACING.xl },
   plot: { overflow: 'hidden' },
   timeAxis: { flexDirection: 'row', justifyContent: 'space-between', marginTop: SPACING.xs },
   centered: { justifyContent: 'center' },

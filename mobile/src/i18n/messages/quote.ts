@@ -40,6 +40,7 @@ export const quoteMessages = defineMessages({
     },
     chart: {
       label: 'Price chart. Drag to read the price at a point in time.',
+      reference: 'Reference {{price}}',
       empty: 'No trades in this range yet',
       ranges: { '1D': '1D', '5D': '5D', '1M': '1M', '6M': '6M', '1Y': '1Y', '5Y': '5Y' },
     },
@@ -77,6 +78,7 @@ export const quoteMessages = defineMessages({
     },
     chart: {
       label: '走勢圖，拖曳可查看各時間的價格。',
+      reference: '參考價 {{price}}',
       empty: '這段期間尚無成交',
       ranges: { '1D': '1日', '5D': '5日', '1M': '1月', '6M': '6月', '1Y': '1年', '5Y': '5年' },
     },
