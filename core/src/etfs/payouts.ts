@@ -33,29 +33,22 @@ export function listDividends(actions: readonly FundAction[], asOfDate: string):
 }
 
 /**
- * Infers the schedule from the median of the last three intervals between ex-dates, so that one
- * skipped payment does not change it. Returns null with fewer than two payments, or if the fund has
- * since missed two.
+ * Infers the schedule from the mean interval between the last five ex-dates, since a fund can skip a
+ * payment or space them unevenly. Returns null with fewer than two, or if it has since missed two.
  */
 export function inferPayoutFrequency(
   actions: readonly FundAction[],
   asOfDate: string,
 ): PayoutFrequency | null {
-  const dates = actions.filter((action) => action.cash_dividend).map((action) => action.ex_date);
-  const intervals = dates
-    .slice(-4)
-    .flatMap((date, index, recentDates) => {
-      const nextDate = recentDates[index + 1];
-      return nextDate ? countDays(date, nextDate) : [];
-    })
-    .sort((first, second) => first - second);
-  const medianInterval = intervals[Math.floor((intervals.length - 1) / 2)];
-  const latestDate = dates.at(-1);
-  if (!medianInterval || !latestDate) return null;
+  const [firstPayment, ...laterPayments] = actions
+    .filter((action) => action.cash_dividend)
+    .slice(-5);
+  const lastPayment = laterPayments.at(-1);
+  if (!firstPayment || !lastPayment) return null;
 
-  const schedule = SCHEDULES.find(({ maxIntervalDays }) => medianInterval <= maxIntervalDays);
-  const hasLapsed = countDays(latestDate, asOfDate) > 3 * medianInterval;
-  return schedule && !hasLapsed ? schedule.frequency : null;
+  const intervalDays = countDays(firstPayment.ex_date, lastPayment.ex_date) / laterPayments.length;
+  if (countDays(lastPayment.ex_date, asOfDate) > 3 * intervalDays) return null;
+  return SCHEDULES.find((schedule) => intervalDays <= schedule.maxIntervalDays)?.frequency ?? null;
 }
 
 /** Returns payout ÷ price in percent, rounded to 2 decimals. */

@@ -2,6 +2,7 @@ import { addToDate } from '@hongpan/core/dates/calendarDates';
 import type { ChartRange } from '@hongpan/core/quotes/barSchemas';
 import { adjustBars, type DatedBar } from '@hongpan/core/quotes/splitAdjustment';
 import type { Queryable } from '../database/pool';
+import { loadBars } from '../fx/crossBars';
 import { selectDailyBars, selectShareActions } from './barTables';
 
 const MAX_DAYS_PER_MONTH = 31;
@@ -30,7 +31,9 @@ export async function loadDailyRange(
   const length = RANGE_LENGTHS[range];
   const maxBarCount =
     'barCount' in length ? length.barCount : length.monthCount * MAX_DAYS_PER_MONTH;
-  const storedBars = await selectDailyBars(database, symbol, maxBarCount + 1);
+  const storedBars = await loadBars(database, symbol, (storedSymbol) =>
+    selectDailyBars(database, storedSymbol, maxBarCount + 1),
+  );
   const latestDate = storedBars.at(-1)?.date;
   if (!latestDate) return { bars: [], previousClose: null };
 

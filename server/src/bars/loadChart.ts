@@ -5,6 +5,7 @@ import type { ChartRange } from '@hongpan/core/quotes/barSchemas';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { adjustBars } from '@hongpan/core/quotes/splitAdjustment';
 import type { Queryable } from '../database/pool';
+import { loadBars } from '../fx/crossBars';
 import { selectMinuteBars, selectShareActions, type MinuteBar } from './barTables';
 import { createDailySeries, createIntradaySeries, type ChartSeries } from './chartIntervals';
 import { loadDailyRange } from './dailyRange';
@@ -47,7 +48,9 @@ async function loadMinuteBars(
     start_ts: formatDayStart(date),
     end_ts: formatDayStart(addToDate(date, { days: 1 })),
   }));
-  const bars = await selectMinuteBars(database, symbol, days);
+  const bars = await loadBars(database, symbol, (storedSymbol) =>
+    selectMinuteBars(database, storedSymbol, days),
+  );
   if (new Set(bars.map((bar) => bar.date)).size < dates.length) return null;
   return adjustBars(bars, await selectShareActions(database, symbol), latestDate);
 }

@@ -1,5 +1,6 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Queryable } from '../database/pool';
+import { findCrossInstrument } from '../fx/crossInstruments';
 import { HttpError } from '../http/httpError';
 import type { ReloadableCache } from '../marketData/cacheReloader';
 
@@ -16,12 +17,15 @@ export class InstrumentCatalog implements ReloadableCache {
     this.instrumentsBySymbol = new Map(rows.map((instrument) => [instrument.symbol, instrument]));
   }
 
+  /** Leaves out the currency crosses, which only `findInstrument` derives. */
   listInstruments(): Instrument[] {
     return [...this.instrumentsBySymbol.values()];
   }
 
   findInstrument(symbol: string): Instrument | undefined {
-    return this.instrumentsBySymbol.get(symbol);
+    return (
+      this.instrumentsBySymbol.get(symbol) ?? findCrossInstrument(symbol, this.instrumentsBySymbol)
+    );
   }
 
   /** Throws a 404 HttpError for an unknown symbol. */

@@ -1,6 +1,7 @@
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { ChannelListener } from '../database/channelListener';
 import type { Queryable } from '../database/pool';
+import { CrossQuoteCache } from '../fx/crossQuotes';
 import type { ReloadableCache } from '../marketData/cacheReloader';
 import { selectAllQuotes } from './quoteTable';
 
@@ -24,6 +25,7 @@ export async function publishQuotes(database: Queryable, quotes: Quote[]): Promi
 /** Every quote, in memory. A change replaces the Quote object, so readers compare by identity. */
 export class QuoteCache implements ReloadableCache {
   private quotesBySymbol = new Map<string, Quote>();
+  private readonly crossQuotes = new CrossQuoteCache();
   private quotesReceivedDuringReload: Quote[] | null = null;
 
   constructor(
@@ -51,7 +53,9 @@ export class QuoteCache implements ReloadableCache {
   }
 
   findQuote(symbol: string): Quote | undefined {
-    return this.quotesBySymbol.get(symbol);
+    return (
+      this.quotesBySymbol.get(symbol) ?? this.crossQuotes.findQuote(symbol, this.quotesBySymbol)
+    );
   }
 
   // Notifications arrive in commit order, so the last one received is the newest.

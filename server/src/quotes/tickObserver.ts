@@ -1,5 +1,6 @@
 import type pg from 'pg';
 import type { Clock } from '../clock';
+import { deriveCrossTicks } from '../fx/crossTicks';
 import type { MarketFeed } from './marketFeed';
 import type { QuoteRow } from './quoteTable';
 
@@ -12,6 +13,7 @@ export interface AcceptedTick extends QuoteRow {
 /**
  * Receives every accepted tick, oldest first for each symbol, inside the transaction that stores
  * them. What it writes through `client` commits with the ticks, and an error rolls both back.
+ * A currency cross has a tick whenever one of its legs has.
  */
 export type TickObserver = (
   client: pg.PoolClient,
@@ -31,5 +33,6 @@ export async function notifyObservers(
   { origin, observers }: QuoteWriteOptions,
 ): Promise<void> {
   if (ticks.length === 0) return;
-  for (const observeTicks of observers) await observeTicks(client, ticks, origin);
+  const allTicks = [...ticks, ...(await deriveCrossTicks(client, ticks))];
+  for (const observeTicks of observers) await observeTicks(client, allTicks, origin);
 }

@@ -2,26 +2,23 @@ import {
   instrumentListSchema,
   MAX_SEARCH_QUERY_LENGTH,
 } from '@hongpan/core/instruments/instrumentSchemas';
+import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
 import { z } from 'zod';
-import type { Queryable } from '../database/pool';
+import { addTwdRates } from '../fx/crossInstruments';
+import { selectInstrumentsBySize } from '../instruments/instrumentTable';
 import type { ServerContext } from '../serverContext';
-import { SearchIndex, type SearchableInstrument } from './searchIndex';
+import { SearchIndex } from './searchIndex';
 
-/** Sorts by market value. Without a share count, 250 days of traded value stand in for it. */
-async function selectInstrumentsBySize(database: Queryable): Promise<SearchableInstrument[]> {
-  const { rows } = await database.query<SearchableInstrument>(
-    `SELECT symbol, name, name_en, kind, market, currency, sector, full_name, aliases
-     FROM instruments LEFT JOIN quotes USING (symbol)
-     ORDER BY last * coalesce(issued_shares, volume * 250) DESC NULLS LAST, symbol`,
-  );
-  return rows;
-}
-
-export function registerSearchRoutes({ http, pool, cacheReloader }: ServerContext): void {
+export function registerSearchRoutes({
+  http,
+  pool,
+  cacheReloader,
+  instruments,
+}: ServerContext): void {
   let searchIndex = new SearchIndex([]);
   cacheReloader.addCache({
     async reload() {
-      searchIndex = new SearchIndex(await selectInstrumentsBySize(pool));
+      searchIndex = new SearchIndex(addTwdRates(await selectInstrumentsBySize(pool)));
     },
   });
 
@@ -33,6 +30,12 @@ export function registerSearchRoutes({ http, pool, cacheReloader }: ServerContex
         response: { 200: instrumentListSchema },
       },
     },
-    ({ query }) => ({ items: searchIndex.findInstruments(query.q) }),
+    ({ query }) => {
+      const matches = searchIndex.findInstruments(query.q);
+      // The index leaves out most currency crosses, which would crowd out every other match.
+      const instrument = instruments.findInstrument(normalizeSymbol(query.q));
+      const isUnindexed = instrument && instrument.symbol !== matches[0]?.symbol;
+      return { items: isUnindexed ? [instrument, ...matches] : matches };
+    },
   );
 }
