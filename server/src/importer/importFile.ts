@@ -1,6 +1,8 @@
+import pg from 'pg';
 import { readBundledInstruments } from '../../sample-data/bundledInstruments';
 import { selectMarketDataState } from '../marketData/marketDataState';
 import { writeMarketRecords, type WriteContext } from '../marketData/writeMarketRecords';
+import { ImportError } from './importError';
 import { parseFile, type ParsedFile } from './parseFile';
 import { readFileText, type Encoding } from './reading/inputFiles';
 
@@ -35,6 +37,9 @@ export async function importFile(
     inferredRecords: file.inferredRecords,
     ticks: file.ticks,
     onProgress: (fraction) => onProgress?.((1 + fraction) / 2),
+  }).catch((error: unknown) => {
+    if (!(error instanceof pg.DatabaseError)) throw error;
+    throw new ImportError(`PostgreSQL did not store the file (${error.message})`);
   });
   return file;
 }

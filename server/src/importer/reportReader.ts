@@ -7,9 +7,9 @@ import { TableHeader, type RowParser } from './tableHeader';
 
 const MAX_ROWS_BEFORE_HEADER = 2_000;
 const CLOSED_DAY_REPLY = '沒有符合條件的資料';
-const TOTALS_LABEL = /^\s*(total|合計|總計)/i;
-/** A lone cell like this is the start of a truncated data row, not a title. */
-const DATA_CELL = /^[\d^=A-Z][\d./"=A-Z-]*$/;
+const TOTALS_LABEL = /^\s*(totals?\s*$|合計|總計)/i;
+/** A lone cell like this is no title: it is a data row, truncated or with another separator. */
+const DATA_CELL = /^[\d^="A-Z][\d./"=A-Z-]*([,;|\t]|$)/;
 
 export interface ReportTable {
   report: Report;
@@ -28,7 +28,9 @@ export class ReportReader implements RowVisitor {
   private currentTable: (ReportTable & { parseRow: RowParser }) | null = null;
   private readonly leadingRows: TableHeader[] = [];
   private firstTitle: string | undefined;
-  private titleDate: string | undefined;
+  /** The dates in the titles since the last table began. */
+  private readonly titleDates = new Set<string>();
+  private tableDate: string | undefined;
   private followsTitle = false;
 
   constructor(private readonly options: ReportReaderOptions) {}
@@ -37,13 +39,13 @@ export class ReportReader implements RowVisitor {
     return canBeHeader(cells) && findReport(new TableHeader(cells)) !== undefined;
   }
 
-  visitRow(cells: string[], rowNumber: number): void {
+  visitRow(cells: string[], rowNumber?: number): void {
     const [firstCell, secondCell] = cells.filter((cell) => cell.trim() !== '');
     if (firstCell === undefined) return;
 
     const isTitle = secondCell === undefined && !(this.currentTable && DATA_CELL.test(firstCell));
     try {
-      if (isTitle) this.visitTitle(firstCell);
+      if (isTitle) this.visitTitle(firstCell, rowNumber);
       else this.visitTableRow(cells);
     } catch (error) {
       throw error instanceof ImportError ? new ImportError(error.message, rowNumber) : error;
@@ -68,9 +70,13 @@ export class ReportReader implements RowVisitor {
   }
 
   /** A footer counts as a title too. */
-  private visitTitle(title: string): void {
+  private visitTitle(title: string, rowNumber?: number): void {
     this.firstTitle ??= title;
-    this.titleDate = findDate(title) ?? this.titleDate;
+    const date = findDate(title);
+    if (date) this.titleDates.add(date);
+    if (this.currentTable && rowNumber) {
+      this.options.onRow(new SkippedRow('title or footer'), this.currentTable.report);
+    }
   }
 
   private visitTableRow(cells: string[]): void {
@@ -90,9 +96,14 @@ export class ReportReader implements RowVisitor {
   }
 
   private startTable({ report, header }: ReportTable): void {
+    // A table without a dated title shares the date of the one before it.
+    if (this.titleDates.size > 0) {
+      this.tableDate = this.titleDates.size === 1 ? [...this.titleDates][0] : undefined;
+      this.titleDates.clear();
+    }
     const parseRow = header.createRowParser(report, {
       empty_cell: '',
-      title_date: this.titleDate,
+      title_date: this.tableDate,
       symbol_option: this.options.symbol,
     });
     this.currentTable = { report, header, parseRow };

@@ -55,7 +55,9 @@ export class TableHeader {
       const fallbackCell = column.fallback && fallbackCells[column.fallback];
       if (index === undefined && fallbackCell === undefined) {
         const advice =
-          column.fallback === 'symbol_option' ? 'add --symbol' : 'keep its dated title';
+          column.fallback === 'symbol_option'
+            ? 'add --symbol'
+            : 'the titles above it must hold exactly one date';
         throw new ImportError(`${report.name} has no ${name} column; ${advice}`);
       }
       const header = index === undefined ? name : this.cells[index];

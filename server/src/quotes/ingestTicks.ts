@@ -2,7 +2,7 @@ import type { IngestResult } from '@hongpan/core/quotes/tickSchemas';
 import type pg from 'pg';
 import { upsertTickBars } from '../bars/upsertTickBars';
 import { applyTick, changesDayPrices } from './applyTick';
-import { lockMarketData } from './lockMarketData';
+import { lockMarketData } from '../marketData/lockMarketData';
 import { publishQuotes } from './quoteCache';
 import { convertToQuote, selectQuoteRows, upsertQuoteRows, type QuoteRow } from './quoteTable';
 import { notifyObservers, type AcceptedTick, type QuoteWriteOptions } from './tickObserver';

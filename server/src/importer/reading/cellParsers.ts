@@ -7,7 +7,8 @@ const MIN_YEAR = 1900;
 const MAX_YEAR = 2199;
 
 const MISSING_VALUE = /^([-－]*|N\/?A|NaN|null|尚未公告|未訂出|未結出)$/i;
-const NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+|(?=\.))(\.\d+)?(e[+-]?\d+)?%?$/i;
+const PLAIN_NUMBER = /^-?\d+(\.\d+)?$/;
+const FORMATTED_NUMBER = /^[+-]?(\d+|[1-9]\d{0,2}(,\d{3})+|(?=\.))(\.\d+)?(e[+-]?\d+)?%?$/i;
 
 // A two-digit ROC year needs its 年, because 99/01/02 has other readings.
 const SEPARATED_DATE = /(\d{3,4}|\d{2}(?=年))[-/.年](\d{1,2})[-/.月](\d{1,2})日?/;
@@ -26,11 +27,18 @@ export function isMissingValue(text: string): boolean {
   return MISSING_VALUE.test(text);
 }
 
-/** Accepts thousands commas, a percent sign and full-width digits. */
+/** Accepts thousands commas, a percent sign, full-width digits, and (12) or −12 for -12. */
 export function parseNumber(text: string): number | undefined {
-  const asciiText = NUMBER.test(text) ? text : NUMBER.exec(text.normalize('NFKC'))?.[0];
-  const value = Number(asciiText?.replace(/[,%]/g, ''));
+  const value = Number(PLAIN_NUMBER.test(text) ? text : convertToPlainNumber(text));
   return Math.abs(value) <= Number.MAX_SAFE_INTEGER ? value : undefined;
+}
+
+function convertToPlainNumber(text: string): string | undefined {
+  const asciiText = text
+    .normalize('NFKC')
+    .replace('−', '-')
+    .replace(/^\((.*)\)$/, '-$1');
+  return FORMATTED_NUMBER.test(asciiText) ? asciiText.replace(/[,%]/g, '') : undefined;
 }
 
 /** Converts an ROC or Gregorian date, year first, to `YYYY-MM-DD`. A midnight time is ignored. */

@@ -18,8 +18,9 @@ export function readCsvRows(
     newline: '\n',
     // Fast mode would hold every line of the file in memory at once.
     fastMode: false,
-    step: ({ data: cells, errors: [error], meta }) => {
+    step: ({ data: cells, errors, meta }) => {
       rowNumber++;
+      const error = errors.find(({ type }) => type === 'Quotes');
       if (error) {
         throw new ImportError(`the CSV is truncated or malformed (${error.message})`, rowNumber);
       }

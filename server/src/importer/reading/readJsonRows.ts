@@ -15,11 +15,11 @@ const CONTAINER_KEYS = ['tables', 'a1', 'msgArray'];
 /** Presents each table as its CSV edition has it: a title row, the header, then the data. */
 export function readJsonRows(text: string, visitor: RowVisitor): void {
   const document = parseJson(text);
-  if (isObject(document)) visitor.visitRow([formatCell(document.stat)], 0);
+  if (isObject(document)) visitor.visitRow([formatCell(document.stat)]);
 
   for (const { title, header, rows } of findTables(document, '')) {
-    visitor.visitRow([`Table ${title}`], 0);
-    visitor.visitRow(header.map(formatCell), 0);
+    visitor.visitRow([`Table ${title}`]);
+    visitor.visitRow(header.map(formatCell));
     rows.forEach((cells, index) => visitor.visitRow(cells.map(formatCell), index + 1));
   }
 }

@@ -48,13 +48,14 @@ function memoizeParser<Value>(parseCell: CellParser<Value>): CellParser<Value> {
 
 function parseSymbol(cell: string): string | SkippedRow | undefined {
   const { data: code } = symbolSchema.safeParse(cell);
+  if (code === undefined || cell === 'NaN') return undefined;
   // A file that has 50 for 0050 also has 6208 for 006208, and 6208 is another security's code.
-  if (code === undefined || /^(\d{1,3}|[\d.]*\.\d+)$/.test(code)) return undefined;
+  if (/^(\d{1,3}|[\d.]*\.\d+)$/.test(code)) return undefined;
   const isTaiwanCode = /^[A-Z]?\d{3}[\dA-Z]*$/.test(code);
   return isTaiwanCode && getSecurityType(code) === null ? UNSUPPORTED_SECURITY : code;
 }
 
-export const text = defineNullableType('text', (cell) => cell.replace(/\p{Cc}+/gu, ' ').trim());
+export const text = defineNullableType('text', (cell) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim());
 
 export const number = defineNumberType('a number', (value) => value);
 export const integer = defineNumberType('a number', Math.round);
