@@ -37,7 +37,7 @@ export function parseFile(text: string, options: ParseOptions): ParsedFile {
   const currentDate = getTradingDate('JP', options.currentTime);
   const collector = new RecordCollector();
   const inferredCollector = new RecordCollector();
-  const allTicks: Tick[] = [];
+  const ticks: Tick[] = [];
   const skippedRowCounts = new Map<string, number>();
   let takenRowCount = 0;
   let reportDate: string | undefined;
@@ -52,10 +52,9 @@ export function parseFile(text: string, options: ParseOptions): ParsedFile {
       skippedRowCounts.set(result.reason, (skippedRowCounts.get(result.reason) ?? 0) + 1);
       return;
     }
-    const { inferred, ticks, ...records } = result;
-    collector.addRecords(records);
-    if (inferred) inferredCollector.addRecords(inferred);
-    if (ticks) allTicks.push(...ticks);
+    collector.addRecords(result);
+    if (result.inferred) inferredCollector.addRecords(result.inferred);
+    if (result.ticks) ticks.push(...result.ticks);
     takenRowCount++;
   }
 
@@ -76,7 +75,7 @@ export function parseFile(text: string, options: ParseOptions): ParsedFile {
     reportDate,
     records,
     inferredRecords: inferredCollector.getRecords(),
-    ticks: allTicks,
+    ticks,
     takenRowCount,
     skippedRowCounts,
     unusedHeaders: [...new Set(unusedHeaders)],

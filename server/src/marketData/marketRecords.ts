@@ -150,6 +150,10 @@ export const KEY_COLUMNS: Record<MarketTableName, string[]> = {
   etf_holdings: ['etf_symbol', 'symbol'],
 };
 
+/** Leaves out any property of `records` that is not a table. */
 export function listTables(records: MarketRecords): [MarketTableName, MarketRow[]][] {
-  return Object.entries(records) as [MarketTableName, MarketRow[]][];
+  const tableNames = Object.keys(records).filter(
+    (name) => name in KEY_COLUMNS,
+  ) as MarketTableName[];
+  return tableNames.map((tableName) => [tableName, (records[tableName] ?? []) as MarketRow[]]);
 }

@@ -68,3 +68,26 @@ test('drops sample records once real data is stored', async () => {
 
   expect(await selectRows('SELECT pe, pb FROM ratios')).toEqual([{ pe: 30, pb: null }]);
 });
+
+test('no sample record survives a real write that runs at the same time', async () => {
+  const { writeRecords, selectRows } = await createWriter();
+
+  await Promise.all([
+    writeRecords('sample', { ratios: [{ ...KEY, pb: 3 }] }),
+    writeRecords('report', { ratios: [{ ...KEY, pe: 30 }] }),
+  ]);
+
+  expect(await selectRows('SELECT pe, pb FROM ratios')).toEqual([{ pe: 30, pb: null }]);
+});
+
+test("a fund's new holdings replace all of its earlier ones", async () => {
+  const { writeRecords, selectRows } = await createWriter();
+  const createHoldings = (symbol) => ({
+    etf_holdings: [{ etf_symbol: '0050', symbol, weight: 5 }],
+  });
+  await writeRecords('csv_table', createHoldings('2002'));
+
+  await writeRecords('csv_table', createHoldings('2330'));
+
+  expect(await selectRows('SELECT symbol FROM etf_holdings')).toEqual([{ symbol: '2330' }]);
+});

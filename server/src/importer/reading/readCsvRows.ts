@@ -4,6 +4,8 @@ import type { RowVisitor } from './rowVisitor';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const HEADER_SEARCH_LENGTH = 65_536;
+// A file's rows are all held in memory, and this many fit in a heap of 2 GB.
+const MAX_LINE_COUNT = 5_000_000;
 const PROGRESS_INTERVAL_ROWS = 10_000;
 
 export function readCsvRows(
@@ -12,6 +14,10 @@ export function readCsvRows(
   onProgress?: (fraction: number) => void,
 ): void {
   const normalizedText = text.replace(/\r\n?/g, '\n');
+  if (countLineEnds(normalizedText) > MAX_LINE_COUNT) {
+    throw new ImportError(`the file exceeds the limit of ${MAX_LINE_COUNT} lines; split it`);
+  }
+
   let rowNumber = 0;
   Papa.parse<string[]>(normalizedText, {
     delimiter: findDelimiter(normalizedText.slice(0, HEADER_SEARCH_LENGTH), visitor),
@@ -30,6 +36,12 @@ export function readCsvRows(
       }
     },
   });
+}
+
+function countLineEnds(text: string): number {
+  let count = 0;
+  for (let index = text.indexOf('\n'); index >= 0; index = text.indexOf('\n', index + 1)) count++;
+  return count;
 }
 
 /** Title rows and thousands separators mislead Papa Parse's own guess, so the header decides. */

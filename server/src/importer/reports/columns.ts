@@ -31,9 +31,10 @@ function defineNumberType(
   kind: string,
   convertValue: (value: number) => number | null | undefined,
 ) {
-  return defineNullableType(`${kind} written as 1234.5 or 1,234.5`, (cell) => {
+  return defineType<number | null>(`${kind} written as 1234.5 or 1,234.5`, (cell) => {
     const value = parseNumber(cell);
-    return value === undefined ? undefined : convertValue(value);
+    if (value !== undefined) return convertValue(value);
+    return isMissingValue(cell) ? null : undefined;
   });
 }
 

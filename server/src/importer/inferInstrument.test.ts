@@ -1,0 +1,15 @@
+import { expect, test } from 'vitest';
+import { inferInstrument } from './inferInstrument';
+
+test.each([
+  ['2330', 'stock', 'TWSE', 'TWD'],
+  ['00679B', 'etf', 'TWSE', 'TWD'],
+  ['^TWOII', 'index', 'TPEX', 'TWD'],
+  ['INTC', 'stock', 'US', 'USD'],
+  ['900901.SS', 'stock', 'SSE', 'USD'],
+  ['200002.SZ', 'stock', 'SZSE', 'HKD'],
+  ['USDTWD', 'fx', 'FX', 'TWD'],
+  ['BTC-USD', 'crypto', 'CRYPTO', 'USD'],
+])('%s has kind %s, market %s and currency %s', (symbol, kind, market, currency) => {
+  expect(inferInstrument(symbol)).toEqual({ symbol, name: symbol, kind, market, currency });
+});
