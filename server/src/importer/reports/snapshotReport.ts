@@ -40,10 +40,10 @@ export const snapshotReport = defineReport({
     lotCount: column.optional(column.count('v')),
   },
   createRecords: (row) => {
-    const last = row.currentPrice ?? row.lastTradePrice;
-    if (last === null) return new SkippedRow('no trade');
-
     const { symbol, date, open, high, low, reference_price } = row;
+    const last = row.currentPrice ?? row.lastTradePrice;
+    if (!last || !open || !high || !low) return new SkippedRow('no trade');
+
     const volume = row.lotCount === null ? null : row.lotCount * SHARES_PER_LOT;
     const dayFigures = { symbol, open, high, low, volume, reference_price };
     const market = row.exchange === 'otc' ? 'TPEX' : 'TWSE';
