@@ -7,6 +7,7 @@ import { registerBarRoutes } from './bars/barRoutes';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
 import { connectPool } from './database/pool';
+import { registerEventRoutes } from './events/eventRoutes';
 import { registerEtfRoutes } from './etfs/etfRoutes';
 import { registerFxRoutes } from './fx/fxRoutes';
 import { registerGlobalRoutes } from './globalMarkets/globalRoutes';
@@ -82,6 +83,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerInstrumentRoutes(context);
   registerSearchRoutes(context);
   registerRankingRoutes(context);
+  registerEventRoutes(context);
   registerGlobalRoutes(context);
   registerFxRoutes(context);
   registerEtfRoutes(context);

@@ -1,5 +1,6 @@
 import type { Language } from './defineMessages';
 import { accountMessages } from './messages/account';
+import { calendarMessages } from './messages/calendar';
 import { commonMessages } from './messages/common';
 import { disclaimerMessages } from './messages/disclaimer';
 import { holdingsMessages } from './messages/holdings';
@@ -14,6 +15,7 @@ import { watchlistMessages } from './messages/watchlist';
 /** Each name is the first part of its messages' keys, as in `t('common.retry')`. */
 const MESSAGES = {
   account: accountMessages,
+  calendar: calendarMessages,
   common: commonMessages,
   disclaimer: disclaimerMessages,
   holdings: holdingsMessages,

@@ -6,6 +6,8 @@ import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { CalendarScreen } from '../screens/calendar/CalendarScreen';
+import { EventDetailScreen } from '../screens/calendar/EventDetailScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
 import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
@@ -44,6 +46,16 @@ export function RootNavigator() {
         />
 
         <Stack.Group screenLayout={renderMarketDataLayout}>
+          <Stack.Screen
+            name="Calendar"
+            component={CalendarScreen}
+            options={{ title: t('calendar.title') }}
+          />
+          <Stack.Screen
+            name="EventDetail"
+            component={EventDetailScreen}
+            options={({ route }) => ({ title: t(`calendar.types.${route.params.type}`) })}
+          />
           <Stack.Screen
             name="Holdings"
             component={HoldingsScreen}

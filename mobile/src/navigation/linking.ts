@@ -10,6 +10,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
     screens: {
       Tabs: { screens: { Market: '', Watchlist: 'watchlist', More: 'more' } },
       Account: 'account',
+      Calendar: 'calendar',
       Disclaimer: 'disclaimer',
       Paywall: 'vip',
       Search: 'search',

@@ -1,3 +1,4 @@
+import type { MarketEvent } from '@hongpan/core/events/eventSchemas';
 import type { Board } from '@hongpan/core/markets/marketSchemas';
 import type { RankingOrder } from '@hongpan/core/quotes/rankingSchemas';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
@@ -16,7 +17,9 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
+  Calendar: undefined;
   Disclaimer: undefined;
+  EventDetail: Pick<MarketEvent, 'symbol' | 'type' | 'date'>;
   Holdings: { groupId: string };
   Paywall: { reason?: PaywallReason } | undefined;
   Rankings: { board: Board; order: RankingOrder };

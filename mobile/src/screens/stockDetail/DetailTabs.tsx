@@ -2,17 +2,20 @@ import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { EventsTab } from '../calendar/EventsTab';
 import { OverviewTab } from './OverviewTab';
 
 /** Each tab's content, by the key of its label. */
 const TAB_COMPONENTS = {
   'stockDetail.overview': OverviewTab,
+  'calendar.events': EventsTab,
 };
 type TabKey = keyof typeof TAB_COMPONENTS;
 
 export function DetailTabs({ instrument }: { instrument: Instrument }) {
   const { t } = useTranslation();
   const tabKeys: TabKey[] = ['stockDetail.overview'];
+  if (['stock', 'etf', 'adr'].includes(instrument.kind)) tabKeys.push('calendar.events');
   const [selectedKey, setSelectedKey] = useState<TabKey>('stockDetail.overview');
   const SelectedTab = TAB_COMPONENTS[selectedKey];
 

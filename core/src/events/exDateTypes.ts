@@ -1,0 +1,35 @@
+import Big from 'big.js';
+import type { ExDateTerms } from '../markets/dayPrices';
+import { isFundCode } from '../markets/taiwanCodes';
+import { getActionFactor, type ShareAction } from '../quotes/splitAdjustment';
+
+export type ExDateType = 'ex_dividend' | 'ex_rights';
+
+type CorporateAction = ExDateTerms & ShareAction & { symbol: string };
+
+/** Returns the free shares for each share held, or null if the share ratio is unknown. */
+export function calculateStockDividendRatio(terms: ExDateTerms): number | null {
+  const { shares_before, shares_after } = terms;
+  if (!shares_before || !shares_after) return null;
+  return new Big(shares_after).div(shares_before).minus(1).toNumber();
+}
+
+/**
+ * Returns the calendar events that a corporate action is. A capital reduction, a reverse split and
+ * a fund's split distribute nothing, so they are none.
+ */
+export function listExDateTypes(action: CorporateAction): ExDateType[] {
+  if (getActionFactor(action) > 1) return [];
+
+  const newShareRatio = action.subscription_ratio || calculateStockDividendRatio(action);
+  const amounts: Record<ExDateType, number | null> = {
+    ex_dividend: action.cash_dividend ?? null,
+    ex_rights: isFundCode(action.symbol) ? 0 : newShareRatio,
+  };
+  const types: ExDateType[] = ['ex_dividend', 'ex_rights'];
+  const announcedTypes = types.filter((type) => amounts[type]);
+  // A notice can give the ex-date before the amount, which is null until then.
+  return announcedTypes.length > 0
+    ? announcedTypes
+    : types.filter((type) => amounts[type] === null);
+}

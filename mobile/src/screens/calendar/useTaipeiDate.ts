@@ -1,0 +1,7 @@
+import { getTradingDate } from '@hongpan/core/markets/tradingHours';
+import { useServerClock } from '../../quotes/useMarketStatus';
+
+/** Returns today's date at the exchange, wherever the phone is. */
+export function useTaipeiDate(): string {
+  return getTradingDate('TWSE', useServerClock().getTime());
+}
