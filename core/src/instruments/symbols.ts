@@ -4,6 +4,9 @@ export const MAX_SYMBOLS_PER_REQUEST = 200;
 
 /** Converts typed input to the canonical symbol: ` 2330.tw ` → `2330`, `700.hk` → `0700.HK`. */
 export function normalizeSymbol(input: string): string {
+  // Most input is canonical already, and a request can list 200 symbols.
+  if (/^[0-9A-Z]+$/.test(input)) return input;
+
   const symbol = input.normalize('NFKC').trim().toUpperCase();
   const hongKongCode = /^0*(\d{1,5})\.HK$/.exec(symbol)?.[1];
   return hongKongCode ? `${hongKongCode.padStart(4, '0')}.HK` : symbol.replace(/\.TWO?$/, '');
