@@ -1,11 +1,12 @@
 import { loadSampleData } from '../sample-data/loadSampleData';
 import { activationCodeVerifier } from './billing/activationCodes';
 import { systemClock } from './clock';
-import { ConfigurationError, runEntryPoint } from './configurationError';
+import { runEntryPoint } from './configurationError';
 import { createServer } from './createServer';
 import { migrateDatabase } from './database/migrateDatabase';
 import { connectPool } from './database/pool';
 import type { HttpServer } from './http/createHttpServer';
+import { startListening } from './http/startListening';
 import { createHttpFeed } from './quotes/httpFeed';
 import { loadSettings, settingsSchema } from './settings';
 
@@ -44,11 +45,7 @@ await runEntryPoint(async () => {
     authSecret: settings.AUTH_SECRET,
     receiptVerifier: activationCodeVerifier,
   });
-  const url = await http
-    .listen({ host: settings.HOST, port: settings.PORT })
-    .catch(({ message }: Error) => {
-      throw new ConfigurationError(`Cannot listen (${message}). Set another HOST or PORT.`);
-    });
+  const url = await startListening(http, settings.HOST, settings.PORT);
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDownServer(http));
   console.log(`Hongpan is listening at ${url}`);

@@ -61,7 +61,11 @@ async function storeDayTicks(
     const previousQuote = newQuotes.get(tick.symbol) ?? storedQuotes.get(tick.symbol);
     const quote = applyTick(previousQuote, tick, factsBySymbol.get(tick.symbol));
     newQuotes.set(tick.symbol, quote);
-    acceptedTicks.push({ ...quote, previous_last: previousQuote?.last ?? null });
+    acceptedTicks.push({
+      ...quote,
+      market: tick.listing.market,
+      previous_last: previousQuote?.last ?? null,
+    });
   }
 
   await upsertQuoteRows(client, [...newQuotes.values()]);

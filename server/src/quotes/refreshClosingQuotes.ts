@@ -66,7 +66,11 @@ export async function refreshClosingQuotes(
     newQuotes.push(newQuote);
     const isNewPrice = quote.ts !== storedQuote?.ts || quote.last !== storedQuote.last;
     if (isNewPrice && quote.trading_date === getLatestTradingDate(listing.market, currentTime)) {
-      newCloses.push({ ...newQuote, previous_last: storedQuote?.last ?? null });
+      newCloses.push({
+        ...newQuote,
+        market: listing.market,
+        previous_last: storedQuote?.last ?? null,
+      });
     }
   }
 

@@ -1,3 +1,4 @@
+import type { Market } from '@hongpan/core/markets/marketSchemas';
 import type pg from 'pg';
 import type { Clock } from '../clock';
 import { deriveCrossTicks } from '../fx/crossTicks';
@@ -6,6 +7,7 @@ import type { QuoteRow } from './quoteTable';
 
 /** The quote as one tick, or one imported close, left it. */
 export interface AcceptedTick extends QuoteRow {
+  market: Market;
   /** The price before this tick, which can be an earlier day's. Null for a symbol's first tick. */
   previous_last: number | null;
 }
