@@ -1,13 +1,11 @@
 import Big from 'big.js';
-import { addToDate, countDays } from '../dates/calendarDates';
+import { addToDate } from '../dates/calendarDates';
 import type { DividendAction } from '../indicators/dividends';
 import { calculateTotalReturn, type DatedClose } from '../indicators/totalReturn';
+import { canCombinePrices } from '../quotes/priceDates';
 import type { ReturnPeriod } from './etfSchemas';
 
 const PERIOD_MONTH_COUNTS = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12, '3Y': 36, '5Y': 60 };
-
-// Longer than the Lunar New Year closure. An older close means that the history has a gap.
-const MAX_START_CLOSE_AGE_DAYS = 14;
 
 /** Returns the date whose close a period that ends on `endDate` starts from. */
 export function getPeriodStartDate(period: ReturnPeriod, endDate: string): string {
@@ -29,7 +27,7 @@ export function calculatePeriodReturn(
 
   const startDate = getPeriodStartDate(period, endDate);
   const hasStartClose = closes.some(
-    ({ date }) => date <= startDate && countDays(date, startDate) <= MAX_START_CLOSE_AGE_DAYS,
+    ({ date }) => date <= startDate && canCombinePrices([date, startDate]),
   );
   const totalReturn = hasStartClose ? calculateTotalReturn(closes, actions, startDate) : null;
   return totalReturn === null ? null : new Big(totalReturn).round(2).toNumber();

@@ -1,5 +1,6 @@
+import { canCombinePrices } from '../quotes/priceDates';
 import type { DatedBar } from '../quotes/splitAdjustment';
-import { calculateCrossRate, isLegOutdated, type CrossLeg } from './crossLegs';
+import { calculateCrossRate, type CrossLeg } from './crossLegs';
 
 /** A daily bar, or an intraday bar if it has `ts`. */
 export type LegBar = DatedBar & { ts?: string };
@@ -37,7 +38,7 @@ function alignBars(bars: readonly LegBar[], timeline: readonly LegBar[]): (LegBa
   return timeline.map((timelineBar) => {
     const bar = barsByKey.get(getBarKey(timelineBar));
     latestBar = bar ?? latestBar;
-    if (!latestBar || isLegOutdated(latestBar.date, timelineBar.date)) return null;
+    if (!latestBar || !canCombinePrices([latestBar.date, timelineBar.date])) return null;
     const { close } = latestBar;
     return bar ?? { ...latestBar, open: close, high: close, low: close };
   });

@@ -1,11 +1,7 @@
-import { countDays } from '../dates/calendarDates';
 import { parsePairSymbol } from './currencyPairs';
 
 // Enough to convert an amount of a million to the cent.
 const SIGNIFICANT_DIGIT_COUNT = 9;
-
-// Longer than the Lunar New Year closure, during which USDTWD does not trade.
-const MAX_LEG_AGE_DAYS = 14;
 
 /** A stored pair with USD. The rate of a cross is the product of its legs' rates. */
 export interface CrossLeg<Source> {
@@ -60,9 +56,4 @@ export function calculateCrossRate<Source>(
     1,
   );
   return Number(rate.toPrecision(SIGNIFICANT_DIGIT_COUNT));
-}
-
-/** True if a leg's price of `legDate` is too old to cross with another leg's price of `date`. */
-export function isLegOutdated(legDate: string, date: string): boolean {
-  return countDays(legDate, date) > MAX_LEG_AGE_DAYS;
 }

@@ -1,6 +1,7 @@
 import type { PriceChange } from '../quotes/priceChange';
+import { canCombinePrices } from '../quotes/priceDates';
 import type { Quote } from '../quotes/quoteSchemas';
-import { calculateCrossRate, isLegOutdated, type CrossLeg } from './crossLegs';
+import { calculateCrossRate, type CrossLeg } from './crossLegs';
 
 type QuotePrices = Omit<Quote, keyof PriceChange>;
 
@@ -12,7 +13,7 @@ export function calculateCrossQuote(
   const { ts, trading_date } = legs
     .map((leg) => leg.source)
     .reduce((newest, quote) => (quote.ts > newest.ts ? quote : newest));
-  if (legs.some(({ source }) => isLegOutdated(source.trading_date, trading_date))) return null;
+  if (!canCombinePrices(legs.map((leg) => leg.source.trading_date))) return null;
 
   const dayLegs = legs.map((leg) => ({ ...leg, source: carryForward(leg.source, trading_date) }));
   // Two legs reach their extremes at different times, so only a reciprocal has a known range.

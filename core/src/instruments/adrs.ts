@@ -1,5 +1,7 @@
 import Big from 'big.js';
+import { canCombinePrices } from '../quotes/priceDates';
 import { calculateChange } from '../quotes/priceChange';
+import type { Quote } from '../quotes/quoteSchemas';
 
 export interface AdrTerms {
   /** The Taiwan stock that the ADR represents. */
@@ -15,12 +17,18 @@ export const ADR_TERMS: ReadonlyMap<string, AdrTerms> = new Map([
   ['IMOS', { homeSymbol: '8150', sharesPerAdr: 20 }],
 ]);
 
-/** Returns the price in TWD that an ADR at `adrPrice` implies for one Taiwan share. */
-export function convertAdrPrice(adrPrice: number, usdTwdRate: number, terms: AdrTerms): number {
-  return new Big(adrPrice).times(usdTwdRate).div(terms.sharesPerAdr).toNumber();
-}
+type AdrQuotes = Record<'adr' | 'homeStock' | 'usdTwd', Quote | undefined>;
 
-/** Returns how far the price from `convertAdrPrice` is above `homePrice`, in percent. */
-export function calculateAdrPremium(convertedPrice: number, homePrice: number): number | null {
-  return calculateChange(convertedPrice, homePrice).change_pct;
+/**
+ * Returns the price in TWD that an ADR implies for one Taiwan share, and its premium over that
+ * share. Returns null if a quote is missing, or is too old to compare with the others.
+ */
+export function compareAdrPrice({ adr, homeStock, usdTwd }: AdrQuotes, { sharesPerAdr }: AdrTerms) {
+  if (!adr || !homeStock || !usdTwd) return null;
+  if (!canCombinePrices([adr.trading_date, homeStock.trading_date, usdTwd.trading_date]))
+    return null;
+
+  const convertedPrice = new Big(adr.last).times(usdTwd.last).div(sharesPerAdr).toNumber();
+  const { change_pct } = calculateChange(convertedPrice, homeStock.last);
+  return { convertedPrice, premiumPercent: change_pct };
 }

@@ -3,6 +3,9 @@ import { accountMessages } from './messages/account';
 import { calendarMessages } from './messages/calendar';
 import { commonMessages } from './messages/common';
 import { disclaimerMessages } from './messages/disclaimer';
+import { etfMessages } from './messages/etf';
+import { fxMessages } from './messages/fx';
+import { globalMessages } from './messages/global';
 import { holdingsMessages } from './messages/holdings';
 import { marketMessages } from './messages/market';
 import { moreMessages } from './messages/more';
@@ -18,6 +21,9 @@ const MESSAGES = {
   calendar: calendarMessages,
   common: commonMessages,
   disclaimer: disclaimerMessages,
+  etf: etfMessages,
+  fx: fxMessages,
+  global: globalMessages,
   holdings: holdingsMessages,
   market: marketMessages,
   more: moreMessages,

@@ -9,6 +9,7 @@ import { SignInScreen } from '../screens/account/SignInScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EventDetailScreen } from '../screens/calendar/EventDetailScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
+import { EtfZoneScreen } from '../screens/etf/EtfZoneScreen';
 import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
 import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
@@ -50,6 +51,11 @@ export function RootNavigator() {
             name="Calendar"
             component={CalendarScreen}
             options={{ title: t('calendar.title') }}
+          />
+          <Stack.Screen
+            name="EtfZone"
+            component={EtfZoneScreen}
+            options={{ title: t('etf.title') }}
           />
           <Stack.Screen
             name="EventDetail"

@@ -4,6 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import type { LucideIcon } from 'lucide-react-native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import Globe from 'lucide-react-native/icons/globe';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
+import { GlobalScreen } from '../screens/global/GlobalScreen';
 import { MarketScreen } from '../screens/market/MarketScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
@@ -44,6 +46,11 @@ export function TabNavigator() {
         name="Watchlist"
         component={WatchlistScreen}
         options={createTabOptions(t('watchlist.title'), Star)}
+      />
+      <Tab.Screen
+        name="Global"
+        component={GlobalScreen}
+        options={createTabOptions(t('global.title'), Globe)}
       />
       <Tab.Screen
         name="More"

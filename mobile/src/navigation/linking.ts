@@ -8,10 +8,11 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Market: '', Watchlist: 'watchlist', More: 'more' } },
+      Tabs: { screens: { Market: '', Watchlist: 'watchlist', Global: 'global', More: 'more' } },
       Account: 'account',
       Calendar: 'calendar',
       Disclaimer: 'disclaimer',
+      EtfZone: 'etfs',
       Paywall: 'vip',
       Search: 'search',
       StockDetail: { path: 'stock/:symbol', parse: { symbol: normalizeSymbol } },

@@ -11,6 +11,7 @@ import type { PaywallReason } from '../billing/useOpenPaywall';
 export type TabRoutes = {
   Market: undefined;
   Watchlist: undefined;
+  Global: undefined;
   More: undefined;
 };
 
@@ -19,6 +20,7 @@ export type StackRoutes = {
   Account: undefined;
   Calendar: undefined;
   Disclaimer: undefined;
+  EtfZone: undefined;
   EventDetail: Pick<MarketEvent, 'symbol' | 'type' | 'date'>;
   Holdings: { groupId: string };
   Paywall: { reason?: PaywallReason } | undefined;

@@ -15,10 +15,12 @@ export interface QuoteSummaryProps {
   instrument: Instrument;
   /** Shown until the quote store has the symbol. */
   initialQuote?: Quote;
+  /** Shown instead of the volume. */
+  note?: string;
 }
 
 /** The two lines of a quote row: name, price and change over symbol, time, volume and percent. */
-export function QuoteSummary({ instrument, initialQuote }: QuoteSummaryProps) {
+export function QuoteSummary({ instrument, initialQuote, note }: QuoteSummaryProps) {
   const language = useLanguage();
   const quote = useQuote(instrument.symbol) ?? initialQuote;
   const color = useLiveColor(quote?.change);
@@ -42,9 +44,9 @@ export function QuoteSummary({ instrument, initialQuote }: QuoteSummaryProps) {
           </AppText>
           <QuoteTimestamp market={instrument.market} quote={quote} />
         </View>
-        {hasVolume && (
+        {(note !== undefined || hasVolume) && (
           <AppText variant="figureCaption" color="textHint">
-            {formatVolume(quote?.volume, instrument, language)}
+            {note ?? formatVolume(quote?.volume, instrument, language)}
           </AppText>
         )}
         <AppText variant="figureCaption" color={color} style={styles.change}>

@@ -6,6 +6,7 @@ import { IndexCard } from './IndexCard';
 import { IndexStrip } from './IndexStrip';
 import { RankingsSection } from './RankingsSection';
 import { SectorsSection } from './SectorsSection';
+import { ShortcutRow } from './ShortcutRow';
 
 export function MarketScreen() {
   const { t } = useTranslation();
@@ -16,6 +17,7 @@ export function MarketScreen() {
       <IndexStrip />
       <ScreenScrollView>
         <IndexCard />
+        <ShortcutRow />
         <SectorsSection />
         <RankingsSection />
         <TextButton

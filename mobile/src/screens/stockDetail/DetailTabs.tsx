@@ -3,11 +3,17 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
 import { EventsTab } from '../calendar/EventsTab';
+import { EtfDividendsTab } from '../etf/EtfDividendsTab';
+import { EtfHoldingsTab } from '../etf/EtfHoldingsTab';
+import { EtfReturnsTab } from '../etf/EtfReturnsTab';
 import { OverviewTab } from './OverviewTab';
 
 /** Each tab's content, by the key of its label. */
 const TAB_COMPONENTS = {
   'stockDetail.overview': OverviewTab,
+  'etf.dividends.title': EtfDividendsTab,
+  'etf.returns.title': EtfReturnsTab,
+  'etf.holdings.title': EtfHoldingsTab,
   'calendar.events': EventsTab,
 };
 type TabKey = keyof typeof TAB_COMPONENTS;
@@ -15,6 +21,9 @@ type TabKey = keyof typeof TAB_COMPONENTS;
 export function DetailTabs({ instrument }: { instrument: Instrument }) {
   const { t } = useTranslation();
   const tabKeys: TabKey[] = ['stockDetail.overview'];
+  if (instrument.kind === 'etf') {
+    tabKeys.push('etf.dividends.title', 'etf.returns.title', 'etf.holdings.title');
+  }
   if (['stock', 'etf', 'adr'].includes(instrument.kind)) tabKeys.push('calendar.events');
   const [selectedKey, setSelectedKey] = useState<TabKey>('stockDetail.overview');
   const SelectedTab = TAB_COMPONENTS[selectedKey];

@@ -6,6 +6,7 @@ import { formatPrice } from '../../format/prices';
 import { formatDate } from '../../format/times';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useQuote } from '../../quotes/quoteHooks';
+import { formatPriceUnit } from '../global/formatPriceUnit';
 
 export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
   const { t } = useTranslation();
@@ -26,7 +27,7 @@ export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
         label={t('stockDetail.low52Week')}
         value={formatPrice(profile.low_52w, profile)}
       />
-      {issued_shares !== null && (
+      {issued_shares !== null && profile.kind !== 'etf' && (
         <>
           <KeyValueRow
             label={t('stockDetail.marketCap')}
@@ -42,7 +43,7 @@ export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
         <KeyValueRow label={t('stockDetail.listedOn')} value={formatDate(listed_on)} />
       )}
       {profile.kind !== 'index' && (
-        <KeyValueRow label={t('stockDetail.currency')} value={profile.currency} />
+        <KeyValueRow label={t('stockDetail.priceUnit')} value={formatPriceUnit(profile, t)} />
       )}
     </>
   );

@@ -13,18 +13,23 @@ export function SessionFacts({ instrument }: { instrument: Instrument }) {
   const quote = useQuote(instrument.symbol);
   const color = useLiveColor(null);
   const isTradable = instrument.kind !== 'index' && instrument.kind !== 'fx';
+  const isInTaiwan = isTaiwanMarket(instrument.market);
 
   function createPriceFact(label: string, price: OptionalNumber): Fact {
     return { label, value: formatPrice(price, instrument), color };
   }
 
-  const facts = [
-    createPriceFact(t('stockDetail.open'), quote?.open),
-    createPriceFact(t('stockDetail.high'), quote?.high),
-    createPriceFact(t('stockDetail.low'), quote?.low),
-    createPriceFact(t('stockDetail.referencePrice'), quote?.reference_price),
-  ];
-  if (isTradable && isTaiwanMarket(instrument.market)) {
+  const facts = [createPriceFact(t('stockDetail.open'), quote?.open)];
+  // A currency cross never has a high or a low.
+  if (instrument.kind !== 'fx' || quote?.high) {
+    facts.push(
+      createPriceFact(t('stockDetail.high'), quote?.high),
+      createPriceFact(t('stockDetail.low'), quote?.low),
+    );
+  }
+  const referenceLabel = t(isInTaiwan ? 'stockDetail.referencePrice' : 'stockDetail.previousClose');
+  facts.push(createPriceFact(referenceLabel, quote?.reference_price));
+  if (isTradable && isInTaiwan) {
     facts.push(
       createPriceFact(t('stockDetail.upperLimit'), quote?.upper_limit),
       createPriceFact(t('stockDetail.lowerLimit'), quote?.lower_limit),

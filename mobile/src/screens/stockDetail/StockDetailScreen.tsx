@@ -1,3 +1,4 @@
+import { createPairInstrument, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
 import { hasErrorCode } from '../../api/apiError';
@@ -9,6 +10,7 @@ import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
 import { useInstrument, useQuoteSubscription } from '../../quotes/quoteHooks';
+import { FxDetail } from '../fxDetail/FxDetail';
 import { DetailTabs } from './DetailTabs';
 import { InstrumentActions } from './InstrumentActions';
 import { InstrumentHeader } from './InstrumentHeader';
@@ -18,7 +20,9 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
   const { symbol } = route.params;
   useQuoteSubscription([symbol]);
   const { data: profile, error, refetch } = useInstrumentProfile(symbol);
-  const instrument = useInstrument(symbol) ?? profile;
+  const pair = parsePairSymbol(symbol);
+  // A pair's symbol implies its instrument, so the converter stays while another pair loads.
+  const instrument = useInstrument(symbol) ?? profile ?? (pair && createPairInstrument(pair));
 
   if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request')) {
     return (
@@ -33,6 +37,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
   if (!instrument) {
     return error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <SkeletonRows />;
   }
+  if (pair && instrument.kind === 'fx') return <FxDetail instrument={instrument} pair={pair} />;
 
   return (
     <ScreenScrollView key={symbol}>

@@ -1,0 +1,24 @@
+import type { PropsWithChildren } from 'react';
+import { AppText } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { Section } from '../../components/Section';
+import { formatDate } from '../../format/times';
+
+interface DatedSectionProps extends PropsWithChildren {
+  title: string;
+  date: string | null;
+}
+
+/** A card of figures under its title and the date that they are from. */
+export function DatedSection({ title, date, children }: DatedSectionProps) {
+  const dateLabel = date !== null && (
+    <AppText variant="figureCaption" color="textHint">
+      {formatDate(date)}
+    </AppText>
+  );
+  return (
+    <Section title={title} accessory={dateLabel}>
+      <Card>{children}</Card>
+    </Section>
+  );
+}
