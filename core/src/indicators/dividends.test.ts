@@ -1,9 +1,6 @@
 import { expect, test } from 'vitest';
+import { createAction } from '../../test/stockFixtures';
 import { calculateTrailingDividend } from './dividends';
-
-function createAction(ex_date, cash_dividend, shares_after = 1) {
-  return { ex_date, cash_dividend, shares_before: 1, shares_after };
-}
 
 test('sums the four latest quarterly dividends', () => {
   const actions = [

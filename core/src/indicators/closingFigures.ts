@@ -1,0 +1,79 @@
+import type { Instrument } from '../instruments/instrumentSchemas';
+import type { DataDates } from '../research/indicatorSchemas';
+import { roundValue, type Operand } from './arithmetic';
+import { FiscalQuarter } from './fiscalQuarter';
+import { calculateChipFlowValues } from './formulas/chipFlowValues';
+import { calculateDividendValues } from './formulas/dividendValues';
+import { calculatePriceRatioValues } from './formulas/priceRatioValues';
+import type { QuoteInputs } from './formulas/quoteValues';
+import { calculateRevenueValues } from './formulas/revenueValues';
+import {
+  calculateEfficiencyValues,
+  calculateGrowthValues,
+  calculateProfitValues,
+  calculateSafetyValues,
+} from './formulas/statementValues';
+import { calculateTechnicalValues } from './formulas/technicalValues';
+import { getIndicator, type ClosingIndicatorKey, type IndicatorValues } from './indicatorCatalog';
+import { restateStatements } from './restateStatements';
+import type { StockHistory } from './stockHistory';
+
+type ClosingValues = IndicatorValues<ClosingIndicatorKey>;
+
+/** What an instrument's history reduces to. It changes only with an import or a new close. */
+export interface ClosingFigures extends QuoteInputs {
+  values: ClosingValues;
+  dates: DataDates;
+  /** Tells a PE that a loss rules out from one that is unknown. */
+  isLossMaking: boolean;
+}
+
+export interface InstrumentFigures {
+  instrument: Instrument;
+  figures: ClosingFigures;
+}
+
+/** Rounds each value once, so that a screener bound is compared with the figure that is shown. */
+function roundValues(values: Record<ClosingIndicatorKey, Operand>): ClosingValues {
+  const keys = Object.keys(values) as ClosingIndicatorKey[];
+  const entries = keys.map((key) => {
+    const { unit } = getIndicator(key);
+    return [key, roundValue(values[key], unit === 'price' || unit === 'lots' ? 4 : 2)];
+  });
+  return Object.fromEntries(entries) as ClosingValues;
+}
+
+function getDataDates({ bars, ratios, statements, revenues, trades }: StockHistory): DataDates {
+  const statement = statements.at(-1);
+  return {
+    close_date: (bars.at(-1) ?? ratios.at(-1))?.date ?? null,
+    statement_quarter: statement ? `${statement.year}Q${statement.quarter}` : null,
+    revenue_month: revenues.at(-1)?.month ?? null,
+    chip_flow_date: trades.at(-1)?.date ?? null,
+  };
+}
+
+export function calculateClosingFigures(history: StockHistory): ClosingFigures {
+  const latestQuarter = FiscalQuarter.fromStatements(restateStatements(history));
+  const priceRatioValues = calculatePriceRatioValues(history, latestQuarter);
+  const { eps, pe } = priceRatioValues;
+  const hasLoss = eps === null ? history.ratios.at(-1)?.pe === null : eps <= 0;
+
+  return {
+    values: roundValues({
+      ...calculateTechnicalValues(history),
+      ...calculateChipFlowValues(history),
+      ...priceRatioValues,
+      ...calculateDividendValues(history, eps),
+      ...calculateProfitValues(latestQuarter),
+      ...calculateRevenueValues(history.revenues),
+      ...calculateGrowthValues(latestQuarter),
+      ...calculateSafetyValues(latestQuarter),
+      ...calculateEfficiencyValues(latestQuarter),
+    }),
+    dates: getDataDates(history),
+    isLossMaking: hasLoss && pe === null,
+    issuedShares: history.issued_shares,
+    lastBar: history.bars.at(-1),
+  };
+}

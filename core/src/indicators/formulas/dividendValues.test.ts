@@ -1,0 +1,44 @@
+import { expect, test } from 'vitest';
+import { calculateValues, createAction } from '../../../test/stockFixtures';
+
+function createYearlyDividends(years) {
+  return years.map((year) => createAction(`${year}-07-15`, 4));
+}
+
+test('divides the cash dividend by the close and by EPS', () => {
+  const values = calculateValues({
+    actions: createYearlyDividends([2026]),
+    statements: [{ year: 2025, quarter: 4, eps: 5 }],
+  });
+
+  expect(values).toMatchObject({ dividend_yield_pct: 4, payout_ratio_pct: 80 });
+});
+
+test("averages five years of dividends in today's shares", () => {
+  const actions = [
+    ...createYearlyDividends([2022, 2023, 2024, 2025]),
+    createAction('2026-03-02', 0, 2),
+    ...createYearlyDividends([2026]),
+  ];
+
+  expect(calculateValues({ actions }).dividend_yield_5y_pct).toBe(2.4);
+});
+
+test('gives no five-year yield for three years of dividends', () => {
+  expect(
+    calculateValues({ actions: createYearlyDividends([2024, 2025, 2026]) }).dividend_yield_5y_pct,
+  ).toBeNull();
+});
+
+test('a year without a dividend ends the streak', () => {
+  expect(
+    calculateValues({ actions: createYearlyDividends([2023, 2025, 2026]) })
+      .consecutive_dividend_years,
+  ).toBe(2);
+});
+
+test("the streak holds until this year's dividend can no longer come", () => {
+  expect(
+    calculateValues({ actions: createYearlyDividends([2024, 2025]) }).consecutive_dividend_years,
+  ).toBe(2);
+});

@@ -1,0 +1,50 @@
+import { expect, test } from 'vitest';
+import { calculateValues, CLOSE_DATE } from '../../../test/stockFixtures';
+
+const statements = [{ year: 2025, quarter: 4, eps: 5, book_value_per_share: 40, revenue: 250 }];
+
+test('trailing EPS is this year to date plus the rest of last year', () => {
+  const { eps } = calculateValues({
+    statements: [
+      { year: 2025, quarter: 3, eps: 4.1 },
+      { year: 2025, quarter: 4, eps: 6.3 },
+      { year: 2026, quarter: 3, eps: 7.7 },
+    ],
+  });
+
+  expect(eps).toBe(9.9);
+});
+
+test('a half-year statement alone gives no trailing EPS', () => {
+  expect(calculateValues({ statements: [{ year: 2026, quarter: 2, eps: 4 }] }).eps).toBeNull();
+});
+
+test('computes PE, PB and PS from the close and the statements', () => {
+  expect(calculateValues({ statements, issued_shares: 10_000 })).toMatchObject({
+    pe: 20,
+    pb: 2.5,
+    ps: 4,
+  });
+});
+
+test('published PE and PB win over computed ones', () => {
+  const ratios = [{ date: CLOSE_DATE, pe: 19.5, pb: 2.4, close: 100 }];
+
+  expect(calculateValues({ statements, ratios })).toMatchObject({ pe: 19.5, pb: 2.4 });
+});
+
+test('ratios published before the last close follow the price since', () => {
+  const ratios = [{ date: '2026-12-01', pe: 10, pb: 2, close: 80 }];
+
+  expect(calculateValues({ ratios })).toMatchObject({ pe: 12.5, pb: 2.5 });
+});
+
+test('infers EPS and book value from published ratios when no statement gives them', () => {
+  const ratios = [{ date: CLOSE_DATE, pe: 25, pb: 2, close: 100 }];
+
+  expect(calculateValues({ ratios })).toMatchObject({ eps: 4, book_value_per_share: 50 });
+});
+
+test('a loss-maker has no PE', () => {
+  expect(calculateValues({ statements: [{ year: 2025, quarter: 4, eps: -1 }] }).pe).toBeNull();
+});

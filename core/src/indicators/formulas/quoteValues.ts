@@ -1,0 +1,28 @@
+import type { Quote } from '../../quotes/quoteSchemas';
+import { calculateDifference, calculatePercent, calculateProduct, roundValue } from '../arithmetic';
+import type { IndicatorValues, QuoteIndicatorKey } from '../indicatorCatalog';
+
+/** What the quote indicators need besides the quote. */
+export interface QuoteInputs {
+  issuedShares: number | null;
+  lastBar?: { date: string; trade_value: number | null };
+}
+
+export function calculateQuoteValues(
+  quote: Quote | undefined,
+  { issuedShares, lastBar }: QuoteInputs,
+): IndicatorValues<QuoteIndicatorKey> {
+  const { last = null, change = null, change_pct = null, volume = null } = quote ?? {};
+  const publishedTradeValue = lastBar?.date === quote?.trading_date ? lastBar?.trade_value : null;
+  const dayRange = calculateDifference(quote?.high, quote?.low);
+  return {
+    last,
+    change,
+    change_pct,
+    volume,
+    trade_value: publishedTradeValue ?? roundValue(calculateProduct(last, volume), 0),
+    amplitude_pct: roundValue(calculatePercent(dayRange, quote?.reference_price)),
+    turnover_pct: roundValue(calculatePercent(volume, issuedShares)),
+    market_cap: roundValue(calculateProduct(last, issuedShares), 0),
+  };
+}

@@ -1,0 +1,60 @@
+import { expect, test } from 'vitest';
+import { createAction, createHistory } from '../../test/stockFixtures';
+import { listDividends, listQuarterResults, listRevenueMonths } from './financialSeries';
+
+const secondQuarter = {
+  year: 2026,
+  quarter: 2,
+  revenue: 300,
+  gross_profit: 150,
+  operating_income: 90,
+  net_income: 50,
+  eps: 3.3,
+};
+
+test('derives one quarter from two year-to-date statements', () => {
+  const firstQuarter = {
+    year: 2026,
+    quarter: 1,
+    revenue: 100,
+    gross_profit: 30,
+    operating_income: 20,
+    net_income: 10,
+    eps: 1.1,
+  };
+
+  expect(
+    listQuarterResults(createHistory({ statements: [firstQuarter, secondQuarter] }))[1],
+  ).toEqual({
+    year: 2026,
+    quarter: 2,
+    eps: 2.2,
+    gross_margin_pct: 60,
+    operating_margin_pct: 35,
+    net_margin_pct: 20,
+  });
+});
+
+test('does not show a half year as one quarter', () => {
+  expect(listQuarterResults(createHistory({ statements: [secondQuarter] }))[0].eps).toBeNull();
+});
+
+test('gives each month its own growth', () => {
+  const revenues = [
+    { month: '2025-12', revenue: 100 },
+    { month: '2026-01', revenue: 110 },
+    { month: '2026-02', revenue: 99 },
+  ];
+
+  expect(
+    listRevenueMonths(createHistory({ revenues })).map((month) => month.revenue_mom_pct),
+  ).toEqual([null, 10, -10]);
+});
+
+test("lists past dividends as paid and in today's shares", () => {
+  const actions = [createAction('2026-07-24', 3, 1.2), createAction('2027-07-24', 4)];
+
+  expect(listDividends(createHistory({ actions }))).toEqual([
+    { ex_date: '2026-07-24', cash_dividend: 3, adjusted_cash_dividend: 2.5, stock_ratio: 0.2 },
+  ]);
+});
