@@ -24,6 +24,7 @@ import { QuoteCache } from './quotes/quoteCache';
 import { registerQuoteRoutes } from './quotes/quoteRoutes';
 import { startMarketFeed } from './quotes/startMarketFeed';
 import { registerRankingRoutes } from './rankings/rankingRoutes';
+import { registerResearchRoutes } from './research/researchRoutes';
 import { registerSearchRoutes } from './search/searchRoutes';
 import type { ServerContext } from './serverContext';
 import { createSocketServer } from './socket/createSocketServer';
@@ -91,6 +92,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerSocketSessions(context);
   registerBillingRoutes(context, dependencies.receiptVerifier);
   registerWatchlistRoutes(context);
+  // Last, because its cache takes the longest to reload and no other cache should wait for it.
+  registerResearchRoutes(context);
 
   // Listening starts first, so that a change made while the caches load is not missed.
   await listener.connect();

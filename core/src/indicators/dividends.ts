@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { countDays } from '../dates/calendarDates';
 import {
   adjustPrice,
   getActionFactor,
@@ -7,7 +8,6 @@ import {
 } from '../quotes/splitAdjustment';
 
 const DAYS_PER_YEAR = 365;
-const MILLISECONDS_PER_DAY = 86_400_000;
 
 // Last year's payment keeps counting for this long while this year's is late.
 const MAX_DELAY_DAYS = 60;
@@ -15,10 +15,6 @@ const MAX_DELAY_DAYS = 60;
 export interface DividendAction extends ShareAction {
   /** Per share held before the ex-date. */
   cash_dividend?: number | null;
-}
-
-function countDays(fromDate: string, toDate: string): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / MILLISECONDS_PER_DAY;
 }
 
 /** Returns the cash dividend of `action`, restated in the shares of `asOfDate`. */

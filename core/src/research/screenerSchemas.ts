@@ -13,7 +13,8 @@ export const screenRuleSchema = z
   .object({ indicator: indicatorKeySchema, min: z.number().nullish(), max: z.number().nullish() })
   .superRefine(({ indicator, min, max }, context) => {
     if ((min ?? -Infinity) > (max ?? Infinity)) {
-      context.addIssue(`min of ${indicator} must not exceed max, received ${min} and ${max}`);
+      const message = `min of ${indicator} must not exceed max, received ${min} and ${max}`;
+      context.addIssue({ code: 'custom', path: ['max'], message });
     }
   });
 export type ScreenRule = z.infer<typeof screenRuleSchema>;
@@ -34,9 +35,7 @@ export type ScreenRequest = z.infer<typeof screenRequestSchema>;
 export type SortOrder = ScreenRequest['order'];
 
 /** `values` has the indicators of the rules, and that of `sort_by`. */
-const screenMatchSchema = instrumentSchema
-  .pick({ symbol: true, name: true, name_en: true })
-  .extend({ values: indicatorValuesSchema });
+const screenMatchSchema = instrumentSchema.extend({ values: indicatorValuesSchema });
 export type ScreenMatch = z.infer<typeof screenMatchSchema>;
 
 export const screenReplySchema = createListSchema(screenMatchSchema).extend({

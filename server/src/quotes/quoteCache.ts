@@ -24,6 +24,8 @@ export async function publishQuotes(database: Queryable, quotes: Quote[]): Promi
 
 /** Every quote, in memory. A change replaces the Quote object, so readers compare by identity. */
 export class QuoteCache implements ReloadableCache {
+  /** Increases whenever any quote changes. */
+  version = 0;
   private quotesBySymbol = new Map<string, Quote>();
   private readonly crossQuotes = new CrossQuoteCache();
   private quotesReceivedDuringReload: Quote[] | null = null;
@@ -47,6 +49,7 @@ export class QuoteCache implements ReloadableCache {
       // A quote that arrived during the query can be newer than its snapshot, so it is applied last.
       const quotes = [...storedQuotes, ...receivedQuotes];
       this.quotesBySymbol = new Map(quotes.map((quote) => [quote.symbol, quote]));
+      this.version++;
     } finally {
       this.quotesReceivedDuringReload = null;
     }
@@ -61,6 +64,7 @@ export class QuoteCache implements ReloadableCache {
   // Notifications arrive in commit order, so the last one received is the newest.
   private storeQuotes(quotes: Quote[]): void {
     for (const quote of quotes) this.quotesBySymbol.set(quote.symbol, quote);
+    this.version++;
     this.quotesReceivedDuringReload?.push(...quotes);
   }
 }
