@@ -1,0 +1,77 @@
+import { View } from 'react-native';
+import type { ColorName } from '../theme/colors';
+import { SPACING } from '../theme/layout';
+import { createStylesHook } from '../theme/useTheme';
+import { AppText } from './AppText';
+import { Card } from './Card';
+
+const MIN_COLUMN_LENGTH = 5;
+
+export interface TableColumn<Row> {
+  title: string;
+  getText: (row: Row) => string;
+  getColor?: (row: Row) => ColorName;
+}
+
+interface FigureTableProps<Row> {
+  /** The first column labels the row, and the others align right. */
+  columns: TableColumn<Row>[];
+  rows: readonly Row[];
+}
+
+/** A table that fits the width, which its columns share by the length of their figures. */
+export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
+  const styles = useStyles();
+  const cellStyles = columns.map(({ getText }, index) => [
+    { flex: Math.max(MIN_COLUMN_LENGTH, ...rows.map((row) => getText(row).length)) },
+    index > 0 && styles.figure,
+  ]);
+
+  return (
+    <Card isPadded={false}>
+      <View aria-hidden style={[styles.row, styles.header]}>
+        {columns.map(({ title }, index) => (
+          <AppText key={title} variant="caption" color="textHint" style={cellStyles[index]}>
+            {title}
+          </AppText>
+        ))}
+      </View>
+      {rows.map((row, rowIndex) => (
+        <View
+          key={rowIndex}
+          accessible
+          role="row"
+          aria-label={columns.map(({ title, getText }) => `${title} ${getText(row)}`).join(', ')}
+          style={styles.row}
+        >
+          {columns.map(({ title, getText, getColor }, index) => (
+            <AppText
+              key={title}
+              variant={columns.length > 3 ? 'figureCaption' : 'figure'}
+              color={getColor?.(row)}
+              style={cellStyles[index]}
+            >
+              {getText(row)}
+            </AppText>
+          ))}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const useStyles = createStylesHook((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  header: {
+    paddingVertical: SPACING.sm,
+    borderTopWidth: 0,
+    backgroundColor: colors.inputBackground,
+  },
+  figure: { textAlign: 'right' },
+}));
