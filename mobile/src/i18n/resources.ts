@@ -2,17 +2,23 @@ import type { Language } from './defineMessages';
 import { accountMessages } from './messages/account';
 import { calendarMessages } from './messages/calendar';
 import { commonMessages } from './messages/common';
+import { compareMessages } from './messages/compare';
 import { disclaimerMessages } from './messages/disclaimer';
 import { etfMessages } from './messages/etf';
+import { financialsMessages } from './messages/financials';
 import { fxMessages } from './messages/fx';
 import { globalMessages } from './messages/global';
+import { healthCheckMessages } from './messages/healthCheck';
 import { holdingsMessages } from './messages/holdings';
 import { marketMessages } from './messages/market';
 import { moreMessages } from './messages/more';
 import { paywallMessages } from './messages/paywall';
 import { quoteMessages } from './messages/quote';
+import { researchMessages } from './messages/research';
+import { screenerMessages } from './messages/screener';
 import { searchMessages } from './messages/search';
 import { stockDetailMessages } from './messages/stockDetail';
+import { valuationMessages } from './messages/valuation';
 import { watchlistMessages } from './messages/watchlist';
 
 /** Each name is the first part of its messages' keys, as in `t('common.retry')`. */
@@ -20,17 +26,23 @@ const MESSAGES = {
   account: accountMessages,
   calendar: calendarMessages,
   common: commonMessages,
+  compare: compareMessages,
   disclaimer: disclaimerMessages,
   etf: etfMessages,
+  financials: financialsMessages,
   fx: fxMessages,
   global: globalMessages,
+  healthCheck: healthCheckMessages,
   holdings: holdingsMessages,
   market: marketMessages,
   more: moreMessages,
   paywall: paywallMessages,
   quote: quoteMessages,
+  research: researchMessages,
+  screener: screenerMessages,
   search: searchMessages,
   stockDetail: stockDetailMessages,
+  valuation: valuationMessages,
   watchlist: watchlistMessages,
 };
 

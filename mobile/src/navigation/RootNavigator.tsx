@@ -8,15 +8,20 @@ import { AccountScreen } from '../screens/account/AccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EventDetailScreen } from '../screens/calendar/EventDetailScreen';
+import { CompareScreen } from '../screens/compare/CompareScreen';
 import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
 import { EtfZoneScreen } from '../screens/etf/EtfZoneScreen';
+import { HealthCheckScreen } from '../screens/healthCheck/HealthCheckScreen';
 import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
 import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
 import { SectorsScreen } from '../screens/market/SectorsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ScreenerScreen } from '../screens/screener/ScreenerScreen';
+import { ScreenResultsScreen } from '../screens/screener/ScreenResultsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StockDetailScreen } from '../screens/stockDetail/StockDetailScreen';
+import { ValuationScreen } from '../screens/valuation/ValuationScreen';
 import { LINKING_OPTIONS } from './linking';
 import type { StackRoutes } from './routes';
 import { renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
@@ -53,6 +58,11 @@ export function RootNavigator() {
             options={{ title: t('calendar.title') }}
           />
           <Stack.Screen
+            name="Compare"
+            component={CompareScreen}
+            options={{ title: t('compare.title') }}
+          />
+          <Stack.Screen
             name="EtfZone"
             component={EtfZoneScreen}
             options={{ title: t('etf.title') }}
@@ -63,6 +73,11 @@ export function RootNavigator() {
             options={({ route }) => ({ title: t(`calendar.types.${route.params.type}`) })}
           />
           <Stack.Screen
+            name="HealthCheck"
+            component={HealthCheckScreen}
+            options={{ title: t('healthCheck.title') }}
+          />
+          <Stack.Screen
             name="Holdings"
             component={HoldingsScreen}
             options={{ title: t('holdings.title') }}
@@ -71,6 +86,16 @@ export function RootNavigator() {
             name="Rankings"
             component={RankingsScreen}
             options={{ title: t('market.rankings') }}
+          />
+          <Stack.Screen
+            name="Screener"
+            component={ScreenerScreen}
+            options={{ title: t('screener.title') }}
+          />
+          <Stack.Screen
+            name="ScreenResults"
+            component={ScreenResultsScreen}
+            options={{ title: t('screener.results.title') }}
           />
           <Stack.Screen
             name="SectorQuotes"
@@ -91,6 +116,11 @@ export function RootNavigator() {
               title: route.params.symbol,
               headerRight: () => <SearchButton />,
             })}
+          />
+          <Stack.Screen
+            name="Valuation"
+            component={ValuationScreen}
+            options={{ title: t('valuation.title') }}
           />
         </Stack.Group>
 

@@ -1,6 +1,7 @@
 import type { MarketEvent } from '@hongpan/core/events/eventSchemas';
 import type { Board } from '@hongpan/core/markets/marketSchemas';
 import type { RankingOrder } from '@hongpan/core/quotes/rankingSchemas';
+import type { ScreenRule } from '@hongpan/core/research/screenerSchemas';
 import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
 import type {
   NativeStackNavigationProp,
@@ -19,18 +20,23 @@ export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
   Calendar: undefined;
+  Compare: { first?: string; second?: string } | undefined;
   Disclaimer: undefined;
   EtfZone: undefined;
   EventDetail: Pick<MarketEvent, 'symbol' | 'type' | 'date'>;
+  HealthCheck: { symbol: string };
   Holdings: { groupId: string };
   Paywall: { reason?: PaywallReason } | undefined;
   Rankings: { board: Board; order: RankingOrder };
+  Screener: undefined;
+  ScreenResults: { rules: ScreenRule[] };
   /** `groupId` is the watchlist group that results are added to. */
   Search: { groupId?: string } | undefined;
   SectorQuotes: { board: Board; sector: string };
   Sectors: { board: Board };
   SignIn: undefined;
   StockDetail: { symbol: string };
+  Valuation: { symbol: string };
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> = NativeStackScreenProps<StackRoutes, Name>;

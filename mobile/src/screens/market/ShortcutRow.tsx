@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Icon } from '../../components/Icon';
+import { RESEARCH_ICONS } from '../../components/research/researchIcons';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/layout';
@@ -25,6 +26,16 @@ export function ShortcutRow() {
         icon={CalendarDays}
         label={t('calendar.title')}
         onPress={() => navigation.navigate('Calendar')}
+      />
+      <Shortcut
+        icon={RESEARCH_ICONS.screener}
+        label={t('screener.title')}
+        onPress={() => navigation.navigate('Screener')}
+      />
+      <Shortcut
+        icon={RESEARCH_ICONS.compare}
+        label={t('compare.title')}
+        onPress={() => navigation.navigate('Compare')}
       />
     </Card>
   );

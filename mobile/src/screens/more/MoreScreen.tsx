@@ -5,6 +5,7 @@ import { useUser } from '../../auth/useUser';
 import { describeSubscription } from '../../billing/describeSubscription';
 import { useOpenPaywall } from '../../billing/useOpenPaywall';
 import { MenuCard } from '../../components/MenuCard';
+import { ResearchMenu } from '../../components/research/ResearchMenu';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { useStackNavigation } from '../../navigation/routes';
@@ -19,6 +20,7 @@ export function MoreScreen() {
 
   return (
     <ScreenScrollView>
+      <ResearchMenu />
       <Section title={t('account.title')}>
         <MenuCard
           rows={[

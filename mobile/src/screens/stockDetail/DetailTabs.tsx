@@ -1,4 +1,5 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { isTaiwanStock } from '@hongpan/core/research/coverage';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
@@ -6,11 +7,13 @@ import { EventsTab } from '../calendar/EventsTab';
 import { EtfDividendsTab } from '../etf/EtfDividendsTab';
 import { EtfHoldingsTab } from '../etf/EtfHoldingsTab';
 import { EtfReturnsTab } from '../etf/EtfReturnsTab';
+import { FinancialsTab } from '../financials/FinancialsTab';
 import { OverviewTab } from './OverviewTab';
 
 /** Each tab's content, by the key of its label. */
 const TAB_COMPONENTS = {
   'stockDetail.overview': OverviewTab,
+  'financials.title': FinancialsTab,
   'etf.dividends.title': EtfDividendsTab,
   'etf.returns.title': EtfReturnsTab,
   'etf.holdings.title': EtfHoldingsTab,
@@ -21,6 +24,7 @@ type TabKey = keyof typeof TAB_COMPONENTS;
 export function DetailTabs({ instrument }: { instrument: Instrument }) {
   const { t } = useTranslation();
   const tabKeys: TabKey[] = ['stockDetail.overview'];
+  if (isTaiwanStock(instrument)) tabKeys.push('financials.title');
   if (instrument.kind === 'etf') {
     tabKeys.push('etf.dividends.title', 'etf.returns.title', 'etf.holdings.title');
   }

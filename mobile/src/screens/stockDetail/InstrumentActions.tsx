@@ -1,5 +1,6 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { ScrollView, StyleSheet } from 'react-native';
+import { ResearchActions } from '../../components/research/ResearchActions';
 import { SPACING } from '../../theme/layout';
 import { WatchButton } from '../../watchlists/WatchButton';
 
@@ -15,6 +16,7 @@ export function InstrumentActions({ instrument }: { instrument: Instrument }) {
       contentContainerStyle={styles.chips}
     >
       <WatchButton variant="chip" instrument={instrument} />
+      <ResearchActions instrument={instrument} />
     </ScrollView>
   );
 }
