@@ -7,12 +7,18 @@ import { useApiQuery, type ApiQueryOptions } from './useApiQuery';
 interface Page<Item> {
   items: Item[];
   next_cursor: string | null;
+  total?: number;
 }
 
 export interface NextPage {
   /** Set if the last attempt to load the page failed. */
   error: Error | null;
   loadPage: () => void;
+}
+
+function addCursor<Reply>(request: ApiRequest<Reply>, cursor?: string): ApiRequest<Reply> {
+  if (request.body) return { ...request, body: { ...request.body, cursor } };
+  return { ...request, query: { ...request.query, cursor } };
 }
 
 /**
@@ -27,9 +33,8 @@ export function usePagedQuery<Item>(
   const { data: firstPage, error, refetch } = useApiQuery(request, options);
   const firstCursor = firstPage?.next_cursor ?? undefined;
   const laterPagesQuery = useInfiniteQuery({
-    queryKey: [request.path, request.query, { firstCursor }],
-    queryFn: ({ pageParam: cursor }) =>
-      apiClient.sendRequest({ ...request, query: { ...request.query, cursor } }),
+    queryKey: [request.path, request.query, request.body, { firstCursor }],
+    queryFn: ({ pageParam: cursor }) => apiClient.sendRequest(addCursor(request, cursor)),
     initialPageParam: firstCursor,
     getNextPageParam: (page) => page.next_cursor,
     enabled: false,
@@ -46,5 +51,11 @@ export function usePagedQuery<Item>(
     loadPage: () => void laterPagesQuery.fetchNextPage({ cancelRefetch: false }),
   };
 
-  return { data: items, error, refetch, nextPage: hasNextPage ? nextPage : null };
+  return {
+    data: items,
+    total: firstPage?.total,
+    error,
+    refetch,
+    nextPage: hasNextPage ? nextPage : null,
+  };
 }

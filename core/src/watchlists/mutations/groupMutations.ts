@@ -1,3 +1,4 @@
+import { isIndicatorKey } from '../../indicators/indicatorCatalog';
 import type { MutationOfType } from '../mutationSchemas';
 import { findGroup } from '../watchlistQueries';
 import type { WatchGroup } from '../watchlistSchemas';
@@ -41,5 +42,6 @@ export function setColumns(
   { limits }: MutationContext,
 ): MutationOutcome {
   if (!limits.canSetColumns) return rejectMutation('vip_required');
+  if (!columns.every(isIndicatorKey)) return rejectMutation('invalid');
   return acceptMutation(updateGroup(groups, group, { columns }));
 }

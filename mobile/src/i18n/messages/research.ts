@@ -17,6 +17,7 @@ export const researchMessages = defineMessages({
     noIndicatorHint: 'Try a shorter word, such as "yield" or "margin".',
     notApplicable: 'Not applicable',
     notEnoughData: 'Not enough data',
+    remove: 'Remove {{name}}',
     unlock: 'Unlock with VIP',
     notCovered:
       'This needs the financial statements of a listed or OTC Taiwanese company, and {{symbol}} has none.',
@@ -28,7 +29,10 @@ export const researchMessages = defineMessages({
     },
     columns: {
       edit: 'Custom columns',
-      selected: 'Columns in order ({{selectedCount}} of {{maxCount}})',
+      shortLabel: 'Columns',
+      choose: 'Choose',
+      arrange: 'Selected {{selectedCount}}/{{maxCount}}',
+      moveUp: 'Move {{name}} up',
       none: 'Choose the figures to show for this group.',
       nextPage: 'Next columns, page {{page}} of {{pageCount}}',
     },
@@ -49,6 +53,7 @@ export const researchMessages = defineMessages({
     noIndicatorHint: '試試較短的關鍵字，例如「殖利率」或「外資」。',
     notApplicable: '不適用',
     notEnoughData: '資料不足',
+    remove: '移除{{name}}',
     unlock: '升級 VIP 解鎖',
     notCovered: '此功能依據上市櫃公司的財報計算，{{symbol}} 沒有這類資料。',
     dates: {
@@ -59,7 +64,10 @@ export const researchMessages = defineMessages({
     },
     columns: {
       edit: '自訂欄位',
-      selected: '欄位順序（{{selectedCount}}／{{maxCount}}）',
+      shortLabel: '自訂欄位',
+      choose: '選擇欄位',
+      arrange: '已選 {{selectedCount}}/{{maxCount}}',
+      moveUp: '上移{{name}}',
       none: '選擇這個群組要顯示的數據。',
       nextPage: '下一組欄位，第 {{page}} 頁，共 {{pageCount}} 頁',
     },

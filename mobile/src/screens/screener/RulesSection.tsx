@@ -43,7 +43,7 @@ export function RulesSection({ rules, onChange }: RulesSectionProps) {
         title={name}
         onPress={() => setSheet({ initialKey: rule.indicator })}
         accessory={
-          <IconButton icon={X} label={t('screener.rules.remove', { name })} onPress={removeRule} />
+          <IconButton icon={X} label={t('research.remove', { name })} onPress={removeRule} />
         }
       >
         <AppText variant="figure" color="selection">

@@ -10,11 +10,9 @@ import { useScreenMatches } from '../../api/useScreenMatches';
 import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { IconButton } from '../../components/IconButton';
+import { PagedList } from '../../components/PagedList';
 import { QueryContent } from '../../components/QueryContent';
-import { ScreenList } from '../../components/ScreenList';
-import { SkeletonRows } from '../../components/Skeleton';
 import { Toolbar } from '../../components/Toolbar';
 import { getIndicatorName } from '../../format/indicators';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -41,15 +39,7 @@ export function ScreenResultsScreen({ route, navigation }: ScreenProps<'ScreenRe
   const [sorting, setSorting] = useState(createSorting(rules[0]?.indicator ?? DEFAULT_SORT_KEY));
   const isAscending = sorting.order === 'asc';
   const matchesQuery = useScreenMatches({ rules, ...sorting });
-  useQuoteSubscription(matchesQuery.data?.items.map((match) => match.symbol) ?? []);
-
-  const loadNextPage = () => void matchesQuery.fetchNextPage({ cancelRefetch: false });
-
-  function renderFooter() {
-    if (matchesQuery.isFetchingNextPage) return <SkeletonRows rowCount={2} />;
-    if (!matchesQuery.isFetchNextPageError) return null;
-    return <ErrorState error={matchesQuery.error} onRetry={loadNextPage} />;
-  }
+  useQuoteSubscription(matchesQuery.data?.map((match) => match.symbol) ?? []);
 
   return (
     <>
@@ -71,19 +61,18 @@ export function ScreenResultsScreen({ route, navigation }: ScreenProps<'ScreenRe
         </View>
       </Toolbar>
       <QueryContent query={matchesQuery}>
-        {({ items, total }) => (
-          <ScreenList
+        {(matches) => (
+          <PagedList
             key={`${sorting.sort_by} ${sorting.order}`}
-            data={items}
+            data={matches}
             keyExtractor={(match) => match.symbol}
             renderItem={({ item }) => <MatchRow match={item} />}
-            onEndReached={matchesQuery.hasNextPage ? loadNextPage : undefined}
+            nextPage={matchesQuery.nextPage}
             ListHeaderComponent={
               <AppText variant="caption" color="textHint" style={styles.count}>
-                {t('screener.results.count', { count: total })}
+                {t('screener.results.count', { count: matchesQuery.total ?? matches.length })}
               </AppText>
             }
-            ListFooterComponent={renderFooter()}
             ListEmptyComponent={
               <EmptyState
                 icon={SearchX}

@@ -13,24 +13,28 @@ import { SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { useRemoveWithUndo } from '../../watchlists/useRemoveWithUndo';
 import { useSymbolName } from '../../watchlists/useSymbolName';
+import { CustomColumnCells, type CustomColumns } from './columns/CustomColumnCells';
 
 export const DRAG_DELAY_MS = 300;
 
 interface WatchlistRowProps {
   groupId: string;
   symbol: string;
+  /** Without keys, the row shows the default columns. */
+  customColumns: CustomColumns;
   /** Moves the row by `offset` rows, for a user who cannot drag. */
   onMove: (offset: number) => void;
 }
 
 /** A tap opens the instrument, and a swipe to the left removes it. */
-export function WatchlistRow({ groupId, symbol, onMove }: WatchlistRowProps) {
+export function WatchlistRow({ groupId, symbol, customColumns, onMove }: WatchlistRowProps) {
   const styles = useStyles();
   const { t } = useTranslation();
   const instrument = useInstrument(symbol);
   const name = useSymbolName(symbol);
   const openInstrument = useOpenInstrument();
   const removeWithUndo = useRemoveWithUndo();
+  const hasCustomColumns = customColumns.keys.length > 0;
   // The release that ends a swipe or a drag must not count as a tap.
   const isTapRef = useRef(true);
   const allowTap = () => (isTapRef.current = true);
@@ -77,9 +81,11 @@ export function WatchlistRow({ groupId, symbol, onMove }: WatchlistRowProps) {
         ]}
         onAccessibilityAction={runAccessibilityAction}
       >
-        {instrument ? (
-          <QuoteSummary instrument={instrument} />
-        ) : (
+        {instrument && !hasCustomColumns && <QuoteSummary instrument={instrument} />}
+        {instrument && hasCustomColumns && (
+          <CustomColumnCells instrument={instrument} {...customColumns} />
+        )}
+        {!instrument && (
           <View style={styles.unknownInstrument}>
             <AppText variant="figureStrong">{symbol}</AppText>
             <AppText variant="caption" color="textHint">

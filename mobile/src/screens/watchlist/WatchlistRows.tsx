@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
+import { useIndicatorValues } from '../../api/useIndicatorValues';
 import { AppText } from '../../components/AppText';
 import { useRefreshControl } from '../../components/useRefreshControl';
 import { useStackNavigation } from '../../navigation/routes';
@@ -15,6 +16,7 @@ import { useEditWatchlists } from '../../watchlists/useEditWatchlists';
 import { useIsGroupReadOnly } from '../../watchlists/useWatchlists';
 import { AddHoldingButton } from '../holdings/AddHoldingButton';
 import { ColumnHeader } from './ColumnHeader';
+import { useColumnPages } from './columns/useColumnPages';
 import { DRAG_DELAY_MS, WatchlistRow } from './WatchlistRow';
 
 /** The live rows of a group. A group has at most 50, so the list is not virtualized. */
@@ -28,6 +30,8 @@ export function WatchlistRows({ group }: { group: WatchGroup }) {
   const refreshControl = useRefreshControl(() => watchlistSync.requestSync());
   const symbols = group.items.map((item) => item.symbol);
   useQuoteSubscription(symbols);
+  const columnPages = useColumnPages(group);
+  const indicatorRows = useIndicatorValues(symbols, columnPages.keys).data?.items;
 
   function moveItem(symbol: string, newIndex: number) {
     if (symbols[newIndex] === symbol) return;
@@ -37,7 +41,7 @@ export function WatchlistRows({ group }: { group: WatchGroup }) {
 
   return (
     <>
-      <ColumnHeader />
+      <ColumnHeader groupId={group.id} pages={columnPages} />
       <Animated.ScrollView ref={scrollViewRef} refreshControl={refreshControl}>
         <Sortable.Grid
           data={symbols}
@@ -45,6 +49,10 @@ export function WatchlistRows({ group }: { group: WatchGroup }) {
             <WatchlistRow
               groupId={group.id}
               symbol={symbol}
+              customColumns={{
+                keys: columnPages.pageKeys,
+                values: indicatorRows?.find((row) => row.symbol === symbol)?.values,
+              }}
               onMove={(offset) => moveItem(symbol, index + offset)}
             />
           )}

@@ -1,0 +1,87 @@
+import type { IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
+import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import type { PartialIndicatorValues } from '@hongpan/core/research/indicatorSchemas';
+import { StyleSheet, View } from 'react-native';
+import { AppText } from '../../../components/AppText';
+import { LivePrice } from '../../../components/quotes/LivePrice';
+import {
+  formatIndicatorValue,
+  getIndicatorColor,
+  getIndicatorName,
+} from '../../../format/indicators';
+import { getDisplayName } from '../../../format/names';
+import { formatSignedPercent } from '../../../format/numbers';
+import { useLanguage } from '../../../i18n/useLanguage';
+import { useLiveColor, useQuote, useQuoteStore } from '../../../quotes/quoteHooks';
+import { SPACING } from '../../../theme/layout';
+import { CUSTOM_COLUMN_WIDTH } from './useColumnPages';
+
+export interface CustomColumns {
+  keys: IndicatorKey[];
+  values: PartialIndicatorValues | undefined;
+}
+
+/** A row's name and live price, beside one page of custom columns. */
+export function CustomColumnCells({
+  instrument,
+  keys,
+  values,
+}: CustomColumns & { instrument: Instrument }) {
+  const language = useLanguage();
+  const quote = useQuote(instrument.symbol);
+  const changeColor = useLiveColor(quote?.change);
+  const isLive = useQuoteStore((state) => state.connection === 'live');
+  // The quote's own fields are newer than the polled values of the same keys.
+  const liveValues: PartialIndicatorValues = { ...values, ...quote };
+
+  return (
+    <View testID={`columns-${instrument.symbol}`} style={styles.row}>
+      <View style={styles.summary}>
+        <View style={styles.line}>
+          <AppText variant="subheading" numberOfLines={1} style={styles.name}>
+            {getDisplayName(instrument, language)}
+          </AppText>
+          <AppText variant="figureCaption" color="textSecondary">
+            {instrument.symbol}
+          </AppText>
+        </View>
+        <View style={[styles.line, styles.priceLine]}>
+          <LivePrice instrument={instrument} quote={quote} variant="figureCaption" />
+          <AppText variant="figureCaption" color={changeColor}>
+            {formatSignedPercent(quote?.change_pct)}
+          </AppText>
+        </View>
+      </View>
+      {keys.map((key) => {
+        const text = formatIndicatorValue(key, liveValues[key], instrument, language);
+        return (
+          <AppText
+            key={key}
+            aria-label={`${getIndicatorName(key, language)} ${text}`}
+            variant="figure"
+            color={isLive ? getIndicatorColor(key, liveValues[key]) : 'textHint'}
+            style={styles.cell}
+          >
+            {text}
+          </AppText>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.sm,
+    minHeight: 56,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.sm,
+  },
+  summary: { flex: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
+  priceLine: { flexWrap: 'wrap' },
+  name: { flexShrink: 1 },
+  cell: { minWidth: CUSTOM_COLUMN_WIDTH, textAlign: 'right' },
+});
