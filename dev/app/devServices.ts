@@ -1,5 +1,6 @@
 import { secureTokenStore } from '@hongpan/mobile/src/auth/tokenStore';
 import { SystemDateInput } from '@hongpan/mobile/src/components/SystemDateInput';
+import { SystemWebView } from '@hongpan/mobile/src/screens/news/SystemWebView';
 import type { AppServices } from '@hongpan/mobile/src/services/appServices';
 import Constants from 'expo-constants';
 import { Platform } from 'react-native';
@@ -10,6 +11,7 @@ import {
   type BillingSandbox,
 } from './accounts/fakeBillingService';
 import { BrowserDateInput } from './BrowserDateInput';
+import { BrowserWebView } from './BrowserWebView';
 
 declare global {
   /** Set by the end-to-end tests, whose server listens on a free port. */
@@ -35,6 +37,7 @@ export function createDevServices(apiUrl: string): DevServices {
     apiUrl,
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
     DateInput: isBrowser ? BrowserDateInput : SystemDateInput,
+    WebView: isBrowser ? BrowserWebView : SystemWebView,
     createBillingService: (apiClient) => createFakeBillingService(apiClient, billingSandbox),
     billingSandbox,
   };

@@ -105,6 +105,7 @@ CREATE TABLE corporate_actions (
   LIKE precedence_columns,
   PRIMARY KEY (symbol, ex_date)
 );
+CREATE INDEX ON corporate_actions (ex_date);
 
 CREATE TABLE ratios (
   symbol text NOT NULL,
@@ -185,6 +186,8 @@ CREATE TABLE market_events (
   symbol text NOT NULL,
   type text NOT NULL,
   date date NOT NULL,
+  -- The name of a company that is not an instrument yet, as before its listing.
+  name text,
   detail text,
   location text,
   -- The terms of an underwriting notice, whose date is that of the draw.
@@ -195,6 +198,7 @@ CREATE TABLE market_events (
   LIKE precedence_columns,
   PRIMARY KEY (symbol, type, date)
 );
+CREATE INDEX ON market_events (date);
 
 CREATE TABLE etf_facts (
   symbol text PRIMARY KEY,

@@ -13,6 +13,7 @@ import {
   TAIWAN_STOCKS,
   type SampleInstrument,
 } from './instruments/sampleInstruments';
+import { generateNews } from './news/generateNews';
 import { generatePriceHistories } from './prices/priceHistories';
 import { createTimeline } from './timeline';
 
@@ -31,7 +32,7 @@ export function generateSampleData(calendar: TradingCalendar, time: number): Mar
     generateChipFlows(security, getHistory(security)),
   );
 
-  return {
+  const records: MarketRecords = {
     instruments: SAMPLE_INSTRUMENTS.map((instrument) => ({
       ...convertToInstrumentRecord(instrument),
       issued_shares: instrument.shareCount || null,
@@ -50,4 +51,5 @@ export function generateSampleData(calendar: TradingCalendar, time: number): Mar
     etf_navs: TAIWAN_ETFS.flatMap((etf) => generateEtfNavs(etf, getHistory(etf))),
     etf_holdings: TAIWAN_ETFS.flatMap(listTopHoldings),
   };
+  return { ...records, ...generateNews(records, historiesBySymbol, timeline) };
 }

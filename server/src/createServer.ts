@@ -18,6 +18,8 @@ import { registerInstrumentRoutes } from './instruments/instrumentRoutes';
 import { CacheReloader } from './marketData/cacheReloader';
 import { registerMarketRoutes } from './markets/marketRoutes';
 import { MarketStatusCache } from './markets/marketStatusCache';
+import { registerNewsRoutes } from './news/newsRoutes';
+import { registerSamplePageRoutes } from './news/samplePageRoutes';
 import { registerReadinessRoutes } from './operations/readinessRoutes';
 import type { MarketFeed } from './quotes/marketFeed';
 import { QuoteCache } from './quotes/quoteCache';
@@ -85,6 +87,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerSearchRoutes(context);
   registerRankingRoutes(context);
   registerEventRoutes(context);
+  registerNewsRoutes(context);
+  await registerSamplePageRoutes(context);
   registerGlobalRoutes(context);
   registerFxRoutes(context);
   registerEtfRoutes(context);

@@ -12,6 +12,7 @@ import { healthCheckMessages } from './messages/healthCheck';
 import { holdingsMessages } from './messages/holdings';
 import { marketMessages } from './messages/market';
 import { moreMessages } from './messages/more';
+import { newsMessages } from './messages/news';
 import { paywallMessages } from './messages/paywall';
 import { quoteMessages } from './messages/quote';
 import { researchMessages } from './messages/research';
@@ -36,6 +37,7 @@ const MESSAGES = {
   holdings: holdingsMessages,
   market: marketMessages,
   more: moreMessages,
+  news: newsMessages,
   paywall: paywallMessages,
   quote: quoteMessages,
   research: researchMessages,

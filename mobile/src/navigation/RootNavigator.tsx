@@ -16,6 +16,8 @@ import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
 import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
 import { SectorsScreen } from '../screens/market/SectorsScreen';
+import { ArticleScreen } from '../screens/news/ArticleScreen';
+import { SymbolNewsScreen } from '../screens/news/SymbolNewsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
 import { ScreenerScreen } from '../screens/screener/ScreenerScreen';
 import { ScreenResultsScreen } from '../screens/screener/ScreenResultsScreen';
@@ -122,6 +124,11 @@ export function RootNavigator() {
             component={ValuationScreen}
             options={{ title: t('valuation.title') }}
           />
+          <Stack.Screen
+            name="SymbolNews"
+            component={SymbolNewsScreen}
+            options={({ route }) => ({ title: t('news.symbolTitle', route.params) })}
+          />
         </Stack.Group>
 
         <Stack.Group screenLayout={renderPlainLayout}>
@@ -129,6 +136,11 @@ export function RootNavigator() {
             name="Account"
             component={AccountScreen}
             options={{ title: t('account.title') }}
+          />
+          <Stack.Screen
+            name="Article"
+            component={ArticleScreen}
+            options={{ title: t('news.title') }}
           />
           <Stack.Screen
             name="Disclaimer"

@@ -6,6 +6,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Globe from 'lucide-react-native/icons/globe';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import Newspaper from 'lucide-react-native/icons/newspaper';
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -15,6 +16,7 @@ import { Icon } from '../components/Icon';
 import { GlobalScreen } from '../screens/global/GlobalScreen';
 import { MarketScreen } from '../screens/market/MarketScreen';
 import { MoreScreen } from '../screens/more/MoreScreen';
+import { NewsScreen } from '../screens/news/NewsScreen';
 import { WatchlistScreen } from '../screens/watchlist/WatchlistScreen';
 import { RADIUS, SPACING, TAB_BAR_HEIGHT } from '../theme/layout';
 import { createStylesHook } from '../theme/useTheme';
@@ -51,6 +53,11 @@ export function TabNavigator() {
         name="Global"
         component={GlobalScreen}
         options={createTabOptions(t('global.title'), Globe)}
+      />
+      <Tab.Screen
+        name="News"
+        component={NewsScreen}
+        options={createTabOptions(t('news.title'), Newspaper)}
       />
       <Tab.Screen
         name="More"

@@ -8,8 +8,17 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
   config: {
     initialRouteName: 'Tabs',
     screens: {
-      Tabs: { screens: { Market: '', Watchlist: 'watchlist', Global: 'global', More: 'more' } },
+      Tabs: {
+        screens: {
+          Market: '',
+          Watchlist: 'watchlist',
+          Global: 'global',
+          News: 'news',
+          More: 'more',
+        },
+      },
       Account: 'account',
+      Article: 'news/:id',
       Calendar: 'calendar',
       Compare: { path: 'compare', parse: { first: normalizeSymbol, second: normalizeSymbol } },
       Disclaimer: 'disclaimer',

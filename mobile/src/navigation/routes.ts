@@ -13,12 +13,14 @@ export type TabRoutes = {
   Market: undefined;
   Watchlist: undefined;
   Global: undefined;
+  News: undefined;
   More: undefined;
 };
 
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
+  Article: { id: string };
   Calendar: undefined;
   Compare: { first?: string; second?: string } | undefined;
   Disclaimer: undefined;
@@ -36,6 +38,7 @@ export type StackRoutes = {
   Sectors: { board: Board };
   SignIn: undefined;
   StockDetail: { symbol: string };
+  SymbolNews: { symbol: string };
   Valuation: { symbol: string };
 };
 

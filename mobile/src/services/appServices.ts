@@ -3,6 +3,7 @@ import type { ApiClient } from '../api/apiClient';
 import type { TokenStore } from '../auth/tokenStore';
 import type { BillingService } from '../billing/billingService';
 import type { DateInputProps } from '../components/SystemDateInput';
+import type { WebViewProps } from '../screens/news/SystemWebView';
 
 /** What differs between the production entry point, the dev entry point and a test. */
 export interface AppServices {
@@ -10,5 +11,6 @@ export interface AppServices {
   apiUrl: string;
   tokenStore: TokenStore;
   DateInput: ComponentType<DateInputProps>;
+  WebView: ComponentType<WebViewProps>;
   createBillingService: (apiClient: ApiClient) => BillingService;
 }

@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { secureTokenStore } from '../auth/tokenStore';
 import { createBillingService } from '../billing/createBillingService';
 import { SystemDateInput } from '../components/SystemDateInput';
+import { SystemWebView } from '../screens/news/SystemWebView';
 import type { AppServices } from './appServices';
 
 const apiUrlSchema = z
@@ -14,6 +15,7 @@ export function createProductionServices(): AppServices {
     apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl),
     tokenStore: secureTokenStore,
     DateInput: SystemDateInput,
+    WebView: SystemWebView,
     createBillingService,
   };
 }

@@ -31,7 +31,7 @@ async function importPaths(paths: string[], options: ImportOptions): Promise<voi
 
 await program
   .name('npm run import --')
-  .description('Imports exchange reports and CSV tables. docs/market-data.md lists them.')
+  .description('Imports exchange reports, CSV tables and news feeds. See docs/market-data.md.')
   .argument('<paths...>', 'files, or directories of them')
   .addOption(encodingOption)
   .option('--symbol <symbol>', 'the symbol of a table that has no symbol column')

@@ -79,6 +79,7 @@ describe('an ex-date', () => {
 test('serves the terms of an underwriting notice whose company is not listed yet', async () => {
   const notice = {
     symbol: '7799',
+    name: '範例生技',
     type: 'underwriting',
     date: '2026-09-18',
     detail: '初上市',

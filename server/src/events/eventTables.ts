@@ -17,6 +17,7 @@ export type ActionRow = Required<Omit<CorporateActionRecord, 'upper_limit' | 'lo
 export type NoticeRow = Pick<MeetingEvent, 'symbol' | 'date' | 'detail' | 'location'> &
   Omit<UnderwritingEvent, keyof MeetingEvent> & {
     type: MeetingEvent['type'] | UnderwritingEvent['type'];
+    name: string | null;
   };
 
 export function selectActions(database: Queryable, filter: EventFilter): Promise<ActionRow[]> {
@@ -34,7 +35,7 @@ export function selectActions(database: Queryable, filter: EventFilter): Promise
 export function selectNotices(database: Queryable, filter: EventFilter): Promise<NoticeRow[]> {
   return selectRows<NoticeRow>(
     database,
-    `SELECT symbol, type, date, detail, location,
+    `SELECT symbol, name, type, date, detail, location,
        subscription_price, subscription_starts_on, subscription_ends_on, offered_shares
      FROM market_events
      WHERE date BETWEEN $1 AND $2 AND ($3::text[] IS NULL OR symbol = ANY ($3))

@@ -21,18 +21,18 @@ export async function loadEvents(
   const actions = await selectActions(pool, filter);
   const notices = await selectNotices(pool, filter);
   // A company's underwriting notice precedes its listing, so its symbol can be unknown.
-  const getInstrument = (symbol: string) =>
-    instruments.findInstrument(symbol) ?? inferInstrument(symbol);
+  const getInstrument = ({ symbol, name }: { symbol: string; name?: string | null }) =>
+    instruments.findInstrument(symbol) ?? { ...inferInstrument(symbol), name: name ?? symbol };
   const getLastBuyDate = memoizeByMarket((market: Market, exDate: string) =>
     marketStatus.calendar.getPreviousTradingDate(market, exDate),
   );
 
   const events = [
     ...actions.flatMap((action) => {
-      const instrument = getInstrument(action.symbol);
+      const instrument = getInstrument(action);
       return convertAction(action, instrument, getLastBuyDate(instrument.market, action.ex_date));
     }),
-    ...notices.map((notice) => convertNotice(notice, getInstrument(notice.symbol))),
+    ...notices.map((notice) => convertNotice(notice, getInstrument(notice))),
   ];
   return events.sort((first, second) => (first.id < second.id ? -1 : 1));
 }
@@ -73,7 +73,7 @@ function convertAction(
 }
 
 function convertNotice(notice: NoticeRow, instrument: InstrumentRecord): MarketEvent {
-  const { type, date, detail, location, ...terms } = notice;
+  const { name, type, date, detail, location, ...terms } = notice;
   return type === 'underwriting'
     ? { ...createBaseEvent(instrument, type, date), detail, ...terms }
     : { ...createBaseEvent(instrument, type, date), detail, location };

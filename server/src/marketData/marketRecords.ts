@@ -1,6 +1,7 @@
 import type { InstrumentKind } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import type { MarketClosure } from '@hongpan/core/markets/tradingCalendar';
+import type { NewsItem } from '@hongpan/core/news/newsSchemas';
 
 // Each record is a row of the table of the same name. The migrations describe the columns.
 
@@ -93,7 +94,7 @@ export type StatementRecord = { symbol: string; year: number; quarter: number } 
 export type MarketEventRecord = DailyKey & {
   type: 'agm' | 'investor_conf' | 'underwriting';
 } & OptionalColumns<
-    'detail' | 'location' | 'subscription_starts_on' | 'subscription_ends_on',
+    'name' | 'detail' | 'location' | 'subscription_starts_on' | 'subscription_ends_on',
     string
   > &
   OptionalColumns<'subscription_price' | 'offered_shares', number>;
@@ -108,6 +109,14 @@ export type EtfHoldingRecord = {
   symbol: string;
   weight: number;
 } & OptionalColumns<'name', string>;
+
+export type NewsItemRecord = Omit<NewsItem, 'symbols'>;
+
+export interface NewsSymbolRecord {
+  news_id: string;
+  symbol: string;
+  published_at: string;
+}
 
 /** Rows to write, by table name. */
 export interface MarketRecords {
@@ -126,6 +135,8 @@ export interface MarketRecords {
   etf_facts?: EtfFactsRecord[];
   etf_navs?: EtfNavRecord[];
   etf_holdings?: EtfHoldingRecord[];
+  news_items?: NewsItemRecord[];
+  news_symbols?: NewsSymbolRecord[];
 }
 
 export type MarketTableName = keyof MarketRecords;
@@ -148,6 +159,8 @@ export const KEY_COLUMNS: Record<MarketTableName, string[]> = {
   etf_facts: ['symbol'],
   etf_navs: ['symbol', 'date'],
   etf_holdings: ['etf_symbol', 'symbol'],
+  news_items: ['id'],
+  news_symbols: ['news_id', 'symbol'],
 };
 
 /** Leaves out any property of `records` that is not a table. */

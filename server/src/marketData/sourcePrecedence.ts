@@ -10,6 +10,7 @@ const LOCAL_SOURCES = [
   'bundled',
   'sample',
   'csv_table',
+  'news_feed',
 ] as const;
 
 const EXCHANGE_SOURCES = [

@@ -47,8 +47,11 @@ export async function writeMarketRecords(
     if (!(await lockMarketData(client, origin))) return;
 
     await deleteEarlierHoldings(client, records);
+    await deleteEarlierTags(client, records);
     await upsertRecords(client, inferredRecords, calculatePrecedence('inferred'));
     await upsertRecords(client, records, calculatePrecedence(source, reportDate), onProgress);
+    // Feeds arrive every few minutes, and no quote or cache depends on them.
+    if (source === 'news_feed') return;
 
     if (ticks.length > 0) {
       const calendar = await selectTradingCalendar(client);
@@ -70,6 +73,13 @@ async function deleteEarlierHoldings(client: pg.PoolClient, records: MarketRecor
   if (!records.etf_holdings) return;
   const etfSymbols = new Set(records.etf_holdings.map((holding) => holding.etf_symbol));
   await client.query('DELETE FROM etf_holdings WHERE etf_symbol = ANY ($1)', [[...etfSymbols]]);
+}
+
+/** A news item's symbols are also one list. */
+async function deleteEarlierTags(client: pg.PoolClient, records: MarketRecords): Promise<void> {
+  if (!records.news_items) return;
+  const newsIds = records.news_items.map((item) => item.id);
+  await client.query('DELETE FROM news_symbols WHERE news_id = ANY ($1)', [newsIds]);
 }
 
 async function upsertRecords(

@@ -9,13 +9,13 @@ import { Card } from '../../components/Card';
 import { Chip } from '../../components/Chip';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
+import { EmptyWatchlistState } from '../../components/EmptyWatchlistState';
 import { QueryContent } from '../../components/QueryContent';
 import { ScreenList } from '../../components/ScreenList';
 import { Toolbar } from '../../components/Toolbar';
 import { formatDate } from '../../format/times';
 import { SPACING } from '../../theme/layout';
 import { useWatchedSymbols } from '../../watchlists/useWatchlists';
-import { EmptyWatchlistState } from '../../components/EmptyWatchlistState';
 import { EventRow } from './EventRow';
 import { groupEventsByDate, TYPE_FILTERS, type TypeFilter } from './groupEvents';
 import { getMonth } from './monthDates';
@@ -67,11 +67,16 @@ export function CalendarScreen() {
         />
       </Card>
       <View style={styles.dayHeader}>
-        <AppText role="heading" variant="label" style={styles.dayHeading}>
-          {eventsQuery.data
-            ? t('calendar.dayHeading', { date: formatDate(selectedDate), count: dayEvents.length })
-            : formatDate(selectedDate)}
-        </AppText>
+        <View style={styles.dayHeading}>
+          <AppText role="heading" variant="figure">
+            {formatDate(selectedDate)}
+          </AppText>
+          {eventsQuery.data && (
+            <AppText variant="caption" color="textHint">
+              {t('calendar.eventCount', { count: dayEvents.length })}
+            </AppText>
+          )}
+        </View>
         <Chip
           role="checkbox"
           icon={Star}

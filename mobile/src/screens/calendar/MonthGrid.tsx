@@ -70,7 +70,7 @@ function DayCell({ date, eventCount, isToday, isSelected, onPress }: DayCellProp
     <Touchable
       role="radio"
       aria-checked={isSelected}
-      aria-label={t('calendar.dayHeading', { date: formatDate(date), count: eventCount })}
+      aria-label={`${formatDate(date)} · ${t('calendar.eventCount', { count: eventCount })}`}
       onPress={onPress}
       style={[styles.day, isToday && styles.today, isSelected && styles.selectedDay]}
     >

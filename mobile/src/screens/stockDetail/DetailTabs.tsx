@@ -8,6 +8,7 @@ import { EtfDividendsTab } from '../etf/EtfDividendsTab';
 import { EtfHoldingsTab } from '../etf/EtfHoldingsTab';
 import { EtfReturnsTab } from '../etf/EtfReturnsTab';
 import { FinancialsTab } from '../financials/FinancialsTab';
+import { NewsTab } from '../news/NewsTab';
 import { OverviewTab } from './OverviewTab';
 
 /** Each tab's content, by the key of its label. */
@@ -17,6 +18,7 @@ const TAB_COMPONENTS = {
   'etf.dividends.title': EtfDividendsTab,
   'etf.returns.title': EtfReturnsTab,
   'etf.holdings.title': EtfHoldingsTab,
+  'news.title': NewsTab,
   'calendar.events': EventsTab,
 };
 type TabKey = keyof typeof TAB_COMPONENTS;
@@ -28,6 +30,7 @@ export function DetailTabs({ instrument }: { instrument: Instrument }) {
   if (instrument.kind === 'etf') {
     tabKeys.push('etf.dividends.title', 'etf.returns.title', 'etf.holdings.title');
   }
+  tabKeys.push('news.title');
   if (['stock', 'etf', 'adr'].includes(instrument.kind)) tabKeys.push('calendar.events');
   const [selectedKey, setSelectedKey] = useState<TabKey>('stockDetail.overview');
   const SelectedTab = TAB_COMPONENTS[selectedKey];

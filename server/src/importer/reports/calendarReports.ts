@@ -36,6 +36,7 @@ export const CALENDAR_REPORTS = [
     source: 'notice',
     columns: {
       symbol: securityCode,
+      name: column.optional(column.text('證券名稱')),
       drawDate: column.date('抽籤日期'),
       detail: column.text('發行市場'),
       subscription_starts_on: column.date('申購開始日'),
@@ -52,6 +53,7 @@ export const CALENDAR_REPORTS = [
         market_events: [
           {
             symbol: row.symbol,
+            name: row.name,
             type: 'underwriting',
             date: row.drawDate,
             detail: row.detail,

@@ -1,0 +1,36 @@
+import { defineMessages } from '../defineMessages';
+
+export const newsMessages = defineMessages({
+  en: {
+    title: 'News',
+    feeds: { all: 'All', watchlist: 'My watchlist' },
+    symbolTitle: '{{symbol}} news',
+    video: 'Video',
+    more: 'More news',
+    empty: 'No news yet',
+    emptyHint: 'Pull down to check again.',
+    emptyWatchlistHint: 'The newest 100 headlines about the stocks that you watch appear here.',
+    missingArticle: 'This article is no longer available',
+    missingArticleHint: 'Go back for the latest headlines.',
+    pageError: 'The page did not load',
+    pageErrorHint: 'Check your connection, or open it in your browser.',
+    openInBrowser: 'Open in browser',
+    browserError: 'No browser could open the page.',
+  },
+  'zh-TW': {
+    title: '新聞',
+    feeds: { all: '全部', watchlist: '我的自選股' },
+    symbolTitle: '{{symbol}} 相關新聞',
+    video: '影音',
+    more: '更多新聞',
+    empty: '目前沒有新聞',
+    emptyHint: '下拉即可重新整理。',
+    emptyWatchlistHint: '自選股最新的 100 則新聞會顯示在這裡。',
+    missingArticle: '這則新聞已不存在',
+    missingArticleHint: '請返回查看最新新聞。',
+    pageError: '網頁載入失敗',
+    pageErrorHint: '請檢查網路，或改用瀏覽器開啟。',
+    openInBrowser: '用瀏覽器開啟',
+    browserError: '找不到可開啟網頁的瀏覽器。',
+  },
+});
