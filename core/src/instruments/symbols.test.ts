@@ -8,6 +8,7 @@ test.each([
   ['700.hk', '0700.HK'],
   ['00700.HK', '0700.HK'],
   ['600600.ss', '600600.SS'],
+  ['twd/gbp', 'TWDGBP'],
   ['0050', '0050'],
 ])('normalizes "%s" to %s', (input, expectedSymbol) => {
   expect(normalizeSymbol(input)).toBe(expectedSymbol);

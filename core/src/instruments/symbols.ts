@@ -2,12 +2,17 @@ import { z } from 'zod';
 
 export const MAX_SYMBOLS_PER_REQUEST = 200;
 
-/** Converts typed input to the canonical symbol: ` 2330.tw ` → `2330`, `700.hk` → `0700.HK`. */
+/**
+ * Converts typed input to the canonical symbol: ` 2330.tw ` → `2330`, `700.hk` → `0700.HK`,
+ * `twd/gbp` → `TWDGBP`.
+ */
 export function normalizeSymbol(input: string): string {
   // Most input is canonical already, and a request can list 200 symbols.
   if (/^[0-9A-Z]+$/.test(input)) return input;
 
   const symbol = input.normalize('NFKC').trim().toUpperCase();
+  if (/^[A-Z]{3} ?\/ ?[A-Z]{3}$/.test(symbol)) return symbol.slice(0, 3) + symbol.slice(-3);
+
   const hongKongCode = /^0*(\d{1,5})\.HK$/.exec(symbol)?.[1];
   return hongKongCode ? `${hongKongCode.padStart(4, '0')}.HK` : symbol.replace(/\.TWO?$/, '');
 }

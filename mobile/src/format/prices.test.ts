@@ -33,6 +33,10 @@ describe('formatPriceChange', () => {
     expect(formatPriceChange(0.15, 50.1, TAIWAN_STOCK)).toBe('▲0.15');
   });
 
+  test('shows no arrow for a change that rounds to zero', () => {
+    expect(formatPriceChange(0.0002, 23.231, CURRENCY_PAIR)).toBe('0.000');
+  });
+
   test('shows no arrow for an unchanged price', () => {
     expect(formatPriceChange(0, 14.3, TAIWAN_STOCK)).toBe('0.00');
   });

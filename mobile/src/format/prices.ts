@@ -41,8 +41,9 @@ export function formatPriceChange(
   instrument: PricedInstrument,
 ): string {
   const decimalRange = getDecimalRange(price ?? 0, instrument);
-  if (!change) return formatNumber(change, ...decimalRange);
-  return (change > 0 ? '▲' : '▼') + formatNumber(Math.abs(change), ...decimalRange);
+  const text = formatNumber(change && Math.abs(change), ...decimalRange);
+  if (!change || !/[1-9]/.test(text)) return text;
+  return (change > 0 ? '▲' : '▼') + text;
 }
 
 /** Taiwan counts volume in whole lots, and other markets in shares. */

@@ -45,7 +45,7 @@ function observeTicks(server, symbol) {
 }
 
 describe('search', () => {
-  test.each(['TWDGBP'])('finds the cross for "%s"', async (text) => {
+  test.each(['TWDGBP', 'twd/gbp'])('finds the cross for "%s"', async (text) => {
     const server = await startFxServer();
 
     expect(await searchSymbols(server, text)).toEqual(['TWDGBP']);

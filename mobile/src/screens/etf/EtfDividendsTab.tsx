@@ -6,7 +6,6 @@ import { useEtfInfo } from '../../api/useEtfInfo';
 import { EmptyState } from '../../components/EmptyState';
 import { FactGrid } from '../../components/FactGrid';
 import { QueryContent } from '../../components/QueryContent';
-import { Section } from '../../components/Section';
 import { formatPercent, MISSING_VALUE } from '../../format/numbers';
 import { DatedSection } from './DatedSection';
 import { DividendTable } from './DividendTable';
@@ -41,9 +40,14 @@ function Dividends({ etf }: { etf: EtfInfo }) {
           ]}
         />
       </DatedSection>
-      <Section title={t('etf.dividends.history')}>
-        <DividendTable etf={etf} />
-      </Section>
+      <DividendTable
+        title={t('etf.dividends.announced')}
+        dividends={etf.dividends.filter(({ date }) => date > etf.as_of)}
+      />
+      <DividendTable
+        title={t('etf.dividends.history')}
+        dividends={etf.dividends.filter(({ date }) => date <= etf.as_of)}
+      />
     </>
   );
 }

@@ -78,7 +78,7 @@ function FundFacts({ etf }: { etf: EtfInfo }) {
       {payout_frequency && (
         <KeyValueRow
           variant="body"
-          label={t('etf.dividends.frequency')}
+          label={t('etf.facts.payoutFrequency')}
           value={t(`etf.frequencies.${payout_frequency}`)}
         />
       )}
