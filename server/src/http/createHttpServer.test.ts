@@ -34,3 +34,19 @@ test('hides the message of an unexpected error', async () => {
     error: { code: 'internal_error', message: 'The server failed to handle the request.' },
   });
 });
+
+test('closes once a keep-alive request in progress is answered', async () => {
+  const { http } = await createHttpServer('silent');
+  let closing;
+  http.get('/slow', async () => {
+    closing = http.close();
+    await expect.poll(() => http.server.listening).toBe(false);
+    return 'done';
+  });
+  const url = await http.listen({ host: '127.0.0.1', port: 0 });
+
+  const text = await (await fetch(`${url}/slow`)).text();
+  await closing;
+
+  expect(text).toBe('done');
+});

@@ -53,6 +53,11 @@ export async function createHttpServer(logLevel: LogLevel): Promise<{ http: Http
   http.setNotFoundHandler((request) => {
     throw new HttpError(404, 'not_found', `No route matches ${request.method} ${request.url}.`);
   });
+  // A connection that is busy at `close` would otherwise stay open for the keep-alive timeout.
+  http.addHook('preClose', (done) => {
+    http.server.keepAliveTimeout = 1;
+    done();
+  });
 
   await http.register(helmet);
   await http.register(compress, { global: false });
