@@ -59,13 +59,16 @@ test('guest watchlist and sign-in', async ({ page, t, captureScreen }) => {
 test('watchlist', async ({ page, api, locale, t, captureScreen }) => {
   await openSignedIn(page, await createInvestorAccount(api, locale, 'expired'), '/watchlist');
   await expect(page.getByTestId('price-2891')).toHaveText(/\d/);
-  await captureScreen('watchlist');
 
   const row = page.getByTestId('quote-2454');
-  const touch = await startTouch(page, await getPointIn(row, 0.9));
+  const startPoint = await getPointIn(row, 0.9);
+  const touch = await startTouch(page, startPoint);
   await touch.moveTouch(await getPointIn(row, 0.5));
   await captureScreen('watchlist-swipe');
+  await touch.moveTouch(startPoint);
   await touch.endTouch();
+  await expect.poll(async () => (await row.boundingBox()).x).toBe(0);
+  await captureScreen('watchlist');
 
   await page.getByRole('radio', { name: `${GROUP_NAMES[locale][2]} 3` }).tap();
   await expect(page.getByTestId('price-AAPL')).toHaveText(/\d/);

@@ -80,10 +80,15 @@ test('a swipe removes a row for good once Undo has gone', async ({ page }) => {
 });
 
 test('Undo returns a swiped row to its position', async ({ page }) => {
+  await page.clock.install();
   await openWatchlistWith(page, ['2330', '2317']);
+  // With the clock paused, the undo timeout cannot elapse on a slow machine.
+  await page.clock.pauseAt(Date.now() + 60_000);
   await swipeRowAway(page, '2330');
 
-  await page.getByRole('button', { name: 'Undo' }).tap();
+  // Chromium discards a tap that follows a fling at once.
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await page.clock.resume();
 
   await expect(page.getByTestId(/^quote-/)).toHaveText([/2330/, /2317/]);
 });

@@ -122,10 +122,10 @@ describe('a receipt', () => {
     ]);
   });
 
-  test('from the sandbox is rejected by the production verifier', async () => {
+  test('that was never issued is rejected', async () => {
     const { server, token } = await startBillingServer();
 
-    const { status, body } = await submitReceipt(server, token, 'sandbox:yearly:1');
+    const { status, body } = await submitReceipt(server, token, 'AAAA-BBBB-CCCC-DDDD');
 
     expect([status, body.error.code]).toEqual([400, 'invalid_receipt']);
   });

@@ -25,7 +25,7 @@ export function PositionCard({ groupId, item }: { groupId: string; item: WatchIt
   const { shares } = calculatePosition(holdings);
 
   return (
-    <Card isPadded={false} testID={`position-${symbol}`}>
+    <Card isPadded={false} testID={`position-${symbol}`} style={styles.card}>
       <Touchable onPress={() => openInstrument(symbol)} style={styles.summary}>
         <View style={styles.headline}>
           <View style={styles.names}>
@@ -78,6 +78,7 @@ function PositionFacts({ item: { symbol, holdings } }: { item: WatchItem }) {
 }
 
 const styles = StyleSheet.create({
+  card: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
   summary: { gap: SPACING.md, padding: SPACING.lg },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   names: { flex: 1 },

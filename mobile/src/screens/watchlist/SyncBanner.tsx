@@ -11,6 +11,8 @@ import { useStackNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { Rejection } from '../../watchlists/replicaData';
 
+const MAX_LISTED_SUBJECTS = 5;
+
 /** Shows the most urgent reason, if any, why this phone's lists differ from the account's. */
 export function SyncBanner() {
   const { t } = useTranslation();
@@ -45,8 +47,6 @@ export function SyncBanner() {
   }
   return null;
 }
-
-const MAX_LISTED_SUBJECTS = 5;
 
 /** Returns the symbols and group names that `rejections` concern. */
 function formatSubjects(rejections: Rejection[]): string {

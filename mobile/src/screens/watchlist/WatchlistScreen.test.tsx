@@ -1,0 +1,175 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
+import { renderApp } from '../../../test/renderApp';
+import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton, typeText } from '../../../test/userActions';
+
+const HOLDING = { symbol: '2330', shares: 1000, cost_price: 500 };
+
+async function renderWatchlist(accountOptions = {}) {
+  const account = await renderSignedInApp({
+    path: 'watchlist',
+    groups: { Tech: ['2330'] },
+    ...accountOptions,
+  });
+  await screen.findByTestId('quote-2330');
+  return account;
+}
+
+async function pickPurchaseDate(date) {
+  if (Platform.OS === 'android') {
+    DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) =>
+      onValueChange({}, date),
+    );
+    await pressButton(/^\d{4}\/\d\d\/\d\d$/);
+  } else {
+    fireEvent(screen.getByLabelText('Purchase date'), 'valueChange', {}, date);
+  }
+}
+
+test('keeps stored watchlists that cannot be read', async () => {
+  const text = '{"version":1,"value":{"guestGroups":[{"name":"Tech"';
+  await AsyncStorage.setItem('hongpan.watchlists', text);
+
+  renderApp({ path: 'watchlist' });
+  await screen.findByText('Add your first stock');
+
+  const backupKey = (await AsyncStorage.getAllKeys()).find((key) => key.includes('.unreadable.'));
+  expect(await AsyncStorage.getItem(backupKey)).toBe(text);
+});
+
+test('reorders a row through its accessibility action', async () => {
+  await renderWatchlist({ groups: { Tech: ['2330', '2317'] } });
+
+  fireEvent(screen.getByTestId('quote-2330'), 'accessibilityAction', {
+    nativeEvent: { actionName: 'moveDown' },
+  });
+
+  await waitFor(() => expect(screen.getAllByTestId(/^quote-/)[1]).toHaveTextContent(/2330/));
+});
+
+describe('groups', () => {
+  test('selects a new group', async () => {
+    await renderWatchlist();
+
+    await pressButton('New group');
+    await typeText('Group name', ' 存股 ');
+    await pressButton('Save');
+
+    expect(await screen.findByRole('radio', { name: '存股 0', checked: true })).toBeOnTheScreen();
+  });
+
+  test('refuses the name of another group', async () => {
+    await renderWatchlist({ groups: { Tech: ['2330'], ETFs: [] } });
+
+    await pressButton('Edit group');
+    await typeText('Group name', 'ETFs');
+    await pressButton('Save');
+
+    expect(await screen.findByText('Another group has this name.')).toBeOnTheScreen();
+  });
+
+  test('deletes a group after a confirmation', async () => {
+    await renderWatchlist();
+
+    await pressButton('Edit group');
+    await pressButton('Delete group');
+    await pressButton('Delete');
+
+    expect(await screen.findByText('Add your first stock')).toBeOnTheScreen();
+  });
+
+  test("opens the Paywall for a free user's third group", async () => {
+    await renderWatchlist({ groups: { Tech: ['2330'], ETFs: [] } });
+
+    await pressButton('New group');
+
+    expect(await screen.findByText('The free plan has 2 groups.')).toBeOnTheScreen();
+  });
+
+  test("states the limit, with nothing to buy, for a VIP's 21st group", async () => {
+    const emptyGroups = Object.fromEntries(
+      Array.from({ length: 19 }, (_, index) => [`Group ${index}`, []]),
+    );
+    await renderWatchlist({ subscription: 'vip', groups: { Tech: ['2330'], ...emptyGroups } });
+
+    await pressButton('New group');
+
+    expect(await screen.findByText('VIP has up to 20 groups')).toBeOnTheScreen();
+    expect(screen.queryByText('Enter activation code')).toBeNull();
+  });
+
+  test('shows an extra group as read-only after VIP expires', async () => {
+    await renderWatchlist({
+      subscription: 'expired',
+      groups: { Tech: ['2330'], ETFs: [], US: ['INTC'] },
+    });
+
+    fireEvent.press(screen.getByRole('radio', { name: 'US 1' }));
+
+    expect(await screen.findByTestId('quote-INTC')).toBeOnTheScreen();
+    expect(screen.getByText(/This group is read-only/)).toBeOnTheScreen();
+  });
+});
+
+describe('holdings', () => {
+  test('saves a quantity in shares and the picked date to the account', async () => {
+    const account = await renderWatchlist();
+    await pressButton('Add holding');
+    await typeText('Quantity', '1,250');
+    fireEvent.press(screen.getByRole('radio', { name: 'Shares' }));
+    await typeText('Price per share', '$1,234.56');
+    await pickPurchaseDate(new Date(2024, 7, 15, 23, 30));
+
+    await pressButton('Save');
+
+    await waitFor(async () => {
+      const [group] = await account.fetchGroups();
+      expect(group.items[0].holdings).toMatchObject([
+        { shares: 1250, cost_price: 1234.56, bought_on: '2024-08-15' },
+      ]);
+    });
+  });
+
+  test('shows an error beside a price with a decimal comma', async () => {
+    await renderWatchlist();
+    await pressButton('Add holding');
+    await typeText('Quantity', '1');
+    await typeText('Price per share', '41,39');
+
+    await pressButton('Save');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(/Enter a number above 0/);
+  });
+
+  test('edits a holding', async () => {
+    await renderWatchlist({ holdings: [HOLDING] });
+    await pressButton('Holdings');
+    await pressButton('1,000 × 500');
+
+    await typeText('Quantity', '3');
+    await pressButton('Save');
+
+    expect(await screen.findByText('3,000 × 500')).toBeOnTheScreen();
+  });
+
+  test('deletes a holding', async () => {
+    await renderWatchlist({ holdings: [HOLDING] });
+    await pressButton('Holdings');
+    await pressButton('1,000 × 500');
+
+    await pressButton('Delete holding');
+
+    expect(await screen.findByText('No holdings in this group')).toBeOnTheScreen();
+  });
+
+  test("opens the Paywall for a free user's sixth holding", async () => {
+    await renderWatchlist({ holdings: Array(5).fill(HOLDING) });
+
+    await pressButton('Add holding');
+
+    expect(await screen.findByText('The free plan has 5 holdings.')).toBeOnTheScreen();
+  });
+});
