@@ -13,6 +13,7 @@ import { randomBytes } from 'node:crypto';
 import { createAccountDependencies } from './accounts/accountDependencies';
 import { startLocalMailServer } from './accounts/localMailServer';
 import { registerTestLoginRoutes } from './accounts/testLoginRoutes';
+import { createLoggingNotifier } from './alerts/loggingNotifier';
 import { loadClockTime, saveClockTimePeriodically } from './clock/clockStorage';
 import { DevClock } from './clock/devClock';
 import { registerControlRoutes } from './controlRoutes';
@@ -75,6 +76,7 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
     databaseUrl,
     clock: hasRealData ? systemClock : clock,
     logLevel: 'warn',
+    createNotifier: createLoggingNotifier,
     marketFeeds: hasRealData ? [httpFeed] : [httpFeed, fakeFeed],
   });
   const { http } = context;

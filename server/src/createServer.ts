@@ -1,3 +1,9 @@
+import { createAlertObserver } from './alerts/alertObserver';
+import { registerAlertRoutes } from './alerts/alertRoutes';
+import { createDeliveryTasks } from './alerts/delivery/deliveryTasks';
+import type { NotifierFactory } from './alerts/delivery/notifier';
+import { registerNotificationRoutes } from './alerts/notificationRoutes';
+import { registerPushTokenRoutes } from './alerts/pushTokenRoutes';
 import { registerAuthRoutes } from './auth/authRoutes';
 import { createGuards } from './auth/guards';
 import { registerSocketSessions } from './auth/socketSessions';
@@ -13,6 +19,7 @@ import { registerFxRoutes } from './fx/fxRoutes';
 import { registerGlobalRoutes } from './globalMarkets/globalRoutes';
 import { createHttpServer, type LogLevel } from './http/createHttpServer';
 import { InstrumentCatalog } from './instruments/instrumentCatalog';
+import { startJobWorkers } from './jobs/startJobWorkers';
 import { createMailer } from './mail/createMailer';
 import { registerInstrumentRoutes } from './instruments/instrumentRoutes';
 import { CacheReloader } from './marketData/cacheReloader';
@@ -45,6 +52,7 @@ export interface ServerDependencies {
   /** The HMAC key of sign-in codes. Servers that share a database share it too. */
   authSecret: string;
   receiptVerifier: ReceiptVerifier;
+  createNotifier: NotifierFactory;
 }
 
 /** Assembles the server and loads its caches. `http.listen` starts it and `http.close` stops it. */
@@ -75,7 +83,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
     instruments: cacheReloader.addCache(new InstrumentCatalog(pool)),
     quotes: cacheReloader.addCache(new QuoteCache(pool, listener)),
-    tickObservers: [],
+    tickObservers: [createAlertObserver(clock)],
   };
 
   registerReadinessRoutes(context);
@@ -96,12 +104,17 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerSocketSessions(context);
   registerBillingRoutes(context, dependencies.receiptVerifier);
   registerWatchlistRoutes(context);
+  registerAlertRoutes(context);
+  registerNotificationRoutes(context);
+  registerPushTokenRoutes(context);
   // Last, because its cache takes the longest to reload and no other cache should wait for it.
   registerResearchRoutes(context);
 
   // Listening starts first, so that a change made while the caches load is not missed.
   await listener.connect();
   await cacheReloader.reloadCaches();
+  const notifier = dependencies.createNotifier(context);
+  await startJobWorkers(http, databaseUrl, createDeliveryTasks(context, notifier));
   for (const feed of marketFeeds) await startMarketFeed(context, feed);
   return context;
 }

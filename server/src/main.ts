@@ -1,4 +1,5 @@
 import { loadSampleData } from '../sample-data/loadSampleData';
+import { createSocketNotifier } from './alerts/delivery/notifier';
 import { activationCodeVerifier } from './billing/activationCodes';
 import { systemClock } from './clock';
 import { runEntryPoint } from './configurationError';
@@ -44,6 +45,7 @@ await runEntryPoint(async () => {
     mailFrom: settings.MAIL_FROM,
     authSecret: settings.AUTH_SECRET,
     receiptVerifier: activationCodeVerifier,
+    createNotifier: createSocketNotifier,
   });
   const url = await startListening(http, settings.HOST, settings.PORT);
 

@@ -1,6 +1,7 @@
 import { createAccountDependencies } from '@hongpan/dev/server/accounts/accountDependencies';
 import { startLocalMailServer } from '@hongpan/dev/server/accounts/localMailServer';
 import { onTestFinished } from 'vitest';
+import { createSocketNotifier } from '../src/alerts/delivery/notifier';
 import { createServer } from '../src/createServer';
 import { createHttpFeed } from '../src/quotes/httpFeed';
 import { createTestDatabase } from './testDatabase';
@@ -36,6 +37,7 @@ export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}
     clock: createManualClock(time),
     logLevel: 'error',
     marketFeeds: [createHttpFeed(FEED_TOKEN)],
+    createNotifier: createSocketNotifier,
     ...createAccountDependencies(mailServer),
     ...overrides,
   });

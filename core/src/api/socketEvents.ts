@@ -1,3 +1,4 @@
+import type { PushPayload } from '../alerts/notificationSchemas';
 import type { Quote } from '../quotes/quoteSchemas';
 import type { ErrorReply } from './commonSchemas';
 
@@ -13,6 +14,8 @@ export interface ServerToClientEvents {
   subscription_error: (error: ErrorReply['error']) => void;
   /** The signed-in user's watchlists or tier changed, so the device should sync. */
   account_changed: () => void;
+  /** An alert fired. Sent to each session that registered a push token. */
+  push: (payload: PushPayload) => void;
 }
 
 export interface ClientToServerEvents {

@@ -5,6 +5,7 @@ import {
   userSchema,
   userUpdateSchema,
 } from '@hongpan/core/auth/authSchemas';
+import { lockAlertsForEdit } from '../alerts/alertLocks';
 import { runInTransaction } from '../database/pool';
 import type { ServerContext } from '../serverContext';
 import { getSession } from './guards';
@@ -64,6 +65,7 @@ export function registerAuthRoutes(context: ServerContext): void {
   http.delete('/me', { onRequest: guards.requireUser }, async (request) => {
     const { user } = getSession(request);
     await runInTransaction(pool, async (client) => {
+      await lockAlertsForEdit(client);
       await client.query('DELETE FROM users WHERE id = $1', [user.id]);
       await disconnectRoom(client, getUserRoom(user.id));
     });

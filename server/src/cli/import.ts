@@ -1,4 +1,5 @@
 import { program } from 'commander';
+import { createAlertObserver } from '../alerts/alertObserver';
 import { systemClock } from '../clock';
 import { ConfigurationError, runEntryPoint } from '../configurationError';
 import { migrateDatabase } from '../database/migrateDatabase';
@@ -12,11 +13,12 @@ import { showProgress } from './showProgress';
 async function importPaths(paths: string[], options: ImportOptions): Promise<void> {
   const settings = loadSettings(settingsSchema.pick({ DATABASE_URL: true }));
   const pool = await connectPool(settings.DATABASE_URL);
+  const context = { pool, clock: systemClock, tickObservers: [createAlertObserver(systemClock)] };
   try {
     await migrateDatabase(pool);
     const { fileCount, rejectedCount } = await processInputFiles(paths, async (filePath) => {
       const file = await showProgress(filePath, (onProgress) =>
-        importFile({ pool, clock: systemClock }, filePath, { ...options, onProgress }),
+        importFile(context, filePath, { ...options, onProgress }),
       );
       console.log(formatSummary(filePath, file));
     });

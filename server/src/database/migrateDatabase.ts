@@ -1,3 +1,4 @@
+import { runMigrations as migrateJobQueue } from 'graphile-worker';
 import { fileURLToPath } from 'node:url';
 import { runner } from 'node-pg-migrate';
 import type pg from 'pg';
@@ -20,4 +21,5 @@ export async function migrateDatabase(pool: pg.Pool): Promise<void> {
   } finally {
     client.release();
   }
+  await migrateJobQueue({ pgPool: pool });
 }

@@ -1,4 +1,5 @@
 import type pg from 'pg';
+import { resetFiredAlerts } from '../alerts/reactivateAlerts';
 import { publishMarketDataChange, selectMarketDataState } from './marketDataState';
 import { KEY_COLUMNS } from './marketRecords';
 
@@ -27,5 +28,6 @@ async function deleteSampleData(client: pg.PoolClient): Promise<void> {
     if (!FACT_TABLE_NAMES.includes(tableName)) await client.query(`DELETE FROM ${tableName}`);
   }
   await client.query('UPDATE instruments SET issued_shares = NULL');
+  await resetFiredAlerts(client);
   await publishMarketDataChange(client, 'real');
 }

@@ -1,0 +1,34 @@
+import { findFiringTick } from '@hongpan/core/alerts/alertConditions';
+import type pg from 'pg';
+import type { Clock } from '../clock';
+import type { AcceptedTick, TickObserver } from '../quotes/tickObserver';
+import { lockAlertsForEvaluation } from './alertLocks';
+import { fireAlerts, type FiringTick } from './fireAlerts';
+import { reactivateAlerts } from './reactivateAlerts';
+import { selectCandidates } from './selectCandidates';
+import { groupIntoSeries, type TickSeries } from './tickSeries';
+
+/** Returns the first tick that fires each alert, by alert id. */
+async function findFiringTicks(
+  client: pg.PoolClient,
+  ticks: readonly AcceptedTick[],
+): Promise<Map<string, FiringTick>> {
+  const allSeries = groupIntoSeries(ticks);
+  const firingTicks = new Map<string, FiringTick>();
+  for (const candidate of await selectCandidates(client, allSeries)) {
+    const series = allSeries[candidate.series_index] as TickSeries;
+    const tick = findFiringTick(candidate, series.ticks, series.reference_price);
+    if (tick && !firingTicks.has(candidate.id)) firingTicks.set(candidate.id, tick);
+  }
+  return firingTicks;
+}
+
+/** The observer keeps no state, so every server and the import command can run one. */
+export function createAlertObserver(clock: Clock): TickObserver {
+  return async (client, ticks, origin) => {
+    await lockAlertsForEvaluation(client);
+    await reactivateAlerts(client, ticks);
+    const firingTicks = await findFiringTicks(client, ticks);
+    await fireAlerts(client, firingTicks, { time: clock.getTime(), origin });
+  };
+}

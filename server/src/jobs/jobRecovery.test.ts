@@ -1,0 +1,75 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { expect, onTestFinished, test } from 'vitest';
+import { drainJobQueue, startAlertServer } from '../../test/alertFixtures';
+import { createDailyBar } from '../../test/seedMarketData';
+import { createTestDatabase } from '../../test/testDatabase';
+import { startTestServer } from '../../test/testServer';
+import { writeMarketRecords } from '../marketData/writeMarketRecords';
+import { unlockOrphanedJobs } from './jobRecovery';
+
+/** Returns a database that holds a fired alert whose delivery has not started. */
+async function createDatabaseWithFiredAlert() {
+  const database = await createTestDatabase();
+  const { server, device } = await startAlertServer({ databaseUrl: database.databaseUrl });
+  await device.createAlert('above', 101);
+  await server.http.close();
+  const records = { daily_bars: [createDailyBar('2330', '2026-09-11', 102)] };
+  await writeMarketRecords({ ...server, pool: database.pool }, records, 'report');
+  return database;
+}
+
+/** Starts a production server, and returns once it waits for an SMTP server that never answers. */
+async function startStalledServer({ databaseUrl }) {
+  const smtpServer = createServer().listen(0, '127.0.0.1');
+  await once(smtpServer, 'listening');
+  const child = fork(new URL('../main.ts', import.meta.url), {
+    execArgv: ['--import', 'tsx'],
+    silent: true,
+    env: {
+      DATABASE_URL: databaseUrl,
+      HOST: '127.0.0.1',
+      PORT: '0',
+      SMTP_URL: `smtp://127.0.0.1:${smtpServer.address().port}`,
+      MAIL_FROM: 'no-reply@hongpan.test',
+      AUTH_SECRET: 'a-secret-for-this-test',
+    },
+  });
+  onTestFinished(() => {
+    child.kill('SIGKILL');
+    smtpServer.close();
+  });
+  await once(smtpServer, 'connection');
+  return child;
+}
+
+test('a server that is killed during a delivery completes it after its restart', async () => {
+  const database = await createDatabaseWithFiredAlert();
+  const child = await startStalledServer(database);
+  child.kill('SIGKILL');
+  await once(child, 'exit');
+
+  const server = await startTestServer({ databaseUrl: database.databaseUrl });
+  await drainJobQueue(server);
+
+  expect(server.mailServer.messages).toMatchObject([{ subject: '2330 (2330) is at or above 101' }]);
+});
+
+test('the job of a running server stays locked', async () => {
+  const { server, device } = await startAlertServer();
+  const lockedJobCounts = [];
+  server.mailer.sendMail = async () => {
+    await unlockOrphanedJobs(server.pool);
+    const lockedJobs = await server.pool.query(
+      "SELECT FROM graphile_worker.jobs WHERE task_identifier = 'email_notifications' AND locked_by IS NOT NULL",
+    );
+    lockedJobCounts.push(lockedJobs.rowCount);
+  };
+  await device.createAlert('above', 101);
+
+  await server.postTicks({ symbol: '2330', last: 102 });
+  await drainJobQueue(server);
+
+  expect(lockedJobCounts).toEqual([1]);
+});
