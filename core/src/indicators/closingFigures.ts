@@ -55,15 +55,16 @@ function getDataDates({ bars, ratios, statements, revenues, trades }: StockHisto
 
 export function calculateClosingFigures(history: StockHistory): ClosingFigures {
   const latestQuarter = FiscalQuarter.fromStatements(restateStatements(history));
-  const priceRatioValues = calculatePriceRatioValues(history, latestQuarter);
-  const { eps, pe } = priceRatioValues;
+  const { eps, pe, ...otherRatioValues } = calculatePriceRatioValues(history, latestQuarter);
   const hasLoss = eps === null ? history.ratios.at(-1)?.pe === null : eps <= 0;
 
   return {
     values: roundValues({
+      eps,
+      pe,
+      ...otherRatioValues,
       ...calculateTechnicalValues(history),
       ...calculateChipFlowValues(history),
-      ...priceRatioValues,
       ...calculateDividendValues(history, eps),
       ...calculateProfitValues(latestQuarter),
       ...calculateRevenueValues(history.revenues),

@@ -10,7 +10,7 @@ import { IndicatorTable } from './indicatorTable';
 import { BARS_PER_YEAR, selectHistories } from './storedHistories';
 
 // A batch bounds the memory that a reload takes, and lets quotes be served between batches.
-const SYMBOLS_PER_BATCH = 50;
+const SYMBOLS_PER_BATCH = 25;
 // A delayed feed has sent the closing price by then.
 const CLOSE_SETTLEMENT_MS = 30 * 60_000;
 

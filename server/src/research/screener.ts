@@ -76,7 +76,7 @@ export class Screener {
     const { instrument } = this.stocks[stockIndex] as InstrumentFigures;
     const values: PartialIndicatorValues = {};
     for (const key of keys) values[key] = this.getColumn(key).getValue(stockIndex);
-    return { ...instrument, values };
+    return { values, ...instrument };
   }
 
   private getColumn(key: IndicatorKey): Column {

@@ -36,7 +36,7 @@ export function calculatePriceRatioValues(history: StockHistory, latest: FiscalQ
     eps,
     book_value_per_share: bookValue,
     pe: selectRatio('pe', eps),
-    pb: selectRatio('pb', bookValue),
+    pb: selectRatio('pb', bookValue) ?? calculateRatio(close, bookValue),
     ps: calculateRatio(close, convertToPerShare(latest.getTrailingFlow('revenue'))),
   };
 }

@@ -23,7 +23,7 @@ export const MatchRow = memo(function MatchRow({ match }: { match: ScreenMatch }
     }));
 
   return (
-    <Touchable onPress={() => openInstrument(match.symbol)}>
+    <Touchable testID={`match-${match.symbol}`} onPress={() => openInstrument(match.symbol)}>
       <QuoteSummary instrument={match} />
       <View testID="match-values" style={styles.facts}>
         <FactGrid facts={facts} />
