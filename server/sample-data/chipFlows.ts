@@ -1,6 +1,7 @@
+import { clampValue } from '@hongpan/core/numbers/clampValue';
 import type { ForeignHoldingRecord, MarginBalanceRecord } from '../src/marketData/marketRecords';
 import { calculateMarketCap, type SampleInstrument } from './instruments/sampleInstruments';
-import { clampValue, roundToDecimals } from './numbers';
+import { roundToDecimals } from './numbers';
 import type { SampleBar } from './prices/dailyBars';
 import type { PriceHistory } from './prices/priceHistories';
 import { getDailyVolatility } from './prices/validPrices';

@@ -4,10 +4,6 @@ export function roundToDecimals(value: number, decimalCount: number): number {
   return Math.round(value * scale) / scale;
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
-}
-
 export function sumValues(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }

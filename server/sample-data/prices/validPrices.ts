@@ -1,6 +1,7 @@
 import { getTickSize } from '@hongpan/core/markets/tickSizes';
+import { clampValue } from '@hongpan/core/numbers/clampValue';
 import type { SampleInstrument } from '../instruments/sampleInstruments';
-import { clampValue, roundToDecimals } from '../numbers';
+import { roundToDecimals } from '../numbers';
 
 const TRADING_DAYS_PER_YEAR = 250;
 

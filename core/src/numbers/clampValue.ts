@@ -1,0 +1,4 @@
+/** Returns `min` if that exceeds `max`. */
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.max(min, Math.min(value, max));
+}
