@@ -10,6 +10,8 @@ import { registerSocketSessions } from './auth/socketSessions';
 import { registerBillingRoutes } from './billing/billingRoutes';
 import type { ReceiptVerifier } from './billing/receiptVerifier';
 import { registerBarRoutes } from './bars/barRoutes';
+import { registerCandleRoutes } from './candles/candleRoutes';
+import { registerChipFlowRoutes } from './chipFlow/chipFlowRoutes';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
 import { connectPool } from './database/pool';
@@ -91,6 +93,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerQuoteRoutes(context);
   registerQuoteEvents(context);
   registerBarRoutes(context);
+  registerCandleRoutes(context);
+  registerChipFlowRoutes(context);
   registerInstrumentRoutes(context);
   registerSearchRoutes(context);
   registerRankingRoutes(context);

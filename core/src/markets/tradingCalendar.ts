@@ -1,4 +1,4 @@
-import { addToDate, isWeekend } from '../dates/calendarDates';
+import { addToDate, countDays, isWeekend } from '../dates/calendarDates';
 import type { Market, MarketState } from './marketSchemas';
 import { getTradingDate, getTradingSession } from './tradingHours';
 
@@ -44,6 +44,12 @@ export class TradingCalendar {
 
   getNextTradingDate(market: Market, date: string): string {
     return this.findTradingDate(market, date, 1);
+  }
+
+  /** True if no trading day lies between the two dates. */
+  areConsecutiveSessions(market: Market, earlierDate: string, laterDate: string): boolean {
+    if (countDays(earlierDate, laterDate) === 1) return true;
+    return this.getNextTradingDate(market, earlierDate) >= laterDate;
   }
 
   /** Returns the date of the most recent session that has opened by `time`. */

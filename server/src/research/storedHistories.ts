@@ -9,7 +9,7 @@ const STATEMENT_COUNT = 28;
 // The 24 months that the app shows, and the 12 that their growth is measured from.
 const REVENUE_MONTH_COUNT = 36;
 // This is also the longest buying streak that can be reported.
-const TRADE_SESSION_COUNT = 120;
+export const TRADE_SESSION_COUNT = 120;
 
 export interface HistoryOptions {
   /** Later bars belong to an unfinished session and are left out. */

@@ -6,7 +6,10 @@ const NET_BUYING_SESSIONS = 20;
 const NO_TRADES = { foreign_net_shares: 0, trust_net_shares: 0, dealer_net_shares: 0 };
 
 /** Adds the sessions between `trades` on which the report left the stock out for lack of any. */
-function fillSessions({ trades, bars }: StockHistory): InstitutionalTrade[] {
+export function fillSessions(
+  trades: InstitutionalTrade[],
+  bars: { date: string }[],
+): InstitutionalTrade[] {
   const firstTrade = trades[0];
   const lastTrade = trades.at(-1);
   if (!firstTrade || !lastTrade) return [];
@@ -18,7 +21,7 @@ function fillSessions({ trades, bars }: StockHistory): InstitutionalTrade[] {
   return [...trades, ...emptySessions].sort((first, second) => (first.date < second.date ? -1 : 1));
 }
 
-function countConsecutiveBuyDays(netShares: (number | null)[]): number | null {
+export function countConsecutiveBuyDays(netShares: (number | null)[]): number | null {
   if (!isKnown(netShares.at(-1))) return null;
   let dayCount = 0;
   while ((netShares.at(-dayCount - 1) ?? 0) > 0) dayCount++;
@@ -34,11 +37,18 @@ function sumRecentNetShares(sessions: InstitutionalTrade[]): number | null {
   );
 }
 
+export function calculateMarginValues(balances: StockHistory['margin_balances']) {
+  const margin = balances.at(-1);
+  return {
+    margin_utilization_pct: calculatePercent(margin?.margin_lots, margin?.margin_limit_lots),
+    short_to_margin_pct: calculatePercent(margin?.short_lots, margin?.margin_lots),
+  };
+}
+
 export function calculateChipFlowValues(history: StockHistory) {
-  const sessions = fillSessions(history);
+  const sessions = fillSessions(history.trades, history.bars);
   const foreignShares = sessions.map((session) => session.foreign_net_shares);
   const trustShares = sessions.map((session) => session.trust_net_shares);
-  const margin = history.margin_balances.at(-1);
   return {
     foreign_net_lots: calculateRatio(foreignShares.at(-1), SHARES_PER_LOT),
     trust_net_lots: calculateRatio(trustShares.at(-1), SHARES_PER_LOT),
@@ -50,7 +60,6 @@ export function calculateChipFlowValues(history: StockHistory) {
       history.issued_shares,
     ),
     foreign_holding_pct: history.foreign_holdings.at(-1)?.foreign_holding_pct,
-    margin_utilization_pct: calculatePercent(margin?.margin_lots, margin?.margin_limit_lots),
-    short_to_margin_pct: calculatePercent(margin?.short_lots, margin?.margin_lots),
+    ...calculateMarginValues(history.margin_balances),
   };
 }
