@@ -8,6 +8,7 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
+  'trading-signals',
 ];
 
 function createProject(platform) {

@@ -7,23 +7,30 @@ export async function getPointIn(locator, xRatio = 0.5) {
   return { x: x + width * xRatio, y: y + height / 2 };
 }
 
-/** Starts a touch at `startPoint`. Playwright's own touchscreen can only tap. */
-export async function startTouch(page, startPoint) {
+/** Starts a touch at each of `startPoints`. Playwright's own touchscreen can only tap. */
+export async function startTouches(page, startPoints) {
   const session = await page.context().newCDPSession(page);
   const dispatchTouch = (type, touchPoints) =>
     session.send('Input.dispatchTouchEvent', { type, touchPoints });
-  let currentPoint = startPoint;
-  await dispatchTouch('touchStart', [startPoint]);
+  let currentPoints = startPoints;
+  await dispatchTouch('touchStart', startPoints);
 
-  async function moveTouch(endPoint) {
+  async function moveTouches(endPoints) {
     for (let step = 1; step <= MOVE_STEP_COUNT; step += 1) {
       const progress = step / MOVE_STEP_COUNT;
-      const x = currentPoint.x + (endPoint.x - currentPoint.x) * progress;
-      const y = currentPoint.y + (endPoint.y - currentPoint.y) * progress;
-      await dispatchTouch('touchMove', [{ x, y }]);
+      const points = currentPoints.map(({ x, y }, index) => ({
+        x: x + (endPoints[index].x - x) * progress,
+        y: y + (endPoints[index].y - y) * progress,
+      }));
+      await dispatchTouch('touchMove', points);
     }
-    currentPoint = endPoint;
+    currentPoints = endPoints;
   }
 
-  return { moveTouch, endTouch: () => dispatchTouch('touchEnd', []) };
+  return { moveTouches, endTouches: () => dispatchTouch('touchEnd', []) };
+}
+
+export async function startTouch(page, startPoint) {
+  const { moveTouches, endTouches } = await startTouches(page, [startPoint]);
+  return { moveTouch: (endPoint) => moveTouches([endPoint]), endTouch: endTouches };
 }

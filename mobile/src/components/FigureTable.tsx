@@ -31,7 +31,7 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
     <Card isPadded={false}>
       <View aria-hidden style={[styles.row, styles.header]}>
         {columns.map(({ title }, index) => (
-          <AppText key={title} variant="caption" color="textHint" style={cellStyles[index]}>
+          <AppText key={index} variant="caption" color="textHint" style={cellStyles[index]}>
             {title}
           </AppText>
         ))}
@@ -44,9 +44,9 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
           aria-label={columns.map(({ title, getText }) => `${title} ${getText(row)}`).join(', ')}
           style={styles.row}
         >
-          {columns.map(({ title, getText, getColor }, index) => (
+          {columns.map(({ getText, getColor }, index) => (
             <AppText
-              key={title}
+              key={index}
               variant={columns.length > 3 ? 'figureCaption' : 'figure'}
               color={getColor?.(row)}
               style={cellStyles[index]}

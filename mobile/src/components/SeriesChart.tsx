@@ -14,6 +14,8 @@ export interface ChartSeries {
   /** Shown in the legend. */
   name?: string;
   color: ColorName;
+  /** The color of the bars below zero, if that differs. */
+  negativeColor?: ColorName;
   /** One for each label. A null is a gap. */
   values: (number | null)[];
 }
@@ -25,6 +27,15 @@ interface SeriesChartProps {
   labels: string[];
   series: ChartSeries[];
   formatValue: (value: number) => string;
+}
+
+function splitBySign(series: ChartSeries): ChartSeries[] {
+  const { color, negativeColor, values } = series;
+  if (!negativeColor) return [series];
+  return [
+    { color, values: values.map((value) => Math.max(value ?? 0, 0)) },
+    { color: negativeColor, values: values.map((value) => Math.min(value ?? 0, 0)) },
+  ];
 }
 
 /** A card that shows the trend of a few periods. A table beside it gives the figures. */
@@ -58,7 +69,7 @@ export function SeriesChart({ title, type, labels, series, formatValue }: Series
         <View style={styles.plot} onLayout={(event) => setWidth(event.nativeEvent.layout.width)}>
           <Svg width={width} height={PLOT_HEIGHT}>
             <Line x1={0} x2={width} y1={scale.zeroY} y2={scale.zeroY} stroke={colors.outline} />
-            {drawnSeries.map(({ color, values }) => (
+            {drawnSeries.flatMap(splitBySign).map(({ color, values }) => (
               <Path
                 key={color}
                 d={type === 'bars' ? scale.getBarPath(values) : scale.getLinePath(values)}

@@ -1,6 +1,8 @@
 import type { Language } from './defineMessages';
 import { accountMessages } from './messages/account';
 import { calendarMessages } from './messages/calendar';
+import { candlesMessages } from './messages/candles';
+import { chipFlowMessages } from './messages/chipFlow';
 import { commonMessages } from './messages/common';
 import { compareMessages } from './messages/compare';
 import { disclaimerMessages } from './messages/disclaimer';
@@ -26,6 +28,8 @@ import { watchlistMessages } from './messages/watchlist';
 const MESSAGES = {
   account: accountMessages,
   calendar: calendarMessages,
+  candles: candlesMessages,
+  chipFlow: chipFlowMessages,
   common: commonMessages,
   compare: compareMessages,
   disclaimer: disclaimerMessages,

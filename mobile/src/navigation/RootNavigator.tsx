@@ -117,6 +117,8 @@ export function RootNavigator() {
             options={({ route }) => ({
               title: route.params.symbol,
               headerRight: () => <SearchButton />,
+              // By default, iOS 26 goes back on a swipe anywhere, which would take a chart's drag.
+              fullScreenGestureEnabled: false,
             })}
           />
           <Stack.Screen

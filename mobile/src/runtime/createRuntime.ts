@@ -5,6 +5,7 @@ import { createSocket } from '../api/createSocket';
 import { createPersistOptions, createQueryClient } from '../api/queryClient';
 import { loadSessionStore } from '../auth/loadSessionStore';
 import { expireSession } from '../auth/sessionStore';
+import { loadChartPreferenceStore } from '../components/candleChart/chartPreferenceStore';
 import { readQuoteCache } from '../quotes/quoteCacheStorage';
 import { createQuoteStore } from '../quotes/quoteStore';
 import { QuoteSubscriptions } from '../quotes/quoteSubscriptions';
@@ -37,16 +38,23 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
   const socket = createSocket(services.apiUrl, getToken);
   const queryClient = createQueryClient(i18n, showToast);
 
-  const [settingsStore, recentSearchStore, watchlistReplica, selectedGroupStore, quoteCache] =
-    await Promise.all([
-      loadSettingsStore(reportWriteError),
-      loadRecentSearchStore(reportWriteError),
-      loadWatchlistReplica(sessionStore.getState().user, reportWriteError),
-      loadSelectedGroupStore(reportWriteError),
-      readQuoteCache(),
-      // The library discards a reply cache that it cannot read, and the app starts without it.
-      persistQueryClientRestore(createPersistOptions(queryClient)).catch(() => undefined),
-    ]);
+  const [
+    settingsStore,
+    chartPreferenceStore,
+    recentSearchStore,
+    watchlistReplica,
+    selectedGroupStore,
+    quoteCache,
+  ] = await Promise.all([
+    loadSettingsStore(reportWriteError),
+    loadChartPreferenceStore(reportWriteError),
+    loadRecentSearchStore(reportWriteError),
+    loadWatchlistReplica(sessionStore.getState().user, reportWriteError),
+    loadSelectedGroupStore(reportWriteError),
+    readQuoteCache(),
+    // The library discards a reply cache that it cannot read, and the app starts without it.
+    persistQueryClientRestore(createPersistOptions(queryClient)).catch(() => undefined),
+  ]);
   const quoteStore = createQuoteStore(quoteCache);
 
   return {
@@ -57,6 +65,7 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     socket,
     queryClient,
     settingsStore,
+    chartPreferenceStore,
     recentSearchStore,
     quoteStore,
     quoteSubscriptions: new QuoteSubscriptions(quoteStore, socket, apiClient),

@@ -5,7 +5,6 @@ import { hasErrorCode } from '../../api/apiError';
 import { useInstrumentProfile } from '../../api/useInstrumentProfile';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
-import { RangePriceChart } from '../../components/priceChart/RangePriceChart';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,6 +12,7 @@ import { useInstrument, useQuoteSubscription } from '../../quotes/quoteHooks';
 import { FxDetail } from '../fxDetail/FxDetail';
 import { DetailTabs } from './DetailTabs';
 import { InstrumentActions } from './InstrumentActions';
+import { InstrumentChart } from './InstrumentChart';
 import { InstrumentHeader } from './InstrumentHeader';
 
 export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetail'>) {
@@ -43,7 +43,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
     <ScreenScrollView key={symbol}>
       <InstrumentHeader instrument={instrument} />
       <InstrumentActions instrument={instrument} />
-      <RangePriceChart instrument={instrument} />
+      <InstrumentChart instrument={instrument} />
       <DetailTabs instrument={instrument} />
     </ScreenScrollView>
   );

@@ -1,0 +1,43 @@
+import { clampValue } from '@hongpan/core/numbers/clampValue';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+import { formatPrice, type PricedInstrument } from '../../format/prices';
+import { useTheme } from '../../theme/useTheme';
+import { ChartLabel } from './ChartLabel';
+import { PRICE_PANE_HEIGHT, type ChartLayout } from './chartLayout';
+
+interface AverageCostLineProps {
+  instrument: PricedInstrument;
+  averageCost: number;
+  layout: ChartLayout;
+}
+
+/** A cost outside the visible prices has no line, and its label points to it from the edge. */
+export function AverageCostLine({ instrument, averageCost, layout }: AverageCostLineProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { min, max, getY } = layout.priceScale;
+  const { width } = layout.timeScale;
+  const isVisible = averageCost >= min && averageCost <= max;
+  const y = getY(clampValue(averageCost, min, max));
+  const label = t('candles.averageCost', { price: formatPrice(averageCost, instrument) });
+  const arrow = averageCost > max ? '↑' : '↓';
+
+  return (
+    <>
+      {isVisible && (
+        <Svg width={width} height={PRICE_PANE_HEIGHT} style={StyleSheet.absoluteFill}>
+          <Path d={`M0 ${y}h${width}`} stroke={colors.textPrimary} strokeDasharray="4 4" />
+        </Svg>
+      )}
+      <ChartLabel
+        text={isVisible ? label : `${label} ${arrow}`}
+        y={y}
+        side="left"
+        color="textPrimary"
+        backgroundColor="divider"
+      />
+    </>
+  );
+}

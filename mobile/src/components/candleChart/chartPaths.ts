@@ -1,0 +1,40 @@
+import type { Candle } from '@hongpan/core/candles/candleSchemas';
+import { getDirectionColor, type ColorName } from '../../theme/colors';
+
+// The body of a candle that closed at its open is still drawn.
+const MIN_BAR_HEIGHT = 1;
+
+/** A wick, a body, or a bar of volume or of a histogram. Its ends can be in either order. */
+export interface VerticalBar {
+  x: number;
+  startY: number;
+  endY: number;
+  color: ColorName;
+}
+
+/** A candle without a body, such as one that is locked at its limit, takes its change's color. */
+export function getCandleColor({ open, close, reference_price }: Candle): ColorName {
+  return getDirectionColor(close === open ? close - (reference_price ?? close) : close - open);
+}
+
+function roundCoordinate(coordinate: number): number {
+  return Math.round(coordinate * 10) / 10;
+}
+
+/** Returns one SVG path for each color of `bars`. The stroke's width is the bars' width. */
+export function createBarPaths(bars: readonly VerticalBar[]): [ColorName, string][] {
+  const pathsByColor = new Map<ColorName, string>();
+  for (const { x, startY, endY, color } of bars) {
+    const height = Math.max(Math.abs(endY - startY), MIN_BAR_HEIGHT);
+    const topY = (startY + endY - height) / 2;
+    const commands = `M${roundCoordinate(x)} ${roundCoordinate(topY)}v${roundCoordinate(height)}`;
+    pathsByColor.set(color, (pathsByColor.get(color) ?? '') + commands);
+  }
+  return [...pathsByColor];
+}
+
+export function createLinePath(points: readonly { x: number; y: number }[]): string {
+  return points
+    .map(({ x, y }, index) => `${index ? 'L' : 'M'}${roundCoordinate(x)} ${roundCoordinate(y)}`)
+    .join('');
+}

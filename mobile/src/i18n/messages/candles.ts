@@ -1,0 +1,48 @@
+import { defineMessages } from '../defineMessages';
+
+export const candlesMessages = defineMessages({
+  en: {
+    views: { line: 'Line', day: 'Daily', week: 'Weekly', month: 'Monthly' },
+    label: 'Candlestick chart. Drag to see earlier prices, and press and hold to read a candle.',
+    open: 'O',
+    high: 'H',
+    low: 'L',
+    close: 'C',
+    volume: 'Vol',
+    averageCost: 'Avg cost {{price}}',
+    exDateNames: {
+      ex_dividend: 'Ex-dividend',
+      ex_rights: 'Ex-rights',
+      split: 'Split',
+      reduction: 'Share reduction',
+    },
+    exDateLetters: { ex_dividend: 'D', ex_rights: 'R', split: 'S', reduction: 'S' },
+    zoomIn: 'Zoom in',
+    zoomOut: 'Zoom out',
+    showLatest: 'Go to the latest candle',
+    empty: 'No price history yet',
+    emptyHint: 'Candlesticks appear after the first trade.',
+  },
+  'zh-TW': {
+    views: { line: '走勢', day: '日K', week: '週K', month: '月K' },
+    label: 'K線圖，左右拖曳可查看歷史股價，長按可查價。',
+    open: '開',
+    high: '高',
+    low: '低',
+    close: '收',
+    volume: '量',
+    averageCost: '成本均價 {{price}}',
+    exDateNames: {
+      ex_dividend: '除息',
+      ex_rights: '除權',
+      split: '分割',
+      reduction: '減資／反分割',
+    },
+    exDateLetters: { ex_dividend: '息', ex_rights: '權', split: '分', reduction: '減' },
+    zoomIn: '放大',
+    zoomOut: '縮小',
+    showLatest: '回到最新K線',
+    empty: '尚無歷史股價',
+    emptyHint: '有成交後就會顯示K線。',
+  },
+});
