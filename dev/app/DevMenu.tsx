@@ -5,6 +5,7 @@ import { RADIUS, SPACING } from '@hongpan/mobile/src/theme/layout';
 import { createStylesHook } from '@hongpan/mobile/src/theme/useTheme';
 import { useState } from 'react';
 import { AccountControls } from './accounts/AccountControls';
+import { PushControls } from './alerts/PushControls';
 import type { DevServices } from './devServices';
 import { MarketControls } from './MarketControls';
 
@@ -32,6 +33,7 @@ export function DevMenu({ services }: { services: DevServices }) {
             billingSandbox={services.billingSandbox}
             onSignedIn={() => setIsOpen(false)}
           />
+          <PushControls pushSandbox={services.pushSandbox} />
           <MarketControls />
         </Sheet>
       )}

@@ -10,6 +10,11 @@ import {
   createFakeBillingService,
   type BillingSandbox,
 } from './accounts/fakeBillingService';
+import {
+  createFakePushService,
+  createPushSandbox,
+  type PushSandbox,
+} from './alerts/fakePushService';
 import { BrowserDateInput } from './BrowserDateInput';
 import { BrowserWebView } from './BrowserWebView';
 
@@ -28,11 +33,13 @@ export function findDevApiUrl(): string {
 /** The app's services, with the controls of their stand-ins. */
 export interface DevServices extends AppServices {
   billingSandbox: BillingSandbox;
+  pushSandbox: PushSandbox;
 }
 
 export function createDevServices(apiUrl: string): DevServices {
   const isBrowser = Platform.OS === 'web';
   const billingSandbox = createBillingSandbox();
+  const pushSandbox = createPushSandbox();
   return {
     apiUrl,
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
@@ -40,5 +47,7 @@ export function createDevServices(apiUrl: string): DevServices {
     WebView: isBrowser ? BrowserWebView : SystemWebView,
     createBillingService: (apiClient) => createFakeBillingService(apiClient, billingSandbox),
     billingSandbox,
+    createPushService: (socket) => createFakePushService(socket, pushSandbox),
+    pushSandbox,
   };
 }

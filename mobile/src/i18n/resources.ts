@@ -1,5 +1,6 @@
 import type { Language } from './defineMessages';
 import { accountMessages } from './messages/account';
+import { alertsMessages } from './messages/alerts';
 import { calendarMessages } from './messages/calendar';
 import { candlesMessages } from './messages/candles';
 import { chipFlowMessages } from './messages/chipFlow';
@@ -27,6 +28,7 @@ import { watchlistMessages } from './messages/watchlist';
 /** Each name is the first part of its messages' keys, as in `t('common.retry')`. */
 const MESSAGES = {
   account: accountMessages,
+  alerts: alertsMessages,
   calendar: calendarMessages,
   candles: candlesMessages,
   chipFlow: chipFlowMessages,

@@ -4,8 +4,10 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
+import { PushHost } from '../push/PushHost';
 import { AccountScreen } from '../screens/account/AccountScreen';
 import { SignInScreen } from '../screens/account/SignInScreen';
+import { AlertsScreen } from '../screens/alerts/AlertsScreen';
 import { CalendarScreen } from '../screens/calendar/CalendarScreen';
 import { EventDetailScreen } from '../screens/calendar/EventDetailScreen';
 import { CompareScreen } from '../screens/compare/CompareScreen';
@@ -54,6 +56,11 @@ export function RootNavigator() {
         />
 
         <Stack.Group screenLayout={renderMarketDataLayout}>
+          <Stack.Screen
+            name="Alerts"
+            component={AlertsScreen}
+            options={{ title: t('alerts.title') }}
+          />
           <Stack.Screen
             name="Calendar"
             component={CalendarScreen}
@@ -166,6 +173,7 @@ export function RootNavigator() {
           />
         </Stack.Group>
       </Stack.Navigator>
+      <PushHost />
     </NavigationContainer>
   );
 }

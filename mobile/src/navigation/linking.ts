@@ -18,6 +18,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
         },
       },
       Account: 'account',
+      Alerts: 'alerts',
       Article: 'news/:id',
       Calendar: 'calendar',
       Compare: { path: 'compare', parse: { first: normalizeSymbol, second: normalizeSymbol } },

@@ -20,6 +20,7 @@ export type TabRoutes = {
 export type StackRoutes = {
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   Account: undefined;
+  Alerts: { tab?: 'list' | 'history' } | undefined;
   Article: { id: string };
   Calendar: undefined;
   Compare: { first?: string; second?: string } | undefined;

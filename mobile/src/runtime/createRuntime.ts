@@ -6,6 +6,7 @@ import { createPersistOptions, createQueryClient } from '../api/queryClient';
 import { loadSessionStore } from '../auth/loadSessionStore';
 import { expireSession } from '../auth/sessionStore';
 import { loadChartPreferenceStore } from '../components/candleChart/chartPreferenceStore';
+import { createPushBannerStore } from '../push/pushBannerStore';
 import { readQuoteCache } from '../quotes/quoteCacheStorage';
 import { createQuoteStore } from '../quotes/quoteStore';
 import { QuoteSubscriptions } from '../quotes/quoteSubscriptions';
@@ -71,6 +72,8 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     quoteSubscriptions: new QuoteSubscriptions(quoteStore, socket, apiClient),
     sessionStore,
     billingService: services.createBillingService(apiClient),
+    pushService: services.createPushService(socket, i18n),
+    pushBannerStore: createPushBannerStore(),
     watchlistReplica,
     watchlistSync: new WatchlistSync(watchlistReplica, sessionStore, apiClient),
     selectedGroupStore,

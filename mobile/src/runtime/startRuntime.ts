@@ -2,6 +2,7 @@ import { persistQueryClientSubscribe } from '@tanstack/react-query-persist-clien
 import { createPersistOptions } from '../api/queryClient';
 import { startSessionUpdates } from '../auth/startSessionUpdates';
 import { resolveLanguage } from '../i18n/createI18n';
+import { startPushDelivery } from '../push/startPushDelivery';
 import { startQuoteCacheWrites } from '../quotes/quoteCacheStorage';
 import { startWatchlistSync } from '../watchlists/startWatchlistSync';
 import type { Runtime } from './createRuntime';
@@ -24,6 +25,7 @@ export function startRuntime(runtime: Runtime): () => void {
     runtime.quoteSubscriptions.startPolling(),
     startSessionUpdates(runtime),
     startWatchlistSync(runtime),
+    startPushDelivery(runtime),
     startConnection(runtime),
   ];
 

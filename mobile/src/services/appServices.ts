@@ -1,8 +1,11 @@
+import type { i18n as I18n } from 'i18next';
 import type { ComponentType } from 'react';
 import type { ApiClient } from '../api/apiClient';
+import type { AppSocket } from '../api/createSocket';
 import type { TokenStore } from '../auth/tokenStore';
 import type { BillingService } from '../billing/billingService';
 import type { DateInputProps } from '../components/SystemDateInput';
+import type { PushService } from '../push/pushService';
 import type { WebViewProps } from '../screens/news/SystemWebView';
 
 /** What differs between the production entry point, the dev entry point and a test. */
@@ -13,4 +16,5 @@ export interface AppServices {
   DateInput: ComponentType<DateInputProps>;
   WebView: ComponentType<WebViewProps>;
   createBillingService: (apiClient: ApiClient) => BillingService;
+  createPushService: (socket: AppSocket, i18n: I18n) => PushService;
 }

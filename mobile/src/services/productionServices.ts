@@ -3,6 +3,8 @@ import { z } from 'zod';
 import { secureTokenStore } from '../auth/tokenStore';
 import { createBillingService } from '../billing/createBillingService';
 import { SystemDateInput } from '../components/SystemDateInput';
+import { createSystemPushService } from '../push/createSystemPushService';
+import { NotificationPresses } from '../push/notificationPresses';
 import { SystemWebView } from '../screens/news/SystemWebView';
 import type { AppServices } from './appServices';
 
@@ -11,11 +13,13 @@ const apiUrlSchema = z
   .transform((url) => new URL(url).origin);
 
 export function createProductionServices(): AppServices {
+  const notificationPresses = new NotificationPresses();
   return {
     apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl),
     tokenStore: secureTokenStore,
     DateInput: SystemDateInput,
     WebView: SystemWebView,
     createBillingService,
+    createPushService: (socket, i18n) => createSystemPushService(socket, i18n, notificationPresses),
   };
 }

@@ -3,6 +3,7 @@ import { useUser } from '../../auth/useUser';
 import { MenuCard } from '../../components/MenuCard';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
+import { NotificationSettingsCard } from '../alerts/NotificationSettingsCard';
 import { useDisclaimerRow } from '../more/useDisclaimerRow';
 import { DeleteAccountButton } from './DeleteAccountButton';
 import { DisplaySettings } from './DisplaySettings';
@@ -18,6 +19,9 @@ export function AccountScreen() {
   return (
     <ScreenScrollView>
       {user ? <SubscriptionCard user={user} /> : <SignInCard />}
+      <Section title={t('alerts.title')}>
+        <NotificationSettingsCard />
+      </Section>
       <Section title={t('account.display')}>
         <DisplaySettings />
       </Section>

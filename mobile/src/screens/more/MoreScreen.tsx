@@ -1,3 +1,4 @@
+import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useTranslation } from 'react-i18next';
@@ -20,6 +21,16 @@ export function MoreScreen() {
 
   return (
     <ScreenScrollView>
+      <MenuCard
+        rows={[
+          {
+            icon: Bell,
+            title: t('alerts.title'),
+            hint: t('alerts.menuHint'),
+            onPress: () => navigation.navigate('Alerts'),
+          },
+        ]}
+      />
       <ResearchMenu />
       <Section title={t('account.title')}>
         <MenuCard

@@ -3,6 +3,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ResearchActions } from '../../components/research/ResearchActions';
 import { SPACING } from '../../theme/layout';
 import { WatchButton } from '../../watchlists/WatchButton';
+import { SetAlertChip } from '../alerts/SetAlertChip';
 
 /** The row of action chips under the quote. It scrolls to the edges of the screen. */
 export function InstrumentActions({ instrument }: { instrument: Instrument }) {
@@ -16,6 +17,7 @@ export function InstrumentActions({ instrument }: { instrument: Instrument }) {
       contentContainerStyle={styles.chips}
     >
       <WatchButton variant="chip" instrument={instrument} />
+      <SetAlertChip symbol={instrument.symbol} />
       <ResearchActions instrument={instrument} />
     </ScrollView>
   );

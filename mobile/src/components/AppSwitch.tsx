@@ -1,0 +1,24 @@
+import { Switch } from 'react-native';
+import { SPACING } from '../theme/layout';
+import { useTheme } from '../theme/useTheme';
+
+interface AppSwitchProps {
+  /** Read by screen readers. */
+  label: string;
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+}
+
+export function AppSwitch({ label, isOn, onChange }: AppSwitchProps) {
+  const { colors, scheme } = useTheme();
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      onValueChange={onChange}
+      hitSlop={SPACING.md}
+      trackColor={{ false: colors.textHint, true: colors.selection }}
+      thumbColor={scheme === 'dark' ? colors.textPrimary : colors.cardBackground}
+    />
+  );
+}
