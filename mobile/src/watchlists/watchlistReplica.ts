@@ -61,14 +61,20 @@ export class WatchlistReplica {
     this.setUser(user);
   }
 
-  /** Applies all of `mutations` and returns null, or applies none and returns the reason. */
-  applyEdits(mutations: Mutation[]): RejectionReason | null {
-    const reason = this.checkEdits(mutations);
+  /** Applies all of `edits` and returns null, or applies none and returns the reason. */
+  applyEdits(edits: Mutation[]): RejectionReason | null {
+    // An invalid mutation would make the stored value unreadable at the next launch.
+    const mutations = mutationSchema.array().safeParse(edits).data;
+    if (!mutations) return 'invalid';
+
+    const context = this.createContext();
+    const { groups } = this.store.getState();
+    const [reason] = applyMutations(groups, mutations, context).rejectionReasons;
     if (reason) return reason;
 
     // The edits were checked without the removed row, so its removal must precede them.
     this.commitRemoval();
-    this.setData(recordMutations(this.data, mutations, this.createContext()));
+    this.setData(recordMutations(this.data, mutations, context));
     return null;
   }
 
@@ -130,14 +136,6 @@ export class WatchlistReplica {
   dismissRejections(): void {
     const { snapshot } = this.data;
     if (snapshot) this.setData({ ...this.data, snapshot: { ...snapshot, rejections: [] } });
-  }
-
-  private checkEdits(mutations: Mutation[]): RejectionReason | null {
-    // An invalid mutation would make the stored value unreadable at the next launch.
-    if (!mutationSchema.array().safeParse(mutations).success) return 'invalid';
-
-    const { groups } = this.store.getState();
-    return applyMutations(groups, mutations, this.createContext()).rejectionReasons[0] ?? null;
   }
 
   private setData(data: ReplicaData): void {

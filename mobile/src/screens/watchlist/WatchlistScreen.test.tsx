@@ -1,8 +1,13 @@
+import {
+  createAddItemMutation,
+  createGroups,
+  createMutation,
+} from '@hongpan/core/test/watchlistFixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { Platform } from 'react-native';
-import { renderApp } from '../../../test/renderApp';
+import { AppState, Platform } from 'react-native';
+import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { pressButton, typeText } from '../../../test/userActions';
 
@@ -29,6 +34,15 @@ async function pickPurchaseDate(date) {
   }
 }
 
+function setAppState(appState) {
+  const changeCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
+  changeCalls.forEach(([, listener]) => listener(appState));
+}
+
+beforeEach(() => {
+  AppState.addEventListener.mockClear();
+});
+
 test('keeps stored watchlists that cannot be read', async () => {
   const text = '{"version":1,"value":{"guestGroups":[{"name":"Tech"';
   await AsyncStorage.setItem('hongpan.watchlists', text);
@@ -48,6 +62,48 @@ test('reorders a row through its accessibility action', async () => {
   });
 
   await waitFor(() => expect(screen.getAllByTestId(/^quote-/)[1]).toHaveTextContent(/2330/));
+});
+
+describe('sync', () => {
+  test("shows another device's edit on a return to the foreground", async () => {
+    const account = await renderWatchlist();
+    setAppState('background');
+    await account.sendMutations([createAddItemMutation(account.groupIds[0], '2317')]);
+
+    setAppState('active');
+
+    expect(await screen.findByTestId('quote-2317')).toBeOnTheScreen();
+  });
+
+  test('says which edit the server rejected, and why', async () => {
+    const account = await renderWatchlist();
+    await pressButton('Edit group');
+    await typeText('Group name', 'Chips');
+    const fetchSpy = jest.spyOn(globalThis, 'fetch').mockRejectedValue(new Error('Offline'));
+    await pressButton('Save');
+    await screen.findByText(/1 change is saved on this phone/);
+    fetchSpy.mockImplementationOnce(globalThis.nodeFetch);
+    await account.sendMutations([createMutation('remove_group', account.groupIds[0])]);
+
+    fetchSpy.mockRestore();
+
+    expect(await screen.findByText(/1 change was not saved: Chips/)).toHaveTextContent(
+      /no longer exists/,
+    );
+  });
+
+  test('adds a guest group that was over the limit after an upgrade', async () => {
+    const guestGroups = createGroups({ name: 'Banks', symbols: ['2891'] });
+    const value = { guestGroups, snapshot: null, queues: {} };
+    await AsyncStorage.setItem('hongpan.watchlists', JSON.stringify({ version: 1, value }));
+    const { token } = await renderWatchlist({ groups: { Tech: ['2330'], ETFs: [] } });
+    await screen.findByText(/over the free limits/);
+    await api.sendRequest('POST', '/billing/trial', { token });
+
+    await pressButton('Add it');
+
+    expect(await screen.findByRole('radio', { name: 'Banks 1' })).toBeOnTheScreen();
+  });
 });
 
 describe('groups', () => {
