@@ -42,7 +42,11 @@ export function WatchlistRows({ group }: { group: WatchGroup }) {
   return (
     <>
       <ColumnHeader groupId={group.id} pages={columnPages} />
-      <Animated.ScrollView ref={scrollViewRef} refreshControl={refreshControl}>
+      <Animated.ScrollView
+        ref={scrollViewRef}
+        refreshControl={refreshControl}
+        keyboardShouldPersistTaps="handled"
+      >
         <Sortable.Grid
           data={symbols}
           renderItem={({ item: symbol, index }) => (
