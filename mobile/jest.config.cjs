@@ -20,6 +20,14 @@ function createProject(platform) {
     testEnvironment: '<rootDir>/test/screenTestEnvironment.cjs',
     transform: { ...preset.transform, '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
     transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    // As in Metro: Babel turns gesture callbacks into worklets only in the library's source.
+    moduleNameMapper: {
+      ...preset.moduleNameMapper,
+      '^react-native-gesture-handler$': 'react-native-gesture-handler/src',
+      '^react-native-gesture-handler/(ReanimatedSwipeable)$':
+        'react-native-gesture-handler/src/components/$1',
+      '^react-native-gesture-handler/jest-utils$': 'react-native-gesture-handler/src/jestUtils',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setupNativeMocks.ts'],
   };
 }
