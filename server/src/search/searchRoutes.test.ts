@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { startQuoteServer } from '../../test/quoteServer';
-import { createInstrument, seedMarketData } from '../../test/seedMarketData';
+import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
 
 test('lists the larger of two equally good matches first', async () => {
   const server = await startQuoteServer();
@@ -14,6 +14,18 @@ test('lists the larger of two equally good matches first', async () => {
   const { body } = await server.sendRequest('GET', `/search?q=${encodeURIComponent('測試')}`);
 
   expect(body.items).toMatchObject([{ symbol: '2330' }, { symbol: '2317' }]);
+});
+
+test('lists a Taiwan instrument before a larger foreign match', async () => {
+  const server = await startQuoteServer();
+  await seedMarketData(server, {
+    instruments: [createInstrument('0005.HK', { market: 'HK' }), createInstrument('0050')],
+    daily_bars: [createDailyBar('0005.HK', '2026-09-10', 100)],
+  });
+
+  const { body } = await server.sendRequest('GET', '/search?q=00');
+
+  expect(body.items).toMatchObject([{ symbol: '0050' }, { symbol: '0005.HK' }]);
 });
 
 test('refuses a query of more than 100 characters', async () => {
