@@ -1,12 +1,7 @@
 import { addLegSymbols, findCrossLegs } from '@hongpan/core/fx/crossLegs';
-import {
-  createPairInstrument,
-  getLegCurrency,
-  parsePairSymbol,
-} from '@hongpan/core/fx/currencyPairs';
+import { createPairInstrument, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Queryable } from '../database/pool';
-import type { SearchableInstrument } from '../search/searchIndex';
 
 /** Returns undefined unless `symbol` is a cross of two currencies of `storedInstruments`. */
 export function findCrossInstrument(
@@ -34,19 +29,4 @@ export async function loadInstruments(
       storedInstruments.get(symbol) ?? findCrossInstrument(symbol, storedInstruments) ?? [],
   );
   return new Map(instruments.map((instrument) => [instrument.symbol, instrument]));
-}
-
-/** Inserts each currency's TWD rate before its USD pair, so that 日幣 finds JPYTWD first. */
-export function addTwdRates(instruments: readonly SearchableInstrument[]): SearchableInstrument[] {
-  const instrumentsBySymbol = new Map<string, Instrument>(
-    instruments.map((instrument) => [instrument.symbol, instrument]),
-  );
-  return instruments.flatMap((instrument) => {
-    const code = getLegCurrency(instrument.symbol);
-    const twdRate = code && findCrossInstrument(`${code}TWD`, instrumentsBySymbol);
-    if (!twdRate) return instrument;
-
-    instrumentsBySymbol.set(twdRate.symbol, twdRate);
-    return [{ ...twdRate, full_name: null, aliases: instrument.aliases }, instrument];
-  });
 }

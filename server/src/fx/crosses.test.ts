@@ -57,6 +57,12 @@ describe('search', () => {
     expect(await searchSymbols(server, 'sterling')).toEqual(['GBPTWD', 'USDGBP']);
   });
 
+  test.each(['usd', '美元'])('lists USDTWD first for "%s"', async (text) => {
+    const server = await startFxServer();
+
+    expect((await searchSymbols(server, text))[0]).toBe('USDTWD');
+  });
+
   test('lists a TWD rate once', async () => {
     const server = await startFxServer();
 

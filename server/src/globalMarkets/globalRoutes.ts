@@ -12,9 +12,13 @@ import { createGlobalLists, type ListEntry } from './globalLists';
 
 /** A feed can start to quote a stock at any time, so this order is not cached. Groups stay whole. */
 function moveUnquotedToEnd(entries: ListEntry[], quotes: QuoteCache): ListEntry[] {
-  const isUnquoted = ({ instrument, group }: ListEntry) =>
-    group === null && !quotes.findQuote(instrument.symbol);
-  return entries.filter((entry) => !isUnquoted(entry)).concat(entries.filter(isUnquoted));
+  const leadingEntries: ListEntry[] = [];
+  const unquotedEntries: ListEntry[] = [];
+  for (const entry of entries) {
+    if (entry.group || quotes.findQuote(entry.instrument.symbol)) leadingEntries.push(entry);
+    else unquotedEntries.push(entry);
+  }
+  return leadingEntries.concat(unquotedEntries);
 }
 
 export function registerGlobalRoutes(context: ServerContext): void {

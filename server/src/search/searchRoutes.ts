@@ -4,7 +4,7 @@ import {
 } from '@hongpan/core/instruments/instrumentSchemas';
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
 import { z } from 'zod';
-import { addTwdRates } from '../fx/crossInstruments';
+import { addTwdRates } from '../fx/searchableRates';
 import { selectInstrumentsBySize } from '../instruments/instrumentTable';
 import type { ServerContext } from '../serverContext';
 import { SearchIndex } from './searchIndex';
