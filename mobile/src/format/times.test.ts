@@ -14,3 +14,9 @@ test('a timestamp from another day shows its date', () => {
 
   expect(formatTimestamp(CLOSE_TIME, currentTime, 'Asia/Taipei')).toBe('09/11 13:30');
 });
+
+test('a timestamp from over half a year ago shows its year', () => {
+  const currentTime = Date.parse('2027-09-12T10:00:00+08:00');
+
+  expect(formatTimestamp(CLOSE_TIME, currentTime, 'Asia/Taipei')).toBe('2026/09/11');
+});

@@ -7,6 +7,8 @@ import { MISSING_VALUE } from './numbers';
 
 export const DEVICE_TIME_ZONE = 'system';
 
+const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1_000;
+
 const CONTINUOUS_MARKETS: Market[] = ['FX', 'COMMODITY', 'CRYPTO'];
 
 /** An exchange's times are shown in its own zone, and a 24-hour market's in the device's. */
@@ -19,8 +21,13 @@ export function formatTime(time: number, timeZone: string, pattern: string): str
   return DateTime.fromMillis(time, { zone: timeZone, locale: 'en-US' }).toFormat(pattern);
 }
 
-/** Returns `HH:mm`, preceded by the date unless `time` is on the same day as `currentTime`. */
+/**
+ * Returns `HH:mm`, preceded by the date unless `time` is on the same day as `currentTime`. A time
+ * that is old enough for its year to be in doubt is shown as a full date instead.
+ */
 export function formatTimestamp(time: number, currentTime: number, timeZone: string): string {
+  if (currentTime - time > HALF_YEAR_MS) return formatTime(time, timeZone, 'yyyy/MM/dd');
+
   const isToday =
     formatTime(time, timeZone, 'yyyyMMdd') === formatTime(currentTime, timeZone, 'yyyyMMdd');
   return formatTime(time, timeZone, isToday ? 'HH:mm' : 'MM/dd HH:mm');
