@@ -8,6 +8,7 @@ import {
   indicatorValuesListSchema,
 } from '@hongpan/core/research/indicatorSchemas';
 import { screenReplySchema, screenRequestSchema } from '@hongpan/core/research/screenerSchemas';
+import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { findSession } from '../auth/guards';
 import type { ServerContext } from '../serverContext';
@@ -28,6 +29,11 @@ const valuesQuerySchema = z.object({
     .pipe(z.array(indicatorKeySchema)),
 });
 
+/** Sends text that is already JSON, which a reply typed by its schema would not accept. */
+function sendJson(reply: FastifyReply, json: string): FastifyReply {
+  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
+}
+
 /** The routes that read the catalog across instruments. */
 export function registerIndicatorRoutes(context: ServerContext, indicators: IndicatorCache): void {
   const { http, guards, instruments } = context;
@@ -44,7 +50,10 @@ export function registerIndicatorRoutes(context: ServerContext, indicators: Indi
       onRequest: guards.requireVip,
       schema: { body: screenRequestSchema, response: { 200: screenReplySchema } },
     },
-    async ({ body }) => (await indicators.getTable()).screener.findMatches(body),
+    async ({ body }, reply) => {
+      const { screener } = await indicators.getTable();
+      return sendJson(reply, screener.screenStocks(body));
+    },
   );
 
   http.get(

@@ -1,85 +1,57 @@
 import type { InstrumentFigures } from '@hongpan/core/indicators/closingFigures';
 import { calculateQuoteValues } from '@hongpan/core/indicators/formulas/quoteValues';
 import { isQuoteIndicatorKey, type IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
-import type { PartialIndicatorValues } from '@hongpan/core/research/indicatorSchemas';
-import {
-  DEFAULT_SORT_KEY,
-  type ScreenMatch,
-  type ScreenReply,
-  type ScreenRequest,
-  type SortOrder,
-} from '@hongpan/core/research/screenerSchemas';
+import { DEFAULT_SORT_KEY, type ScreenRequest } from '@hongpan/core/research/screenerSchemas';
 import type { QuoteCache } from '../quotes/quoteCache';
-
-/** One indicator's value for every stock. An unknown value is NaN, which fails every comparison. */
-class Column {
-  private readonly sortedIndexes: Partial<Record<SortOrder, number[]>> = {};
-
-  constructor(private readonly values: Float64Array) {}
-
-  getValue(stockIndex: number): number | null {
-    const value = this.values[stockIndex] ?? NaN;
-    return Number.isNaN(value) ? null : value;
-  }
-
-  filterIndexes(stockIndexes: number[], min: number, max: number): number[] {
-    return stockIndexes.filter((stockIndex) => {
-      const value = this.values[stockIndex] ?? NaN;
-      return value >= min && value <= max;
-    });
-  }
-
-  /** Unknown values come last in either order, and ties stay in symbol order. */
-  getSortedIndexes(order: SortOrder): number[] {
-    return (this.sortedIndexes[order] ??= this.sortIndexes(order === 'asc' ? 1 : -1));
-  }
-
-  private sortIndexes(direction: number): number[] {
-    const getSortKey = (index: number) =>
-      direction * (this.getValue(index) ?? direction * Number.MAX_VALUE);
-    return [...this.values.keys()].sort((first, second) => getSortKey(first) - getSortKey(second));
-  }
-}
+import { ScreenerColumn } from './screenerColumn';
 
 /** Filters and sorts stocks in memory. A column is built on first use and kept until it changes. */
 export class Screener {
-  private readonly closingColumns = new Map<IndicatorKey, Column>();
-  private readonly quoteColumns = new Map<IndicatorKey, Column>();
+  private readonly closingColumns = new Map<IndicatorKey, ScreenerColumn>();
+  private readonly quoteColumns = new Map<IndicatorKey, ScreenerColumn>();
+  /** Each stock's JSON without its braces, serialized once because that costs more than screening. */
+  private readonly instrumentFields: string[];
   private quoteVersion = 0;
 
   constructor(
     private readonly stocks: readonly InstrumentFigures[],
     private readonly quotes: Pick<QuoteCache, 'findQuote' | 'version'>,
-  ) {}
+  ) {
+    this.instrumentFields = stocks.map(({ instrument }) => JSON.stringify(instrument).slice(1, -1));
+  }
 
-  findMatches({ rules, sort_by, order, limit, cursor }: ScreenRequest): ScreenReply {
-    let stockIndexes = this.getColumn(sort_by ?? DEFAULT_SORT_KEY).getSortedIndexes(order);
+  /** Returns a ScreenReply as JSON. */
+  screenStocks({ rules, sort_by, order, limit, cursor }: ScreenRequest): string {
+    const matchFlags = new Uint8Array(this.stocks.length).fill(1);
+    let total = this.stocks.length;
     for (const { indicator, min, max } of rules) {
-      stockIndexes = this.getColumn(indicator).filterIndexes(
-        stockIndexes,
-        min ?? -Infinity,
-        max ?? Infinity,
-      );
+      total = this.getColumn(indicator).applyBounds(matchFlags, min ?? -Infinity, max ?? Infinity);
     }
 
-    const keys = rules.map((rule) => rule.indicator).concat(sort_by ?? []);
-    const startIndex = Number(cursor ?? 0);
-    const endIndex = startIndex + limit;
-    return {
-      items: stockIndexes.slice(startIndex, endIndex).map((index) => this.createMatch(index, keys)),
-      total: stockIndexes.length,
-      next_cursor: endIndex < stockIndexes.length ? String(endIndex) : null,
-    };
+    const pageStart = Number(cursor ?? 0);
+    const pageEnd = pageStart + limit;
+    const matchIndexes: number[] = [];
+    for (const index of this.getColumn(sort_by ?? DEFAULT_SORT_KEY).getSortedIndexes(order)) {
+      if (matchIndexes.length === pageEnd) break;
+      if (matchFlags[index]) matchIndexes.push(index);
+    }
+
+    const keys = new Set(rules.map((rule) => rule.indicator).concat(sort_by ?? []));
+    const items = this.serializeMatches(matchIndexes.slice(pageStart), [...keys]);
+    const nextCursor = pageEnd < total ? `"${pageEnd}"` : null;
+    return `{"items":[${items}],"total":${total},"next_cursor":${nextCursor}}`;
   }
 
-  private createMatch(stockIndex: number, keys: IndicatorKey[]): ScreenMatch {
-    const { instrument } = this.stocks[stockIndex] as InstrumentFigures;
-    const values: PartialIndicatorValues = {};
-    for (const key of keys) values[key] = this.getColumn(key).getValue(stockIndex);
-    return { values, ...instrument };
+  private serializeMatches(stockIndexes: number[], keys: IndicatorKey[]): string {
+    const columns = keys.map((key) => this.getColumn(key));
+    const matches = stockIndexes.map((index) => {
+      const values = columns.map((column) => column.serializeField(index));
+      return `{${this.instrumentFields[index]},"values":{${values.join(',')}}}`;
+    });
+    return matches.join(',');
   }
 
-  private getColumn(key: IndicatorKey): Column {
+  private getColumn(key: IndicatorKey): ScreenerColumn {
     if (this.quoteVersion !== this.quotes.version) {
       this.quoteVersion = this.quotes.version;
       this.quoteColumns.clear();
@@ -87,8 +59,9 @@ export class Screener {
     const columns = isQuoteIndicatorKey(key) ? this.quoteColumns : this.closingColumns;
     let column = columns.get(key);
     if (!column) {
-      column = new Column(
-        new Float64Array(this.stocks.map((stock) => this.readValue(stock, key) ?? NaN)),
+      column = new ScreenerColumn(
+        key,
+        this.stocks.map((stock) => this.readValue(stock, key)),
       );
       columns.set(key, column);
     }
