@@ -43,6 +43,15 @@ test('gives no 20-day figure for 19 sessions', () => {
   ).toBeNull();
 });
 
+test('gives no 20-day figure when one of the sessions has no row', () => {
+  const olderTrade = { ...trades[0], date: '2026-12-01' };
+  const tradesWithGap = [olderTrade, ...trades.filter(({ date }) => date !== '2026-12-28')];
+
+  const values = calculateValues({ bars, trades: tradesWithGap, issued_shares: 1e6 });
+
+  expect(values.institutional_net_20d_pct).toBeNull();
+});
+
 test('divides the margin balance by its limit, and the short balance by the margin balance', () => {
   const margin_balances = [{ margin_lots: 200, margin_limit_lots: 1000, short_lots: 10 }];
 

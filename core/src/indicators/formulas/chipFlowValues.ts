@@ -28,12 +28,12 @@ export function countConsecutiveBuyDays(netShares: (number | null)[]): number | 
   return dayCount;
 }
 
-function sumRecentNetShares(sessions: InstitutionalTrade[]): number | null {
-  if (sessions.length < NET_BUYING_SESSIONS) return null;
+/** Needs a stored row for every session, since a gap can also be a report that was not imported. */
+function sumRecentNetShares(sessions: InstitutionalTrade[], storedTrades: InstitutionalTrade[]) {
+  const days = sessions.slice(-NET_BUYING_SESSIONS).filter((day) => storedTrades.includes(day));
+  if (days.length < NET_BUYING_SESSIONS) return null;
   return calculateSum(
-    sessions
-      .slice(-NET_BUYING_SESSIONS)
-      .flatMap((day) => [day.foreign_net_shares, day.trust_net_shares, day.dealer_net_shares]),
+    days.flatMap((day) => [day.foreign_net_shares, day.trust_net_shares, day.dealer_net_shares]),
   );
 }
 
@@ -56,7 +56,7 @@ export function calculateChipFlowValues(history: StockHistory) {
     foreign_consecutive_buy_days: countConsecutiveBuyDays(foreignShares),
     trust_consecutive_buy_days: countConsecutiveBuyDays(trustShares),
     institutional_net_20d_pct: calculatePercent(
-      sumRecentNetShares(sessions),
+      sumRecentNetShares(sessions, history.trades),
       history.issued_shares,
     ),
     foreign_holding_pct: history.foreign_holdings.at(-1)?.foreign_holding_pct,
