@@ -37,7 +37,7 @@ test('a screen with PE max 15 lists no PE above 15', async ({ page, api }) => {
 
   // The highest PE is now first.
   await expect(page.getByRole('button', { name: 'High to low' })).toBeVisible();
-  await expect(page.getByTestId('match-values').first()).toHaveText(/^PE(1[0-4]\.\d\d|15\.00)×$/);
+  await expect(page.getByTestId('match-values').first()).toHaveText(/^PE(1[0-4]\.\d\d|15\.00)x$/);
 });
 
 test('a saved strategy reappears after a restart', async ({ page, api }) => {
@@ -50,7 +50,7 @@ test('a saved strategy reappears after a restart', async ({ page, api }) => {
 
   await page.reload();
 
-  await expect(page.getByRole('button', { name: 'Low PE PE ≤ 15×' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Low PE PE ≤ 15x' })).toBeVisible();
 });
 
 test('screener results load the next page as the list scrolls', async ({ page, api }) => {

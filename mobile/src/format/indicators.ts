@@ -10,17 +10,19 @@ import {
   MISSING_VALUE,
   type OptionalNumber,
 } from './numbers';
-import { formatPrice, formatPriceChange, formatVolume, type PricedInstrument } from './prices';
+import { formatPrice, formatVolume, type PricedInstrument } from './prices';
 
 /** What follows a figure in each unit. The other units have no suffix. */
 export const UNIT_SUFFIXES: Partial<Record<IndicatorUnit, Record<Language, string>>> = {
   percent: { en: '%', 'zh-TW': '%' },
-  times: { en: '×', 'zh-TW': '倍' },
+  times: { en: 'x', 'zh-TW': '倍' },
   lots: { en: ' lots', 'zh-TW': ' 張' },
   days: { en: ' d', 'zh-TW': '天' },
   quarters: { en: ' qtr', 'zh-TW': '季' },
   years: { en: ' yr', 'zh-TW': '年' },
 };
+
+const MAX_PRICE_DECIMALS = 8;
 
 const DECIMAL_RANGES: Partial<Record<IndicatorUnit, [min: number, max: number]>> = {
   price: [2, 3],
@@ -52,7 +54,7 @@ export function formatIndicatorValue(
   const { unit, is_signed } = getIndicator(key);
   if (typeof value !== 'number') return MISSING_VALUE;
   if (key === 'last') return formatPrice(value, instrument);
-  if (key === 'change') return formatPriceChange(value, Math.abs(value), instrument);
+  if (key === 'change') return formatSignedNumber(value, 0, MAX_PRICE_DECIMALS);
   if (unit === 'shares') return formatVolume(value, instrument, language);
   if (unit === 'amount') return formatLargeAmount(value, language);
 

@@ -20,11 +20,11 @@ export const compareMessages = defineMessages({
     hint: '兩家公司逐項比一比',
     choose: '選擇股票',
     empty: '選擇兩檔股票',
-    emptyHint: '從股價、獲利、成長、股利到籌碼，看看誰勝出。',
+    emptyHint: '從獲利、股利到籌碼，看看誰勝出。',
     better: '{{value}}，較佳',
     basics: '基本數據',
     leadCount: '領先項目',
     locked: '升級 VIP 再看 {{fieldCount}} 項比較',
-    lockedHint: '包含獲利能力、成長力、財務安全、技術面與籌碼面。',
+    lockedHint: '包含獲利、成長、技術面與籌碼面。',
   },
 });

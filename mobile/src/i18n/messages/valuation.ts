@@ -41,7 +41,7 @@ export const valuationMessages = defineMessages({
   'zh-TW': {
     title: '股票估價',
     action: '估價',
-    hint: '用本益比、淨值比與股利估算便宜、合理、昂貴價',
+    hint: '估算便宜價、合理價與昂貴價',
     headline: '與自身歷史本益比相比',
     zones: { cheap: '便宜', below_fair: '合理偏低', above_fair: '合理偏高', expensive: '昂貴' },
     fairGap: '與合理價 {{price}} 相差 {{gap}}',

@@ -50,7 +50,7 @@ export function LockedFields({ fieldCount }: { fieldCount: number }) {
           applyOpacity(cardBackground, 0.92),
           cardBackground,
         ]}
-        locations={[0, 0.4, 1]}
+        locations={[0, 0.3, 0.45]}
         style={styles.overlay}
       >
         <EmptyState

@@ -7,7 +7,7 @@ import { useFundamentals } from '../../api/useFundamentals';
 import { Card } from '../../components/Card';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
-import { FactGrid } from '../../components/FactGrid';
+import { KeyValueRow } from '../../components/KeyValueRow';
 import { QueryContent } from '../../components/QueryContent';
 import { DataDatesNote } from '../../components/research/DataDatesNote';
 import { SkeletonBlock } from '../../components/Skeleton';
@@ -45,12 +45,13 @@ export function FinancialsTab({ instrument }: { instrument: Instrument }) {
       {(fundamentals) => (
         <>
           <Card>
-            <FactGrid
-              facts={SUMMARY_KEYS.map((key) => ({
-                label: getIndicatorName(key, language),
-                value: formatIndicatorValue(key, fundamentals[key], instrument, language),
-              }))}
-            />
+            {SUMMARY_KEYS.map((key) => (
+              <KeyValueRow
+                key={key}
+                label={getIndicatorName(key, language)}
+                value={formatIndicatorValue(key, fundamentals[key], instrument, language)}
+              />
+            ))}
             <DataDatesNote
               dates={{ ...fundamentals.as_of, revenue_month: null, chip_flow_date: null }}
             />

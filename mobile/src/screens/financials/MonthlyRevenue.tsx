@@ -40,10 +40,7 @@ export function MonthlyRevenue({ months }: { months: RevenueMonth[] }) {
         type="bars"
         title={t('financials.revenueGrowth')}
         labels={labels}
-        series={[
-          { color: 'priceUp', values: growthRates.map((rate) => rate && Math.max(rate, 0)) },
-          { color: 'priceDown', values: growthRates.map((rate) => rate && Math.min(rate, 0)) },
-        ]}
+        series={[{ color: 'priceUp', negativeColor: 'priceDown', values: growthRates }]}
         formatValue={(rate) => formatSignedPercent(rate, 1)}
       />
       <FigureTable

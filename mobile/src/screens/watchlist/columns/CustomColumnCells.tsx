@@ -37,15 +37,13 @@ export function CustomColumnCells({
   return (
     <View testID={`columns-${instrument.symbol}`} style={styles.row}>
       <View style={styles.summary}>
-        <View style={styles.line}>
-          <AppText variant="subheading" numberOfLines={1} style={styles.name}>
-            {getDisplayName(instrument, language)}
-          </AppText>
+        <AppText variant="subheading" numberOfLines={1}>
+          {getDisplayName(instrument, language)}
+        </AppText>
+        <View style={styles.quote}>
           <AppText variant="figureCaption" color="textSecondary">
             {instrument.symbol}
           </AppText>
-        </View>
-        <View style={[styles.line, styles.priceLine]}>
           <LivePrice instrument={instrument} quote={quote} variant="figureCaption" />
           <AppText variant="figureCaption" color={changeColor}>
             {formatSignedPercent(quote?.change_pct)}
@@ -80,8 +78,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   summary: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', columnGap: 6 },
-  priceLine: { flexWrap: 'wrap' },
-  name: { flexShrink: 1 },
-  cell: { minWidth: CUSTOM_COLUMN_WIDTH, textAlign: 'right' },
+  quote: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 6 },
+  cell: { width: CUSTOM_COLUMN_WIDTH, textAlign: 'right' },
 });
