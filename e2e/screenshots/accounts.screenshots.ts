@@ -70,7 +70,8 @@ test('watchlist', async ({ page, api, locale, t, captureScreen }) => {
   await expect.poll(async () => (await row.boundingBox()).x).toBe(0);
   await captureScreen('watchlist');
 
-  await page.getByRole('radio', { name: `${GROUP_NAMES[locale][2]} 3` }).tap();
+  // Chromium discards a tap that follows a fling at once.
+  await page.getByRole('radio', { name: `${GROUP_NAMES[locale][2]} 3` }).click();
   await expect(page.getByTestId('price-AAPL')).toHaveText(/\d/);
   await captureScreen('watchlist-read-only');
 
