@@ -27,6 +27,7 @@ test.each([
   ],
   ['an unannounced stock dividend', UNKNOWN_RATIO, ['ex_rights']],
   ['a subscription', { subscription_ratio: 0.1 }, ['ex_rights']],
+  ['a subscription whose terms are unknown', {}, ['ex_rights']],
   ['cash and stock', { cash_dividend: 5, shares_after: 1.05 }, ['ex_dividend', 'ex_rights']],
   ['an undivided result', { ...PRICES_ONLY, reference_price: 90 }, ['ex_dividend', 'ex_rights']],
   ['a capital reduction', { ...PRICES_ONLY, reference_price: 120 }, []],

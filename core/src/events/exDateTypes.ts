@@ -21,15 +21,13 @@ export function calculateStockDividendRatio(terms: ExDateTerms): number | null {
 export function listExDateTypes(action: CorporateAction): ExDateType[] {
   if (getActionFactor(action) > 1) return [];
 
+  const cashDividend = action.cash_dividend ?? null;
+  if (isFundCode(action.symbol)) return cashDividend === 0 ? [] : ['ex_dividend'];
+  if (cashDividend === 0) return ['ex_rights'];
+
   const newShareRatio = action.subscription_ratio || calculateStockDividendRatio(action);
-  const amounts: Record<ExDateType, number | null> = {
-    ex_dividend: action.cash_dividend ?? null,
-    ex_rights: isFundCode(action.symbol) ? 0 : newShareRatio,
-  };
-  const types: ExDateType[] = ['ex_dividend', 'ex_rights'];
-  const announcedTypes = types.filter((type) => amounts[type]);
-  // A notice can give the ex-date before the amount, which is null until then.
-  return announcedTypes.length > 0
-    ? announcedTypes
-    : types.filter((type) => amounts[type] === null);
+  if (newShareRatio) return cashDividend ? ['ex_dividend', 'ex_rights'] : ['ex_rights'];
+  // TWSE reports a distribution of both cash and shares without either amount.
+  const isUndivided = cashDividend === null && newShareRatio === null;
+  return isUndivided ? ['ex_dividend', 'ex_rights'] : ['ex_dividend'];
 }
