@@ -1,9 +1,9 @@
 import { addToDate } from '@hongpan/core/dates/calendarDates';
 import { getSectorNames } from '@hongpan/core/markets/sectors';
 import { getTradingDayStart } from '@hongpan/core/markets/tradingHours';
-import { createNewsId, convertToNewsRecords } from '../../src/news/newsRecords';
 import type { NewsItem } from '@hongpan/core/news/newsSchemas';
 import type { MarketRecords } from '../../src/marketData/marketRecords';
+import { convertToNewsRecords, createNewsId } from '../../src/news/newsRecords';
 import { getSamplePagePath } from '../../src/news/samplePage';
 import { memoizeByMarket } from '../../src/quotes/memoizeByMarket';
 import { requireItem } from '../collections';
@@ -25,7 +25,7 @@ import { listPriceHeadlines } from './priceHeadlines';
 /** Today and the three days before it. */
 const DAY_COUNT = 4;
 const SECONDS_PER_DAY = 86_400;
-const VIDEO_PROBABILITY = 0.06;
+const ITEMS_PER_VIDEO = 12;
 const SOURCE = '範例 Sample';
 
 const TOPIC_GROUPS = [
@@ -82,7 +82,7 @@ export function generateNews(
         ...listTopicStories(facts, (instrumentIndex + dayIndex) % DAY_COUNT),
         ...listPeerStories(facts, allFacts[instrumentIndex + 1]),
       ];
-      return stories.map((story): NewsItem => {
+      return stories.map((story) => {
         const id = createNewsId(story.title);
         const time = startTime + random.drawInteger(0, SECONDS_PER_DAY - 1) * 1_000;
         return {
@@ -91,12 +91,14 @@ export function generateNews(
           source: SOURCE,
           published_at: new Date(time).toISOString(),
           url: getSamplePagePath(id),
-          video: random.drawBoolean(VIDEO_PROBABILITY),
         };
       });
     });
   });
   return convertToNewsRecords(
-    items.filter((item) => Date.parse(item.published_at) <= timeline.time),
+    items
+      .filter((item) => Date.parse(item.published_at) <= timeline.time)
+      .sort((first, second) => (first.published_at < second.published_at ? -1 : 1))
+      .map((item, index) => ({ ...item, video: index % ITEMS_PER_VIDEO === 0 })),
   );
 }

@@ -3,7 +3,6 @@ import { defineMessages } from '../defineMessages';
 export const calendarMessages = defineMessages({
   en: {
     title: 'Calendar',
-    hint: 'Ex-dates, meetings and underwriting',
     events: 'Events',
     types: {
       all: 'All',
@@ -80,7 +79,6 @@ export const calendarMessages = defineMessages({
   },
   'zh-TW': {
     title: '行事曆',
-    hint: '除權息、股東會、法說會與申購',
     events: '行事曆',
     types: {
       all: '全部',

@@ -31,7 +31,7 @@ export const NewsRow = memo(function NewsRow({ item }: { item: NewsItem }) {
         {item.video && (
           <>
             <Icon icon={CirclePlay} color="selection" size={14} />
-            <AppText variant="caption" color="selection">
+            <AppText variant="caption" color="selection" style={styles.videoLabel}>
               {t('news.video')}
             </AppText>
           </>
@@ -51,5 +51,6 @@ const styles = StyleSheet.create({
   row: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
   title: { lineHeight: 23 },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.xs },
+  videoLabel: { marginRight: SPACING.xs },
   source: { flexGrow: 1, flexShrink: 1 },
 });

@@ -24,9 +24,13 @@ test('reads an RSS item', () => {
   ]);
 });
 
-test('reads an Atom entry', () => {
+test.each([
+  '<title>S&amp;P 500</title>',
+  '<title type="html">S&amp;amp;P 500</title>',
+  '<title type="xhtml"><div xmlns="http://www.w3.org/1999/xhtml">S&amp;P 500</div></title>',
+])('reads an Atom entry with %s', (titleElement) => {
   const text = `<feed xmlns="http://www.w3.org/2005/Atom"><title>Example TV</title><entry>
-      <title type="html">S&amp;amp;P 500</title>
+      ${titleElement}<content>Text</content>
       <link rel="enclosure" type="video/mp4" href="https://tv.example/1.mp4"/>
       <link href="https://tv.example/watch?id=1&amp;lang=zh"/>
       <published>2026-09-10T14:30:00+08:00</published><updated>2026-09-10T20:00:00+08:00</updated>
@@ -36,6 +40,7 @@ test('reads an Atom entry', () => {
     {
       title: 'S&P 500',
       source: 'Example TV',
+      summary: 'Text',
       published_at: '2026-09-10T06:30:00.000Z',
       url: 'https://tv.example/watch?id=1&lang=zh',
       video: true,

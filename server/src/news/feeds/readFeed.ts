@@ -55,8 +55,10 @@ function readRssFeed(text: string): Feed {
 function readAtomFeed(text: string): Feed {
   const feed = parseAtomFeed(text);
   const entries = (feed.entries ?? []).map((entry) => ({
-    title: entry.title?.type === 'html' ? decodeHTMLStrict(entry.title.value) : entry.title?.value,
-    summary: entry.summary?.value,
+    title: entry.title?.type?.endsWith('html')
+      ? decodeHTMLStrict(entry.title.value)
+      : entry.title?.value,
+    summary: entry.summary?.value ?? entry.content?.value,
     source: entry.source?.title?.value ?? feed.title?.value,
     link: findPageLink(entry.links),
     time: entry.published ?? entry.updated,
