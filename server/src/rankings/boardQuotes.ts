@@ -8,7 +8,7 @@ export interface BoardQuote {
   instrument: Instrument;
   quote: Quote;
   issuedShares: number | null;
-  /** False if the security has not traded on the board's latest trading day. */
+  /** False if at least half of the board has traded on a later day than this security. */
   isCurrent: boolean;
 }
 
@@ -33,16 +33,16 @@ export class BoardQuotes implements ReloadableCache {
         const quote = this.context.quotes.findQuote(instrument.symbol);
         return quote ? { instrument, quote } : [];
       });
-    // The quotes decide the latest day, not the clock, so that an imported day has rankings too.
-    const latestDate = [...new Set(securities.map(({ quote }) => quote.trading_date))]
-      .sort()
-      .at(-1);
+    // The quotes decide the day, not the clock, so that an imported day has rankings too. Taking the
+    // median keeps a few newer quotes from emptying them.
+    const dates = securities.map(({ quote }) => quote.trading_date).sort();
+    const boardDate = dates[Math.floor(dates.length / 2)] ?? '';
 
     return securities.map(({ instrument, quote }) => ({
       instrument,
       quote,
       issuedShares: this.issuedSharesBySymbol.get(instrument.symbol) ?? null,
-      isCurrent: quote.trading_date === latestDate,
+      isCurrent: quote.trading_date >= boardDate,
     }));
   }
 

@@ -51,6 +51,20 @@ test('reorders a ranking after a tick', async () => {
   ]);
 });
 
+test('keeps the whole board ranked after one tick of a later day', async () => {
+  const server = await startMarketServer();
+  server.clock.setTime('2026-09-14T09:00:05+08:00');
+
+  await server.postTicks({ symbol: '1101', last: 97, volume: 500 });
+
+  expect(await fetchSymbols(server, '/rankings?market=listed&sort_by=volume')).toEqual([
+    '0050',
+    '2330',
+    '2303',
+    '1101',
+  ]);
+});
+
 test('counts only stocks in the breadth', async () => {
   const server = await startMarketServer();
 
