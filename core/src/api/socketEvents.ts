@@ -4,11 +4,14 @@ import type { ErrorReply } from './commonSchemas';
 
 export const MAX_SYMBOLS_PER_SOCKET = 3_000;
 
+// socket.io's client disconnects on an event with more than 99 arguments.
+export const MAX_QUOTES_PER_EVENT = 99;
+
 /** The message of the `connect_error` for a handshake whose token is revoked or expired. */
 export const UNAUTHORIZED_HANDSHAKE_MESSAGE = 'unauthorized';
 
 export interface ServerToClientEvents {
-  /** Carries one quote, or one or more if the handshake set `batch`. */
+  /** Carries one quote, or up to MAX_QUOTES_PER_EVENT if the handshake set `batch`. */
   quote: (...quotes: Quote[]) => void;
   /** A `subscribe` or `unsubscribe` was refused whole. Earlier subscriptions stay. */
   subscription_error: (error: ErrorReply['error']) => void;

@@ -1,6 +1,7 @@
 import { io } from 'socket.io-client';
 import { expect, onTestFinished, test } from 'vitest';
 import { startQuoteServer } from '../../test/quoteServer';
+import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
 
 function waitForEvent(socket, eventName) {
@@ -20,6 +21,23 @@ test('sends the current quote to a client with default options', async () => {
   const { initialQuotes } = await subscribeClient(server, ['2330', '2317']);
 
   expect(initialQuotes).toMatchObject([{ symbol: '2330', last: 100 }]);
+});
+
+test('splits 150 quotes into events that a batching client accepts', async () => {
+  const server = await startTestServer();
+  const symbols = Array.from({ length: 150 }, (_, index) => String(1000 + index));
+  await seedMarketData(server, {
+    instruments: symbols.map((symbol) => createInstrument(symbol)),
+    daily_bars: symbols.map((symbol) => createDailyBar(symbol, '2026-09-10', 100)),
+  });
+  const socket = io(server.url, { forceNew: true, auth: { batch: true } });
+  onTestFinished(() => socket.disconnect());
+  const receivedSymbols = new Set();
+  socket.on('quote', (...quotes) => quotes.forEach((quote) => receivedSymbols.add(quote.symbol)));
+
+  socket.emit('subscribe', symbols);
+
+  await expect.poll(() => receivedSymbols.size).toBe(150);
 });
 
 test("sends another server's ticks to a batching client in one event", async () => {

@@ -1,5 +1,5 @@
 import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
-import { MAX_SYMBOLS_PER_SOCKET } from '@hongpan/core/api/socketEvents';
+import { MAX_QUOTES_PER_EVENT, MAX_SYMBOLS_PER_SOCKET } from '@hongpan/core/api/socketEvents';
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
@@ -46,10 +46,9 @@ export class QuoteSubscription {
     this.pendingError = null;
 
     const changedQuotes = this.takeChangedQuotes();
-    if (this.socket.handshake.auth.batch !== true) {
-      for (const quote of changedQuotes) this.socket.emit('quote', quote);
-    } else if (changedQuotes.length > 0) {
-      this.socket.emit('quote', ...changedQuotes);
+    const quotesPerEvent = this.socket.handshake.auth.batch === true ? MAX_QUOTES_PER_EVENT : 1;
+    for (let index = 0; index < changedQuotes.length; index += quotesPerEvent) {
+      this.socket.emit('quote', ...changedQuotes.slice(index, index + quotesPerEvent));
     }
   }
 
