@@ -1,3 +1,4 @@
+import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { clampValue } from '@hongpan/core/numbers/clampValue';
 import type { ForeignHoldingRecord, MarginBalanceRecord } from '../src/marketData/marketRecords';
 import { calculateMarketCap, type SampleInstrument } from './instruments/sampleInstruments';
@@ -5,7 +6,6 @@ import { roundToDecimals } from './numbers';
 import type { SampleBar } from './prices/dailyBars';
 import type { PriceHistory } from './prices/priceHistories';
 import { getDailyVolatility } from './prices/validPrices';
-import { SHARES_PER_LOT } from './prices/volumes';
 import { createRandom } from './random';
 
 const SESSION_COUNT = 60;

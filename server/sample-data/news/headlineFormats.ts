@@ -1,4 +1,4 @@
-import { SHARES_PER_LOT } from '../prices/volumes';
+import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 
 const numberFormat = new Intl.NumberFormat('en-US', { maximumFractionDigits: 8 });
 

@@ -1,7 +1,6 @@
+import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
 import { calculateMarketCap, type SampleInstrument } from '../instruments/sampleInstruments';
-
-export const SHARES_PER_LOT = 1_000;
 
 /** Returns the shares traded on a typical day. Volatile and small companies turn over faster. */
 export function estimateDailyVolume(instrument: SampleInstrument): number {

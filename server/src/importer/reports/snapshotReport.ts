@@ -1,11 +1,10 @@
+import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { BOARD_INDEX_SYMBOLS } from '@hongpan/core/markets/marketSchemas';
 import { truncateToMinute } from '../../bars/mergeBars';
 import { createTaiwanInstrument } from '../inferInstrument';
 import * as column from './columns';
 import { normalizeLimits } from './publishedPrices';
 import { defineReport, SkippedRow, type Column } from './report';
-
-const SHARES_PER_LOT = 1000;
 
 const INDEX_SYMBOLS = new Map([
   ['t00', BOARD_INDEX_SYMBOLS.listed],
