@@ -17,7 +17,7 @@ export function AppSwitch({ label, isOn, onChange }: AppSwitchProps) {
       value={isOn}
       onValueChange={onChange}
       hitSlop={SPACING.md}
-      trackColor={{ false: colors.textHint, true: colors.selection }}
+      trackColor={{ false: colors.textHint, true: colors.success }}
       thumbColor={scheme === 'dark' ? colors.textPrimary : colors.cardBackground}
     />
   );

@@ -12,7 +12,7 @@ import { useInstrument } from '../../quotes/quoteHooks';
 import { getDirectionColor } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
 import { FiringTime } from './FiringTime';
-import { formatRule, formatTarget } from './formatAlerts';
+import { formatDerivedPrice, formatRule } from './formatAlerts';
 import { SymbolTitle } from './SymbolTitle';
 
 export const HistoryRow = memo(function HistoryRow({
@@ -39,7 +39,7 @@ export const HistoryRow = memo(function HistoryRow({
       </View>
       <View style={styles.tick}>
         <AppText variant="figureStrong" color={getDirectionColor(change)}>
-          {instrument ? formatPrice(last, instrument) : formatTarget(last)}
+          {instrument ? formatPrice(last, instrument) : formatDerivedPrice(last)}
         </AppText>
         <FiringTime timestamp={notification.fired_at} />
       </View>

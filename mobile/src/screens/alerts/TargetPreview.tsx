@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { useQuote } from '../../quotes/quoteHooks';
-import { formatDistance, formatTarget } from './formatAlerts';
+import { formatDerivedPrice, formatDistance } from './formatAlerts';
 
 interface TargetPreviewProps {
   symbol: string;
@@ -26,7 +26,7 @@ export function TargetPreview({ symbol, condition, isPercent }: TargetPreviewPro
   return (
     <>
       {isPercent && (
-        <KeyValueRow label={t('alerts.fields.price')} value={formatTarget(targetPrice)} />
+        <KeyValueRow label={t('alerts.fields.price')} value={formatDerivedPrice(targetPrice)} />
       )}
       <KeyValueRow label={t('alerts.distance')} value={formatDistance(condition, quote, t)} />
       <AppText variant="caption" color={isMet ? 'warning' : 'textHint'}>

@@ -9,23 +9,25 @@ import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { TFunction } from 'i18next';
 import {
   formatNumber,
-  formatSignedNumber,
   formatSignedPercent,
   MISSING_VALUE,
   type OptionalNumber,
 } from '../../format/numbers';
 
-/** A target need not be a tradable price, so it is shown with all of its decimals. */
-export function formatTarget(target: OptionalNumber): string {
-  return formatNumber(target, 0, MAX_ALERT_DECIMALS);
-}
+const DERIVED_PRICE_DIGITS = 7;
 
-/** `Price ≥ 2,400`. */
+/** `Price ≥ 2,400`. The value keeps every decimal that was typed. */
 export function formatRule({ type, value }: AlertCondition, t: TFunction): string {
-  return t(`alerts.rules.${type}`, { value: formatTarget(value) });
+  return t(`alerts.rules.${type}`, { value: formatNumber(value, 0, MAX_ALERT_DECIMALS) });
 }
 
-/** Formats the move from the last price to the target: `+15 (+0.63%)`. */
+/** Formats a price that need not be a tradable one, such as the target of a percentage. */
+export function formatDerivedPrice(price: OptionalNumber): string {
+  const roundedPrice = price && Number(price.toPrecision(DERIVED_PRICE_DIGITS));
+  return formatNumber(roundedPrice, 0, MAX_ALERT_DECIMALS);
+}
+
+/** Formats the move from the last price to the target: `+0.63%`. */
 export function formatDistance(
   condition: AlertCondition | undefined,
   quote: Quote | undefined,
@@ -35,6 +37,5 @@ export function formatDistance(
   if (!quote || !targetPrice) return MISSING_VALUE;
   if (isConditionMet(condition, quote)) return t('alerts.reached');
 
-  const { change, change_pct } = calculateChange(targetPrice, quote.last);
-  return `${formatSignedNumber(change, 0, MAX_ALERT_DECIMALS)} (${formatSignedPercent(change_pct)})`;
+  return formatSignedPercent(calculateChange(targetPrice, quote.last).change_pct);
 }
