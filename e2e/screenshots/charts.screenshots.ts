@@ -42,4 +42,10 @@ test('chip flow', async ({ page, t, captureScreen }) => {
     await tab.evaluate((element) => element.scrollIntoView());
     await captureScreen(`chip-flow-${topic.replace('_', '-')}`);
   }
+
+  // An ETF's net buying has the longest figures.
+  await page.goto('/stock/0050');
+  await tab.tap();
+  await page.getByRole('row').last().scrollIntoViewIfNeeded();
+  await captureScreen('chip-flow-days');
 });

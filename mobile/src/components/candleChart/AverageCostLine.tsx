@@ -1,10 +1,9 @@
-import { clampValue } from '@hongpan/core/numbers/clampValue';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { formatPrice, type PricedInstrument } from '../../format/prices';
 import { useTheme } from '../../theme/useTheme';
-import { ChartLabel } from './ChartLabel';
+import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
 import { PRICE_PANE_HEIGHT, type ChartLayout } from './chartLayout';
 
 interface AverageCostLineProps {
@@ -13,14 +12,13 @@ interface AverageCostLineProps {
   layout: ChartLayout;
 }
 
-/** A cost outside the visible prices has no line, and its label points to it from the edge. */
+/** A dashed line and its legend. Outside the visible prices, the legend has an arrow instead. */
 export function AverageCostLine({ instrument, averageCost, layout }: AverageCostLineProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { min, max, getY } = layout.priceScale;
   const { width } = layout.timeScale;
   const isVisible = averageCost >= min && averageCost <= max;
-  const y = getY(clampValue(averageCost, min, max));
   const label = t('candles.averageCost', { price: formatPrice(averageCost, instrument) });
   const arrow = averageCost > max ? '↑' : '↓';
 
@@ -28,15 +26,18 @@ export function AverageCostLine({ instrument, averageCost, layout }: AverageCost
     <>
       {isVisible && (
         <Svg width={width} height={PRICE_PANE_HEIGHT} style={StyleSheet.absoluteFill}>
-          <Path d={`M0 ${y}h${width}`} stroke={colors.textPrimary} strokeDasharray="4 4" />
+          <Path
+            d={`M0 ${getY(averageCost)}h${width}`}
+            stroke={colors.textPrimary}
+            strokeDasharray="4 4"
+          />
         </Svg>
       )}
       <ChartLabel
-        text={isVisible ? label : `${label} ${arrow}`}
-        y={y}
+        text={isVisible ? `${label} ╌╌` : `${label} ${arrow}`}
+        y={LABEL_HEIGHT / 2}
         side="left"
         color="textPrimary"
-        backgroundColor="divider"
       />
     </>
   );

@@ -10,17 +10,18 @@ const REPLY = {
   actions: [],
 };
 
-/** Opens the daily chart of a stock whose requests for candles get `reply`. */
-async function openDailyChart(reply) {
+/** Opens the daily chart of a stock whose requests for candles get `replies` in turn, then the last. */
+async function openDailyChart(...replies) {
+  const takeReply = () => (replies.length > 1 ? replies.shift() : replies[0]);
   globalThis.fetch = (url, options) =>
     url.includes('/candles')
-      ? Promise.resolve(Response.json(reply))
+      ? Promise.resolve(Response.json(takeReply()))
       : globalThis.nodeFetch(url, options);
   renderApp({ path: 'stock/2317' });
   fireEvent.press(await screen.findByRole('tab', { name: 'Daily' }));
 }
 
-/** Renders the five candles of `REPLY`, each 5 points wide, from x = 275. */
+/** Renders the five candles of `REPLY`, each 20 points wide. */
 async function renderFiveCandles() {
   await openDailyChart(REPLY);
   const plot = await screen.findByTestId('candle-plot', { includeHiddenElements: true });
@@ -39,7 +40,7 @@ afterEach(() => {
 test('the readout gives the candle under the crosshair', async () => {
   await renderFiveCandles();
 
-  dragCrosshair(292);
+  dragCrosshair(70);
 
   expect(screen.getByTestId('candle-readout')).toHaveTextContent(
     /^2026\/09\/10▲3\.0 \+3\.00%.*C 103\.0/,
@@ -50,10 +51,18 @@ test('moving the crosshair does not redraw the candles', async () => {
   await renderFiveCandles();
   const { layout } = screen.UNSAFE_getByType(PricePane).props;
 
-  dragCrosshair(292);
+  dragCrosshair(70);
 
   expect(screen.getByTestId('crosshair')).toBeOnTheScreen();
   expect(screen.UNSAFE_getByType(PricePane).props.layout).toBe(layout);
+});
+
+test("candles that end before the quote's session are reloaded", async () => {
+  const outdatedReply = { ...REPLY, items: REPLY.items.slice(0, -1) };
+
+  await openDailyChart(outdatedReply, REPLY);
+
+  expect(await screen.findByText('2026/09/11')).toBeOnTheScreen();
 });
 
 test('an instrument without candles says so', async () => {

@@ -9,7 +9,7 @@ import { IconButton } from '../IconButton';
 import { INDICATOR_PANE_NAMES } from './chartPreferenceStore';
 import type { InteractionStore } from './interactionStore';
 import { useChartPreferences } from './useChartPreferences';
-import { getSlotCountLimits, type PlotExtent } from './viewport';
+import { fitViewport, getSlotCountLimits, type PlotExtent } from './viewport';
 
 const ZOOM_FACTOR = 1.5;
 
@@ -17,10 +17,11 @@ const ZOOM_FACTOR = 1.5;
 export function ChartControls({ store, extent }: { store: InteractionStore; extent: PlotExtent }) {
   const { t } = useTranslation();
   const { pane, updatePreferences } = useChartPreferences();
-  const slotCount = useStore(store, (state) => state.viewport.slotCount);
-  const isAtLatest = useStore(store, (state) => state.viewport.endOffset === 0);
+  const { candleCount, width } = extent;
+  const slotCount = useStore(store, ({ viewport }) => fitViewport(viewport, candleCount).slotCount);
+  const isAtLatest = useStore(store, ({ viewport }) => viewport.endOffset === 0);
   const { zoomChart, showLatestCandles } = store.getState();
-  const limits = getSlotCountLimits(extent.candleCount);
+  const limits = getSlotCountLimits(candleCount);
 
   return (
     <View style={styles.controls}>
@@ -37,13 +38,13 @@ export function ChartControls({ store, extent }: { store: InteractionStore; exte
         icon={Minus}
         label={t('candles.zoomOut')}
         isDisabled={slotCount >= limits.max}
-        onPress={() => zoomChart(extent, 1 / ZOOM_FACTOR, extent.width)}
+        onPress={() => zoomChart(extent, 1 / ZOOM_FACTOR, width)}
       />
       <IconButton
         icon={Plus}
         label={t('candles.zoomIn')}
         isDisabled={slotCount <= limits.min}
-        onPress={() => zoomChart(extent, ZOOM_FACTOR, extent.width)}
+        onPress={() => zoomChart(extent, ZOOM_FACTOR, width)}
       />
       <IconButton
         icon={ChevronsRight}

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { AverageCostLine } from './AverageCostLine';
 import { formatCandleDate } from './candleLabels';
@@ -49,7 +50,11 @@ export function ChartPanes({ store, series, plotWidth }: ChartPanesProps) {
         <IndicatorPane pane={pane} layout={layout} />
         <Crosshair store={store} series={series} layout={layout} />
       </View>
-      <View testID="date-axis" accessible style={[styles.dateAxis, { width: plotWidth }]}>
+      <View
+        testID="date-axis"
+        accessible
+        style={[styles.dateAxis, { minWidth: edgeCandles.at(-1)?.x }]}
+      >
         {edgeCandles.map((candle, index) => (
           <AppText key={index} variant="figureCaption" color="textHint">
             {formatCandleDate(candle, period)}
@@ -63,5 +68,10 @@ export function ChartPanes({ store, series, plotWidth }: ChartPanesProps) {
 const styles = StyleSheet.create({
   // Labels unmount during a pan, so none of them may be the target of its touch.
   panes: { pointerEvents: 'none' },
-  dateAxis: { flexDirection: 'row', justifyContent: 'space-between' },
+  dateAxis: {
+    flexDirection: 'row',
+    alignSelf: 'flex-start',
+    justifyContent: 'space-between',
+    gap: SPACING.md,
+  },
 });

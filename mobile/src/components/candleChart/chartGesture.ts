@@ -46,5 +46,6 @@ export function createChartGesture(store: InteractionStore, extent: PlotExtent) 
       else hideCrosshair();
     });
 
-  return Gesture.Race(pan, pinch, crosshairDrag, tap);
+  // A pinch still starts if its first finger has begun another gesture.
+  return Gesture.Simultaneous(pinch, Gesture.Race(pan, crosshairDrag, tap));
 }

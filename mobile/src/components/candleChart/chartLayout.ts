@@ -3,12 +3,12 @@ import { AVERAGE_LINES } from './indicatorStyles';
 import { createValueScale, type ValueScale } from './valueScale';
 import { createTimeScale, type TimeScale, type Viewport } from './viewport';
 
-// The price pane holds, from the top: the candles, the ex-date markers, and volume in its last fifth.
-export const PRICE_PANE_HEIGHT = 250;
-const CANDLES_TOP_Y = 12;
-const CANDLES_BOTTOM_Y = 172;
-export const MARKERS_TOP_Y = 176;
-export const VOLUME_TOP_Y = 200;
+// From the top: the average cost's legend, the candles, the ex-date markers, and a fifth for volume.
+export const PRICE_PANE_HEIGHT = 270;
+const CANDLES_TOP_Y = 24;
+const CANDLES_BOTTOM_Y = 190;
+export const MARKERS_TOP_Y = 192;
+export const VOLUME_TOP_Y = 216;
 
 // Without a margin, the rounding error in the average of a constant price would fill the pane.
 const PRICE_MARGIN_RATIO = 0.002;
@@ -37,6 +37,8 @@ export function createChartLayout(
     candle.low * (1 - PRICE_MARGIN_RATIO),
     ...AVERAGE_LINES.map(({ key }) => candle[key]),
   ]);
-  const priceScale = createValueScale(prices, CANDLES_TOP_Y, CANDLES_BOTTOM_Y);
+  const hasVolume = candles.some((candle) => candle.volume);
+  const bottomY = hasVolume ? CANDLES_BOTTOM_Y : PRICE_PANE_HEIGHT;
+  const priceScale = createValueScale(prices, CANDLES_TOP_Y, bottomY);
   return { visibleCandles, timeScale, priceScale };
 }

@@ -1,4 +1,4 @@
-const MAX_GRID_INTERVAL_COUNT = 5;
+const MAX_GRID_INTERVAL_COUNT = 7;
 
 export type ValueScale = ReturnType<typeof createValueScale>;
 

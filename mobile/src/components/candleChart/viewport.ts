@@ -20,19 +20,25 @@ export interface PlotExtent {
 export const DEFAULT_VIEWPORT: Viewport = { slotCount: 60, endOffset: 0 };
 
 export function getSlotCountLimits(candleCount: number): { min: number; max: number } {
-  const max = clampValue(candleCount, DEFAULT_VIEWPORT.slotCount, MAX_SLOT_COUNT);
-  return { min: MIN_SLOT_COUNT, max };
+  return { min: MIN_SLOT_COUNT, max: clampValue(candleCount, MIN_SLOT_COUNT, MAX_SLOT_COUNT) };
 }
 
-function createViewport(slotCount: number, endOffset: number, candleCount: number): Viewport {
-  return { slotCount, endOffset: clampValue(endOffset, 0, candleCount - slotCount) };
+/** Limits `viewport` to a series, whose length a reload can change. */
+export function fitViewport(viewport: Viewport, candleCount: number): Viewport {
+  const { min, max } = getSlotCountLimits(candleCount);
+  const slotCount = clampValue(viewport.slotCount, min, max);
+  return { slotCount, endOffset: clampValue(viewport.endOffset, 0, candleCount - slotCount) };
 }
 
 /** Moves the candles right by `deltaX` points, up to either end of the series. */
-export function panViewport(viewport: Viewport, extent: PlotExtent, deltaX: number): Viewport {
-  const { slotCount, endOffset } = viewport;
-  const deltaCount = (deltaX / extent.width) * slotCount;
-  return createViewport(slotCount, endOffset + deltaCount, extent.candleCount);
+export function panViewport(
+  viewport: Viewport,
+  { width, candleCount }: PlotExtent,
+  deltaX: number,
+): Viewport {
+  const { slotCount, endOffset } = fitViewport(viewport, candleCount);
+  const deltaCount = (deltaX / width) * slotCount;
+  return fitViewport({ slotCount, endOffset: endOffset + deltaCount }, candleCount);
 }
 
 /** Widens the candles by `factor`, and keeps the one at `focalX` where it is. */
@@ -42,20 +48,21 @@ export function zoomViewport(
   factor: number,
   focalX: number,
 ): Viewport {
+  const { slotCount, endOffset } = fitViewport(viewport, candleCount);
   const { min, max } = getSlotCountLimits(candleCount);
-  const slotCount = clampValue(viewport.slotCount / factor, min, max);
-  const deltaCount = (viewport.slotCount - slotCount) * (1 - focalX / width);
-  return createViewport(slotCount, viewport.endOffset + deltaCount, candleCount);
+  const newSlotCount = clampValue(slotCount / factor, min, max);
+  const deltaCount = (slotCount - newSlotCount) * (1 - focalX / width);
+  return fitViewport({ slotCount: newSlotCount, endOffset: endOffset + deltaCount }, candleCount);
 }
 
 export type TimeScale = ReturnType<typeof createTimeScale>;
 
-/** Converts between a candle's index and x. A series that is too short ends at the right edge. */
-export function createTimeScale({ slotCount, endOffset }: Viewport, extent: PlotExtent) {
-  const { width, candleCount } = extent;
+/** Converts between a candle's index and x. A series that is too short starts at the left edge. */
+export function createTimeScale(viewport: Viewport, { width, candleCount }: PlotExtent) {
+  const { slotCount, endOffset } = fitViewport(viewport, candleCount);
   const slotWidth = width / slotCount;
-  const leftEdgeIndex = candleCount - endOffset - slotCount;
-  const firstIndex = Math.max(0, Math.floor(leftEdgeIndex));
+  const leftEdgeIndex = Math.max(0, candleCount - endOffset - slotCount);
+  const firstIndex = Math.floor(leftEdgeIndex);
   const lastIndex = Math.ceil(candleCount - endOffset) - 1;
 
   return {
