@@ -11,7 +11,7 @@ export const MARKERS_TOP_Y = 192;
 export const VOLUME_TOP_Y = 216;
 
 // Without a margin, the rounding error in the average of a constant price would fill the pane.
-const PRICE_MARGIN_RATIO = 0.002;
+const PRICE_MARGIN_RATIO = 0.005;
 
 export type VisibleCandle = ChartCandle & { x: number };
 
