@@ -1,11 +1,14 @@
 import { View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/layout';
+import { MAX_FONT_SCALE } from '../theme/typography';
 import { createStylesHook } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
 
 const MIN_COLUMN_LENGTH = 5;
+// At a larger text size, a date and four signed six-digit figures exceed a small phone's width.
+const WIDE_TABLE_FONT_SCALE = 1.1;
 
 export interface TableColumn<Row> {
   title: string;
@@ -49,6 +52,7 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
               key={index}
               variant={columns.length > 3 ? 'figureCaption' : 'figure'}
               color={getColor?.(row)}
+              maxFontSizeMultiplier={columns.length > 4 ? WIDE_TABLE_FONT_SCALE : MAX_FONT_SCALE}
               style={cellStyles[index]}
             >
               {getText(row)}
