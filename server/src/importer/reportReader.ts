@@ -1,5 +1,5 @@
+import { cleanCell, findDate } from '@hongpan/core/csv/cellParsers';
 import { ImportError, quoteExcerpt } from './importError';
-import { cleanCell, findDate } from './reading/cellParsers';
 import type { RowVisitor } from './reading/rowVisitor';
 import { findReport, findSimilarReport } from './reports/findReport';
 import { SkippedRow, type Report, type ReportRow } from './reports/report';

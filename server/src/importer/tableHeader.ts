@@ -1,5 +1,5 @@
+import { cleanCell } from '@hongpan/core/csv/cellParsers';
 import { ImportError, quoteExcerpt } from './importError';
-import { cleanCell } from './reading/cellParsers';
 import { SkippedRow, type Column, type Report, type ReportRow } from './reports/report';
 
 type FallbackCells = Record<NonNullable<Column<unknown>['fallback']>, string | undefined>;

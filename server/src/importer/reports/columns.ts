@@ -1,13 +1,13 @@
-import { symbolSchema } from '@hongpan/core/instruments/symbols';
-import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
-import { LRUCache } from 'lru-cache';
 import {
   isMissingValue,
   parseDate,
   parseMonth,
   parseNumber,
   parseYear,
-} from '../reading/cellParsers';
+} from '@hongpan/core/csv/cellParsers';
+import { symbolSchema } from '@hongpan/core/instruments/symbols';
+import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
+import { LRUCache } from 'lru-cache';
 import { SkippedRow, type Column } from './report';
 
 // Column types, which read like zod's: `column.optional(column.positive('開盤價'))`.
