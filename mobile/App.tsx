@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { createI18n } from './src/i18n/createI18n';
 import { RootNavigator } from './src/navigation/RootNavigator';
+import { ActionHistoriesProvider } from './src/portfolio/ActionHistoriesProvider';
 import { MarketStatusProvider } from './src/quotes/MarketStatusProvider';
 import { RuntimeContext } from './src/runtime/RuntimeContext';
 import { useStartedRuntime } from './src/runtime/useStartedRuntime';
@@ -44,7 +45,9 @@ function AppContent({ services, children }: AppProps) {
       <QueryClientProvider client={runtime.queryClient}>
         <ThemeProvider>
           <MarketStatusProvider>
-            <RootNavigator />
+            <ActionHistoriesProvider>
+              <RootNavigator />
+            </ActionHistoriesProvider>
             <ToastHost />
             {children}
           </MarketStatusProvider>

@@ -3,6 +3,7 @@ import { TIER_LIMITS } from '../src/watchlists/limits';
 
 const TIMESTAMP = '2026-09-11T02:00:00.000Z';
 const HOLDING_FIELDS = { shares: 1000, cost_price: 500, bought_on: '2024-08-15' };
+const SALE_FIELDS = { shares: 400, sale_price: 600, sold_on: '2025-03-03' };
 
 export const FREE_CONTEXT = { limits: TIER_LIMITS.free, timestamp: TIMESTAMP };
 export const VIP_CONTEXT = { limits: TIER_LIMITS.vip, timestamp: TIMESTAMP };
@@ -12,9 +13,9 @@ export function createSymbols(count) {
   return Array.from({ length: count }, (_, index) => String(1101 + index));
 }
 
-/** Builds groups, oldest first. Each item gets `holdingCount` holdings. */
+/** Builds groups, oldest first. Each item gets `holdingCount` holdings and `saleCount` sales. */
 export function createGroups(...descriptions) {
-  return descriptions.map(({ name, symbols = [], holdingCount = 0 }, index) => ({
+  return descriptions.map(({ name, symbols = [], holdingCount = 0, saleCount = 0 }, index) => ({
     id: randomUUID(),
     name: name ?? `Group ${index + 1}`,
     creation_index: index,
@@ -27,6 +28,7 @@ export function createGroups(...descriptions) {
         id: randomUUID(),
         ...HOLDING_FIELDS,
       })),
+      sales: Array.from({ length: saleCount }, () => ({ id: randomUUID(), ...SALE_FIELDS })),
     })),
   }));
 }
@@ -49,6 +51,11 @@ export function createAddItemMutation(groupId, symbol) {
 export function createAddHoldingMutation(groupId, symbol, fields = {}) {
   const holding = { holding_id: randomUUID(), ...HOLDING_FIELDS, ...fields };
   return createMutation('add_holding', groupId, { symbol, ...holding });
+}
+
+export function createAddSaleMutation(groupId, symbol, fields = {}) {
+  const sale = { sale_id: randomUUID(), ...SALE_FIELDS, ...fields };
+  return createMutation('add_sale', groupId, { symbol, ...sale });
 }
 
 /** Returns the mutations that create a group and add `symbols` to it. */

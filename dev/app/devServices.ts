@@ -1,5 +1,6 @@
 import { secureTokenStore } from '@hongpan/mobile/src/auth/tokenStore';
 import { SystemDateInput } from '@hongpan/mobile/src/components/SystemDateInput';
+import { systemFileService } from '@hongpan/mobile/src/files/fileService';
 import { SystemWebView } from '@hongpan/mobile/src/screens/news/SystemWebView';
 import type { AppServices } from '@hongpan/mobile/src/services/appServices';
 import Constants from 'expo-constants';
@@ -16,6 +17,7 @@ import {
   type PushSandbox,
 } from './alerts/fakePushService';
 import { BrowserDateInput } from './BrowserDateInput';
+import { browserFileService } from './browserFileService';
 import { BrowserWebView } from './BrowserWebView';
 
 declare global {
@@ -43,6 +45,7 @@ export function createDevServices(apiUrl: string): DevServices {
   return {
     apiUrl,
     tokenStore: isBrowser ? browserTokenStore : secureTokenStore,
+    fileService: isBrowser ? browserFileService : systemFileService,
     DateInput: isBrowser ? BrowserDateInput : SystemDateInput,
     WebView: isBrowser ? BrowserWebView : SystemWebView,
     createBillingService: (apiClient) => createFakeBillingService(apiClient, billingSandbox),

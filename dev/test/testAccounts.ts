@@ -1,5 +1,6 @@
 import {
   createAddHoldingMutation,
+  createAddSaleMutation,
   createGroupMutations,
 } from '@hongpan/core/test/watchlistFixtures';
 import { randomUUID } from 'node:crypto';
@@ -20,11 +21,12 @@ export async function fetchSignInCode(api, email) {
 
 /**
  * Creates an account on the dev server. `subscription` is `free`, `vip` or `expired`. `groups` maps
- * each group's name to its symbols. `holdings` go to the first group, and each names its `symbol`.
+ * each group's name to its symbols. Each of `holdings` and `sales` names its `symbol`, and goes to
+ * the first group that has it.
  */
 export async function createAccount(
   api,
-  { subscription = 'free', groups = {}, holdings = [] } = {},
+  { subscription = 'free', groups = {}, holdings = [], sales = [] } = {},
 ) {
   const email = createTestEmail();
   // An expired account is filled while it is still a VIP.
@@ -37,9 +39,16 @@ export async function createAccount(
     groupIds.push(randomUUID());
     await sendMutations(createGroupMutations(groupIds.at(-1), name, symbols));
   }
-  await sendMutations(
-    holdings.map(({ symbol, ...fields }) => createAddHoldingMutation(groupIds[0], symbol, fields)),
-  );
+  const findGroupId = (symbol) =>
+    groupIds[Object.values(groups).findIndex((symbols) => symbols.includes(symbol))];
+  await sendMutations([
+    ...holdings.map(({ symbol, ...fields }) =>
+      createAddHoldingMutation(findGroupId(symbol), symbol, fields),
+    ),
+    ...sales.map(({ symbol, ...fields }) =>
+      createAddSaleMutation(findGroupId(symbol), symbol, fields),
+    ),
+  ]);
 
   // The app gets a session of its own, so `sendMutations` acts as a second device.
   return {

@@ -35,11 +35,25 @@ CREATE TABLE holdings (
 );
 CREATE INDEX ON holdings (user_id, item_id);
 
+CREATE TABLE sales (
+  user_id uuid NOT NULL,
+  id uuid NOT NULL,
+  item_id uuid NOT NULL,
+  position integer NOT NULL,
+  shares numeric NOT NULL CHECK (shares > 0),
+  sale_price numeric NOT NULL CHECK (sale_price > 0),
+  sold_on date NOT NULL,
+  PRIMARY KEY (user_id, id),
+  FOREIGN KEY (user_id, item_id) REFERENCES watch_items ON DELETE CASCADE
+);
+CREATE INDEX ON sales (user_id, item_id);
+
 -- A retried mutation gets its stored result and is not applied again.
 CREATE TABLE mutation_results (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   id uuid NOT NULL,
   -- NULL if the mutation was applied.
   reason text,
+  stored_at timestamptz NOT NULL DEFAULT now(),
   PRIMARY KEY (user_id, id)
 );

@@ -30,6 +30,7 @@ import { MarketStatusCache } from './markets/marketStatusCache';
 import { registerNewsRoutes } from './news/newsRoutes';
 import { registerSamplePageRoutes } from './news/samplePageRoutes';
 import { registerReadinessRoutes } from './operations/readinessRoutes';
+import { registerPortfolioRoutes } from './portfolio/portfolioRoutes';
 import type { MarketFeed } from './quotes/marketFeed';
 import { QuoteCache } from './quotes/quoteCache';
 import { registerQuoteRoutes } from './quotes/quoteRoutes';
@@ -104,6 +105,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerGlobalRoutes(context);
   registerFxRoutes(context);
   registerEtfRoutes(context);
+  registerPortfolioRoutes(context);
   registerAuthRoutes(context);
   registerSocketSessions(context);
   registerBillingRoutes(context, dependencies.receiptVerifier);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { createListSchema, dateSchema } from '../api/commonSchemas';
+import { corporateActionSchema } from '../portfolio/portfolioSchemas';
 
 export const candlePeriodSchema = z.enum(['day', 'week', 'month']);
 export type CandlePeriod = z.infer<typeof candlePeriodSchema>;
@@ -17,25 +18,19 @@ const candleSchema = z.object({
 });
 export type Candle = z.infer<typeof candleSchema>;
 
-const corporateActionSchema = z.object({
+const pricedActionSchema = corporateActionSchema.extend({
   symbol: z.string(),
-  ex_date: dateSchema,
-  /** Per share, as it was paid. */
-  cash_dividend: z.number().nullable(),
-  payment_date: dateSchema.nullable(),
-  shares_before: z.number().nullable(),
-  shares_after: z.number().nullable(),
   subscription_ratio: z.number().nullable(),
   subscription_price: z.number().nullable(),
   previous_close: z.number().nullable(),
   reference_price: z.number().nullable(),
 });
-export type CorporateAction = z.infer<typeof corporateActionSchema>;
+export type CorporateAction = z.infer<typeof pricedActionSchema>;
 
 export const candlesReplySchema = createListSchema(candleSchema).extend({
   /** The part of the last candle's volume that a live quote's volume replaces. */
   last_session_volume: z.number().nullable(),
   /** Every action up to the last candle's date, oldest first. */
-  actions: z.array(corporateActionSchema),
+  actions: z.array(pricedActionSchema),
 });
 export type CandlesReply = z.infer<typeof candlesReplySchema>;

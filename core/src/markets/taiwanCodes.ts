@@ -18,3 +18,13 @@ export function isFundCode(code: string): boolean {
   const securityType = getSecurityType(code);
   return securityType === 'etf' || securityType === 'reit' || securityType === 'etn';
 }
+
+/** The last letter is B, or C in a foreign currency, or D if the fund is actively managed. */
+export function isBondEtfCode(code: string): boolean {
+  return /^00\d{3}[BCD]$/.test(code);
+}
+
+/** True for every Taiwan code but that of an ETF that trades in a foreign currency. */
+export function isTwdSecurity(symbol: string): boolean {
+  return getSecurityType(symbol) !== null && !/^00\d{3}[KMSC]$/.test(symbol);
+}

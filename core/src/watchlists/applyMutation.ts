@@ -9,6 +9,7 @@ import {
   type MutationContext,
   type MutationOutcome,
 } from './mutations/mutationOutcome';
+import { addSale, removeSale, updateSale } from './mutations/saleMutations';
 import type { Mutation, RejectionReason } from './mutationSchemas';
 import { findGroup } from './watchlistQueries';
 import type { WatchGroup } from './watchlistSchemas';
@@ -53,6 +54,12 @@ export function applyMutation(
       return updateHolding(groups, group, mutation);
     case 'remove_holding':
       return removeHolding(groups, group, mutation);
+    case 'add_sale':
+      return addSale(groups, group, mutation);
+    case 'update_sale':
+      return updateSale(groups, group, mutation);
+    case 'remove_sale':
+      return removeSale(groups, group, mutation);
   }
 }
 

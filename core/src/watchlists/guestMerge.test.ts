@@ -9,7 +9,7 @@ import {
 } from '../../test/watchlistFixtures';
 import { applyMutations } from './applyMutation';
 import { getUnmergedGroups, planGuestMerge } from './guestMerge';
-import { listHoldings } from './watchlistQueries';
+import { listHoldings, listSales } from './watchlistQueries';
 
 function mergeGroups(guestGroups, accountGroups, context = FREE_CONTEXT) {
   const mutations = planGuestMerge(guestGroups, accountGroups, context, randomUUID);
@@ -34,7 +34,7 @@ test('merges groups by name without duplicate symbols', () => {
 });
 
 test('plans nothing for a merge that is repeated', () => {
-  const guestGroups = createGroups({ symbols: ['2330'], holdingCount: 2 });
+  const guestGroups = createGroups({ symbols: ['2330'], holdingCount: 2, saleCount: 1 });
   const { mergedGroups } = mergeGroups(guestGroups, []);
 
   expect(planGuestMerge(guestGroups, mergedGroups, FREE_CONTEXT, randomUUID)).toEqual([]);
@@ -59,6 +59,27 @@ test('leaves the holdings that exceed the limit unmerged', () => {
   const { unmergedGroups } = mergeGroups(guestGroups, accountGroups);
 
   expect(listHoldings(unmergedGroups)).toHaveLength(2);
+});
+
+test('merges the sales of a symbol that the account already has', () => {
+  const guestGroups = createGroups({ symbols: ['2330'], saleCount: 2 });
+
+  const { mergedGroups, unmergedGroups } = mergeGroups(
+    guestGroups,
+    createGroups({ symbols: ['2330'] }),
+  );
+
+  expect(listSales(mergedGroups)).toEqual(listSales(guestGroups));
+  expect(unmergedGroups).toEqual([]);
+});
+
+test('leaves a sale unmerged while one of its purchases exceeds the limit', () => {
+  const guestGroups = createGroups({ symbols: ['2330'], holdingCount: 2, saleCount: 1 });
+  const accountGroups = createGroups({ symbols: ['2330'], holdingCount: 4 });
+
+  const { unmergedGroups } = mergeGroups(guestGroups, accountGroups);
+
+  expect(listSales(unmergedGroups)).toHaveLength(1);
 });
 
 test('merges the remainder after an upgrade', () => {

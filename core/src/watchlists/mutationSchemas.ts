@@ -5,12 +5,14 @@ import {
   groupNameSchema,
   holdingFieldsSchema,
   idSchema,
+  saleFieldsSchema,
 } from './watchlistSchemas';
 
 const groupKey = { group_id: idSchema };
 // An item is addressed by its symbol, because two devices that add one symbol give it two ids.
 const itemKey = { ...groupKey, symbol: symbolSchema };
 const holdingKey = { ...itemKey, holding_id: idSchema };
+const saleKey = { ...itemKey, sale_id: idSchema };
 
 /** One edit of a user's watchlists. A move names its predecessor, or null for the first position. */
 export const mutationSchema = z.discriminatedUnion('type', [
@@ -25,6 +27,9 @@ export const mutationSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('add_holding'), ...holdingKey, ...holdingFieldsSchema.shape }),
   z.object({ type: z.literal('update_holding'), ...holdingKey, ...holdingFieldsSchema.shape }),
   z.object({ type: z.literal('remove_holding'), ...holdingKey }),
+  z.object({ type: z.literal('add_sale'), ...saleKey, ...saleFieldsSchema.shape }),
+  z.object({ type: z.literal('update_sale'), ...saleKey, ...saleFieldsSchema.shape }),
+  z.object({ type: z.literal('remove_sale'), ...saleKey }),
 ]);
 export type Mutation = z.infer<typeof mutationSchema>;
 export type MutationOfType<Type extends Mutation['type']> = Extract<Mutation, { type: Type }>;
@@ -33,6 +38,7 @@ export const rejectionReasonSchema = z.enum([
   'group_limit',
   'item_limit',
   'holding_limit',
+  'sale_limit',
   'read_only',
   'vip_required',
   'not_found',

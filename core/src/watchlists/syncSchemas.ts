@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { userSchema } from '../auth/authSchemas';
 import { mutationSchema, rejectionReasonSchema } from './mutationSchemas';
-import { holdingSchema, idSchema, watchGroupSchema, watchItemSchema } from './watchlistSchemas';
+import {
+  holdingSchema,
+  idSchema,
+  saleSchema,
+  watchGroupSchema,
+  watchItemSchema,
+} from './watchlistSchemas';
 
 export const MAX_MUTATIONS_PER_REQUEST = 100;
 
@@ -26,6 +32,7 @@ const storedItemSchema = watchItemSchema.extend({
   group_id: idSchema,
   position: z.number(),
   holdings: z.array(holdingSchema.extend({ item_id: idSchema })),
+  sales: z.array(saleSchema.extend({ item_id: idSchema })),
 });
 
 const storedGroupSchema = watchGroupSchema.extend({

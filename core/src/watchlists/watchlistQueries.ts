@@ -1,4 +1,4 @@
-import type { Holding, WatchGroup, WatchItem } from './watchlistSchemas';
+import type { Holding, Sale, WatchGroup, WatchItem } from './watchlistSchemas';
 
 export function findGroup(groups: WatchGroup[], groupId: string | null): WatchGroup | undefined {
   return groups.find((group) => group.id === groupId);
@@ -14,6 +14,16 @@ export function listItems(groups: WatchGroup[]): WatchItem[] {
 
 export function listHoldings(groups: WatchGroup[]): Holding[] {
   return listItems(groups).flatMap((item) => item.holdings);
+}
+
+export function listSales(groups: WatchGroup[]): Sale[] {
+  return listItems(groups).flatMap((item) => item.sales);
+}
+
+/** Returns the distinct symbols that have a purchase, sorted. */
+export function listPurchasedSymbols(groups: WatchGroup[]): string[] {
+  const items = listItems(groups).filter((item) => item.holdings.length > 0);
+  return [...new Set(items.map((item) => item.symbol))].sort();
 }
 
 /** Returns the distinct symbols of all groups. */

@@ -4,7 +4,7 @@ import { dateSchema, timestampSchema } from '../api/commonSchemas';
 export const MAX_GROUP_NAME_LENGTH = 20;
 export const MAX_COLUMN_COUNT = 20;
 export const MAX_HOLDING_AMOUNT = 1e12;
-export const MIN_PURCHASE_DATE = '1900-01-01';
+export const MIN_TRADE_DATE = '1900-01-01';
 
 /** Lowercased because PostgreSQL returns UUIDs in lowercase and ids are compared as strings. */
 export const idSchema = z.uuid().toLowerCase();
@@ -26,25 +26,38 @@ export const columnKeysSchema = z
 
 export const holdingAmountSchema = z.number().positive().max(MAX_HOLDING_AMOUNT);
 
+export const tradeDateSchema = dateSchema.refine(
+  (date) => date >= MIN_TRADE_DATE,
+  `must be ${MIN_TRADE_DATE} or later`,
+);
+
 export const holdingFieldsSchema = z.object({
   shares: holdingAmountSchema,
   /** Per share, in the instrument's currency. */
   cost_price: holdingAmountSchema,
-  bought_on: dateSchema.refine(
-    (date) => date >= MIN_PURCHASE_DATE,
-    `must be ${MIN_PURCHASE_DATE} or later`,
-  ),
+  bought_on: tradeDateSchema,
 });
-export type HoldingFields = z.infer<typeof holdingFieldsSchema>;
 
 export const holdingSchema = holdingFieldsSchema.extend({ id: idSchema });
 export type Holding = z.infer<typeof holdingSchema>;
+
+export const saleFieldsSchema = z.object({
+  /** As counted on `sold_on`, after any earlier split. */
+  shares: holdingAmountSchema,
+  sale_price: holdingAmountSchema,
+  sold_on: tradeDateSchema,
+});
+
+export const saleSchema = saleFieldsSchema.extend({ id: idSchema });
+export type Sale = z.infer<typeof saleSchema>;
 
 export const watchItemSchema = z.object({
   id: idSchema,
   symbol: z.string(),
   added_at: timestampSchema,
+  /** The purchases as they were typed. A sale does not change them. */
   holdings: z.array(holdingSchema),
+  sales: z.array(saleSchema).default([]),
 });
 export type WatchItem = z.infer<typeof watchItemSchema>;
 

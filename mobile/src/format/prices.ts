@@ -1,4 +1,5 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
 import { getTickSize } from '@hongpan/core/markets/tickSizes';
 import type { Language } from '../i18n/defineMessages';
@@ -11,8 +12,6 @@ import {
 } from './numbers';
 
 export type PricedInstrument = Pick<Instrument, 'symbol' | 'kind' | 'market'>;
-
-export const SHARES_PER_LOT = 1_000;
 
 const VOLUME_UNITS: Record<Language, { lots: string; shares: string }> = {
   en: { lots: 'lots', shares: 'sh' },

@@ -13,10 +13,12 @@ import { fxMessages } from './messages/fx';
 import { globalMessages } from './messages/global';
 import { healthCheckMessages } from './messages/healthCheck';
 import { holdingsMessages } from './messages/holdings';
+import { importExportMessages } from './messages/importExport';
 import { marketMessages } from './messages/market';
 import { moreMessages } from './messages/more';
 import { newsMessages } from './messages/news';
 import { paywallMessages } from './messages/paywall';
+import { portfolioMessages } from './messages/portfolio';
 import { quoteMessages } from './messages/quote';
 import { researchMessages } from './messages/research';
 import { screenerMessages } from './messages/screener';
@@ -41,10 +43,12 @@ const MESSAGES = {
   global: globalMessages,
   healthCheck: healthCheckMessages,
   holdings: holdingsMessages,
+  importExport: importExportMessages,
   market: marketMessages,
   more: moreMessages,
   news: newsMessages,
   paywall: paywallMessages,
+  portfolio: portfolioMessages,
   quote: quoteMessages,
   research: researchMessages,
   screener: screenerMessages,

@@ -15,12 +15,15 @@ import { DisclaimerScreen } from '../screens/disclaimer/DisclaimerScreen';
 import { EtfZoneScreen } from '../screens/etf/EtfZoneScreen';
 import { HealthCheckScreen } from '../screens/healthCheck/HealthCheckScreen';
 import { HoldingsScreen } from '../screens/holdings/HoldingsScreen';
+import { ImportExportScreen } from '../screens/importExport/ImportExportScreen';
 import { RankingsScreen } from '../screens/market/RankingsScreen';
 import { SectorQuotesScreen } from '../screens/market/SectorQuotesScreen';
 import { SectorsScreen } from '../screens/market/SectorsScreen';
 import { ArticleScreen } from '../screens/news/ArticleScreen';
 import { SymbolNewsScreen } from '../screens/news/SymbolNewsScreen';
 import { PaywallScreen } from '../screens/paywall/PaywallScreen';
+import { ImportExportButton } from '../screens/portfolio/ImportExportButton';
+import { PortfolioScreen } from '../screens/portfolio/PortfolioScreen';
 import { ScreenerScreen } from '../screens/screener/ScreenerScreen';
 import { ScreenResultsScreen } from '../screens/screener/ScreenResultsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
@@ -92,6 +95,11 @@ export function RootNavigator() {
             options={{ title: t('holdings.title') }}
           />
           <Stack.Screen
+            name="Portfolio"
+            component={PortfolioScreen}
+            options={{ title: t('portfolio.title'), headerRight: () => <ImportExportButton /> }}
+          />
+          <Stack.Screen
             name="Rankings"
             component={RankingsScreen}
             options={{ title: t('market.rankings') }}
@@ -155,6 +163,11 @@ export function RootNavigator() {
             name="Disclaimer"
             component={DisclaimerScreen}
             options={{ title: t('disclaimer.title') }}
+          />
+          <Stack.Screen
+            name="ImportExport"
+            component={ImportExportScreen}
+            options={{ title: t('importExport.title') }}
           />
           <Stack.Screen
             name="Paywall"

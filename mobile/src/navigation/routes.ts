@@ -28,8 +28,11 @@ export type StackRoutes = {
   EtfZone: undefined;
   EventDetail: Pick<MarketEvent, 'symbol' | 'type' | 'date'>;
   HealthCheck: { symbol: string };
-  Holdings: { groupId: string };
+  /** `groupId` is the group to show first, if several have trades of `symbol`. */
+  Holdings: { symbol: string; groupId?: string };
+  ImportExport: undefined;
   Paywall: { reason?: PaywallReason } | undefined;
+  Portfolio: undefined;
   Rankings: { board: Board; order: RankingOrder };
   Screener: undefined;
   ScreenResults: { rules: ScreenRule[] };

@@ -42,8 +42,12 @@ export function MarketStatusProvider({ children }: PropsWithChildren) {
     ? Math.round((Date.parse(markets.server_time) - dataUpdatedAt) / MINUTE_MS)
     : 0;
   const marketStatus = useMemo(
-    () => ({ items: items ?? [], clockOffsetMs: clockOffsetMinutes * MINUTE_MS }),
-    [items, clockOffsetMinutes],
+    () => ({
+      items: items ?? [],
+      clockOffsetMs: clockOffsetMinutes * MINUTE_MS,
+      dataVersion: dataVersion ?? 0,
+    }),
+    [items, clockOffsetMinutes, dataVersion],
   );
 
   return <MarketStatusContext value={marketStatus}>{children}</MarketStatusContext>;

@@ -1,9 +1,9 @@
 import { instrumentListSchema } from '@hongpan/core/instruments/instrumentSchemas';
-import { MAX_SYMBOLS_PER_REQUEST } from '@hongpan/core/instruments/symbols';
 import { quoteListSchema } from '@hongpan/core/quotes/quoteSchemas';
 import type { z } from 'zod';
 import type { ApiClient } from '../api/apiClient';
 import type { AppSocket } from '../api/createSocket';
+import { fetchBySymbols } from '../api/fetchBySymbols';
 import { storeInstruments, storeQuotes, type QuoteStore } from './quoteStore';
 
 const POLL_INTERVAL_MS = 15_000;
@@ -102,20 +102,11 @@ export class QuoteSubscriptions {
   }
 
   /** Returns null if a request fails: the cached values stay, and the next poll tries again. */
-  private async fetchItems<Item>(
+  private fetchItems<Item>(
     path: string,
     symbols: string[],
     replySchema: z.ZodType<{ items: Item[] }>,
   ): Promise<Item[] | null> {
-    const items: Item[] = [];
-    for (let index = 0; index < symbols.length; index += MAX_SYMBOLS_PER_REQUEST) {
-      const query = { symbols: symbols.slice(index, index + MAX_SYMBOLS_PER_REQUEST).join(',') };
-      const reply = await this.apiClient
-        .sendRequest({ path, query, replySchema })
-        .catch(() => null);
-      if (!reply) return null;
-      items.push(...reply.items);
-    }
-    return items;
+    return fetchBySymbols(this.apiClient, path, symbols, replySchema).catch(() => null);
   }
 }

@@ -3,9 +3,14 @@ import { createContext, use } from 'react';
 
 export type MarketStatus = MarketsReply['items'][number];
 
-export const MarketStatusContext = createContext<{ items: MarketStatus[]; clockOffsetMs: number }>({
+export const MarketStatusContext = createContext<{
+  items: MarketStatus[];
+  clockOffsetMs: number;
+  dataVersion: number;
+}>({
   items: [],
   clockOffsetMs: 0,
+  dataVersion: 0,
 });
 
 /** Returns undefined until the first reply has loaded. */

@@ -7,6 +7,7 @@ import { loadSessionStore } from '../auth/loadSessionStore';
 import { expireSession } from '../auth/sessionStore';
 import { loadChartPreferenceStore } from '../components/candleChart/chartPreferenceStore';
 import { createPushBannerStore } from '../push/pushBannerStore';
+import { loadActionHistoryStore } from '../portfolio/actionHistoryStore';
 import { readQuoteCache } from '../quotes/quoteCacheStorage';
 import { createQuoteStore } from '../quotes/quoteStore';
 import { QuoteSubscriptions } from '../quotes/quoteSubscriptions';
@@ -45,6 +46,7 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     recentSearchStore,
     watchlistReplica,
     selectedGroupStore,
+    actionHistoryStore,
     quoteCache,
   ] = await Promise.all([
     loadSettingsStore(reportWriteError),
@@ -52,6 +54,7 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     loadRecentSearchStore(reportWriteError),
     loadWatchlistReplica(sessionStore.getState().user, reportWriteError),
     loadSelectedGroupStore(reportWriteError),
+    loadActionHistoryStore(reportWriteError),
     readQuoteCache(),
     // The library discards a reply cache that it cannot read, and the app starts without it.
     persistQueryClientRestore(createPersistOptions(queryClient)).catch(() => undefined),
@@ -69,6 +72,7 @@ export async function createRuntime(services: AppServices, i18n: I18n) {
     chartPreferenceStore,
     recentSearchStore,
     quoteStore,
+    actionHistoryStore,
     quoteSubscriptions: new QuoteSubscriptions(quoteStore, socket, apiClient),
     sessionStore,
     billingService: services.createBillingService(apiClient),

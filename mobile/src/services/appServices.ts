@@ -5,6 +5,7 @@ import type { AppSocket } from '../api/createSocket';
 import type { TokenStore } from '../auth/tokenStore';
 import type { BillingService } from '../billing/billingService';
 import type { DateInputProps } from '../components/SystemDateInput';
+import type { FileService } from '../files/fileService';
 import type { PushService } from '../push/pushService';
 import type { WebViewProps } from '../screens/news/SystemWebView';
 
@@ -13,6 +14,7 @@ export interface AppServices {
   /** The API's origin, without a trailing slash. */
   apiUrl: string;
   tokenStore: TokenStore;
+  fileService: FileService;
   DateInput: ComponentType<DateInputProps>;
   WebView: ComponentType<WebViewProps>;
   createBillingService: (apiClient: ApiClient) => BillingService;

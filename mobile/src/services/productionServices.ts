@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { secureTokenStore } from '../auth/tokenStore';
 import { createBillingService } from '../billing/createBillingService';
 import { SystemDateInput } from '../components/SystemDateInput';
+import { systemFileService } from '../files/fileService';
 import { createSystemPushService } from '../push/createSystemPushService';
 import { NotificationPresses } from '../push/notificationPresses';
 import { SystemWebView } from '../screens/news/SystemWebView';
@@ -17,6 +18,7 @@ export function createProductionServices(): AppServices {
   return {
     apiUrl: apiUrlSchema.parse(Constants.expoConfig?.extra?.apiUrl),
     tokenStore: secureTokenStore,
+    fileService: systemFileService,
     DateInput: SystemDateInput,
     WebView: SystemWebView,
     createBillingService,

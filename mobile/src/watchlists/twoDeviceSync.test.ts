@@ -23,6 +23,7 @@ const ACTIONS = [
     'update_holding',
     'remove_holding',
   ],
+  ...['add_sale', 'add_sale', 'update_sale', 'remove_sale'],
 ];
 
 const stepArbitrary = fastCheck.record({
@@ -62,6 +63,14 @@ function createEdit(groups, { action: type, groupNumber, itemNumber, valueNumber
     return { ...itemEdit, after_symbol: selectElement(group.items, valueNumber).symbol };
   if (type === 'remove_item') return itemEdit;
 
+  if (type.endsWith('_sale')) {
+    const sale = selectElement(item.sales, valueNumber);
+    const fields = { shares: valueNumber + 1, sale_price: 600, sold_on: '2025-03-03' };
+    if (!sale || type === 'add_sale')
+      return { ...itemEdit, type: 'add_sale', sale_id: randomUUID(), ...fields };
+    return { ...itemEdit, sale_id: sale.id, ...(type === 'update_sale' && fields) };
+  }
+
   const holding = selectElement(item.holdings, valueNumber);
   const fields = { shares: valueNumber + 1, cost_price: 500, bought_on: '2024-08-15' };
   if (!holding || type === 'add_holding')
@@ -74,9 +83,10 @@ function summarizeGroups(groups) {
   return groups.map(({ id, name, items }) => ({
     id,
     name,
-    items: items.map(({ symbol, holdings }) => ({
+    items: items.map(({ symbol, holdings, sales }) => ({
       symbol,
       holdings: holdings.map((holding) => [holding.id, holding.shares]),
+      sales: sales.map((sale) => [sale.id, sale.shares, sale.sale_price, sale.sold_on]),
     })),
   }));
 }

@@ -16,7 +16,7 @@ export function useEditWatchlists(): (...mutations: Mutation[]) => boolean {
 
   return function editWatchlists(...mutations) {
     const reason = watchlistReplica.applyEdits(mutations);
-    if (reason === 'not_found' || reason === 'invalid') {
+    if (reason === 'not_found' || reason === 'invalid' || reason === 'sale_limit') {
       showToast({ message: t(`watchlist.rejections.${reason}`) });
     } else if (reason) {
       openPaywall(reason);

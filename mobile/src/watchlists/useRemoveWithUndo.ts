@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { TOAST_DURATION_MS } from '../toasts/toastStore';
 
-type Removal = MutationOfType<'remove_item' | 'remove_holding'>;
+type Removal = MutationOfType<'remove_item' | 'remove_holding' | 'remove_sale'>;
 
 /** Returns a function that hides a row at once, and removes it when its Undo toast times out. */
 export function useRemoveWithUndo(): (removal: Removal, message: string) => void {

@@ -1,4 +1,4 @@
-import { getSecurityType, isFundCode } from '@hongpan/core/markets/taiwanCodes';
+import { getSecurityType, isFundCode, isTwdSecurity } from '@hongpan/core/markets/taiwanCodes';
 import type { InstrumentRecord } from '../marketData/marketRecords';
 
 type Listing = Pick<InstrumentRecord, 'kind' | 'market' | 'currency'>;
@@ -41,6 +41,6 @@ export function createTaiwanInstrument(
 
 /** The code marks an ETF that trades in a foreign currency, and its name ends in R or U for which. */
 function getTradingCurrency(code: string, name: string): string {
-  if (!/^00\d{3}[KMSC]$/.test(code)) return 'TWD';
+  if (isTwdSecurity(code)) return 'TWD';
   return name.endsWith('R') ? 'CNY' : 'USD';
 }

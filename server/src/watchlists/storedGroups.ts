@@ -4,15 +4,16 @@ import type pg from 'pg';
 
 type StoredItem = StoredGroup['items'][number];
 type StoredHolding = StoredItem['holdings'][number];
+type StoredSale = StoredItem['sales'][number];
 
-/** The caller holds the user's row lock, which keeps the three reads consistent. */
+/** The caller holds the user's row lock, which keeps the four reads consistent. */
 export async function selectGroups(client: pg.PoolClient, userId: string): Promise<StoredGroup[]> {
   const groups = await client.query<Omit<StoredGroup, 'items'>>(
     `SELECT id, user_id, name, position, creation_index, columns
      FROM watch_groups WHERE user_id = $1 ORDER BY position`,
     [userId],
   );
-  const items = await client.query<Omit<StoredItem, 'holdings'>>(
+  const items = await client.query<Omit<StoredItem, 'holdings' | 'sales'>>(
     `SELECT id, group_id, symbol, position, added_at
      FROM watch_items WHERE user_id = $1 ORDER BY position`,
     [userId],
@@ -20,6 +21,11 @@ export async function selectGroups(client: pg.PoolClient, userId: string): Promi
   const holdings = await client.query<StoredHolding>(
     `SELECT id, item_id, shares, cost_price, bought_on
      FROM holdings WHERE user_id = $1 ORDER BY position`,
+    [userId],
+  );
+  const sales = await client.query<StoredSale>(
+    `SELECT id, item_id, shares, sale_price, sold_on
+     FROM sales WHERE user_id = $1 ORDER BY position`,
     [userId],
   );
 
@@ -30,6 +36,7 @@ export async function selectGroups(client: pg.PoolClient, userId: string): Promi
       .map((item) => ({
         ...item,
         holdings: holdings.rows.filter((holding) => holding.item_id === item.id),
+        sales: sales.rows.filter((sale) => sale.item_id === item.id),
       })),
   }));
 }
@@ -37,7 +44,7 @@ export async function selectGroups(client: pg.PoolClient, userId: string): Promi
 /** Properties of a row that are not columns of the table are ignored. */
 async function insertRows(
   client: pg.PoolClient,
-  tableName: 'watch_groups' | 'watch_items' | 'holdings',
+  tableName: 'watch_groups' | 'watch_items' | 'holdings' | 'sales',
   rows: object[],
 ): Promise<void> {
   await client.query(
@@ -71,21 +78,23 @@ export async function saveGroups(
       position,
     })),
   );
-  const holdingRows = itemRows.flatMap((item) =>
-    item.holdings.map((holding, position) => ({
-      ...holding,
-      user_id: userId,
-      item_id: item.id,
-      position,
-    })),
-  );
+  const listTradeRows = (tableName: 'holdings' | 'sales') =>
+    itemRows.flatMap((item) =>
+      item[tableName].map((trade, position) => ({
+        ...trade,
+        user_id: userId,
+        item_id: item.id,
+        position,
+      })),
+    );
 
-  // The deletion cascades to items and holdings.
+  // The deletion cascades to items, holdings and sales.
   await client.query('DELETE FROM watch_groups WHERE user_id = $1 AND id <> ALL ($2)', [
     userId,
     unchangedIds,
   ]);
   await insertRows(client, 'watch_groups', groupRows);
   await insertRows(client, 'watch_items', itemRows);
-  await insertRows(client, 'holdings', holdingRows);
+  await insertRows(client, 'holdings', listTradeRows('holdings'));
+  await insertRows(client, 'sales', listTradeRows('sales'));
 }

@@ -19,7 +19,7 @@ export function addItem(
   if (listItems(groups).some((item) => item.id === item_id)) return rejectMutation('invalid');
   if (group.items.length >= limits.maxItemsPerGroup) return rejectMutation('item_limit');
 
-  const item = { id: item_id, symbol, added_at: timestamp, holdings: [] };
+  const item = { id: item_id, symbol, added_at: timestamp, holdings: [], sales: [] };
   return acceptMutation(updateGroup(groups, group, { items: [...group.items, item] }));
 }
 

@@ -39,7 +39,7 @@ export const watchlistMessages = defineMessages({
       delete: 'Delete group',
       deleteTitle: 'Delete “{{name}}”?',
       deleteMessage:
-        'Its stocks ({{itemCount}}) and holdings ({{holdingCount}}) are deleted too. This cannot be undone.',
+        'Its stocks ({{itemCount}}) and holdings ({{holdingCount}}) are deleted too, with their sales. This cannot be undone.',
     },
     sync: {
       guest: 'Sign in to back up and sync your lists.',
@@ -56,6 +56,7 @@ export const watchlistMessages = defineMessages({
       group_limit: 'The account has reached its limit of groups.',
       item_limit: 'The group is full.',
       holding_limit: 'The account has reached its limit of holdings.',
+      sale_limit: 'The account has reached its limit of sales. Delete some old ones first.',
       read_only: 'The group is read-only.',
       vip_required: 'It needs VIP.',
       not_found: 'The group, stock or holding no longer exists.',
@@ -100,7 +101,7 @@ export const watchlistMessages = defineMessages({
       delete: '刪除群組',
       deleteTitle: '要刪除「{{name}}」嗎？',
       deleteMessage:
-        '群組內的 {{itemCount}} 檔自選股與 {{holdingCount}} 筆庫存會一併刪除，且無法復原。',
+        '群組內的 {{itemCount}} 檔自選股與 {{holdingCount}} 筆庫存（含賣出紀錄）會一併刪除，且無法復原。',
     },
     sync: {
       guest: '登入即可備份自選股，並在多支手機同步。',
@@ -115,6 +116,7 @@ export const watchlistMessages = defineMessages({
       group_limit: '群組數已達上限。',
       item_limit: '這個群組已滿。',
       holding_limit: '庫存筆數已達上限。',
+      sale_limit: '賣出紀錄已達上限，請先刪除一些舊紀錄。',
       read_only: '這個群組僅供檢視。',
       vip_required: '需要 VIP 才能使用。',
       not_found: '群組、股票或庫存已不存在。',

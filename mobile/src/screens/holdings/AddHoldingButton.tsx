@@ -9,16 +9,18 @@ import { Button } from '../../components/Button';
 import { useStackNavigation } from '../../navigation/routes';
 import { useQuoteStore } from '../../quotes/quoteHooks';
 import { useIsGroupReadOnly, useWatchGroups } from '../../watchlists/useWatchlists';
-import { HoldingSheet } from './HoldingSheet';
+import { TradeSheet } from './TradeSheet';
 
 interface AddHoldingButtonProps {
   group: WatchGroup;
+  /** Restricts the form to one of the group's symbols. */
+  symbol?: string;
   variant?: 'primary' | 'secondary';
-  onSaved?: () => void;
+  onSaved?: (symbol: string) => void;
 }
 
 /** Opens the form of a new holding. A limit opens the Paywall instead, before anything is typed. */
-export function AddHoldingButton({ group, variant, onSaved }: AddHoldingButtonProps) {
+export function AddHoldingButton({ group, symbol, variant, onSaved }: AddHoldingButtonProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   const openPaywall = useOpenPaywall();
@@ -30,6 +32,7 @@ export function AddHoldingButton({ group, variant, onSaved }: AddHoldingButtonPr
 
   // An index cannot be bought.
   const instruments = group.items
+    .filter((item) => symbol === undefined || item.symbol === symbol)
     .flatMap((item) => instrumentsBySymbol[item.symbol] ?? [])
     .filter((instrument) => instrument.kind !== 'index');
 
@@ -44,7 +47,8 @@ export function AddHoldingButton({ group, variant, onSaved }: AddHoldingButtonPr
     <>
       <Button variant={variant} icon={Plus} label={t('holdings.add')} onPress={startAdding} />
       {initialSymbol !== null && (
-        <HoldingSheet
+        <TradeSheet
+          side="buy"
           groupId={group.id}
           initialSymbol={initialSymbol}
           instruments={instruments}

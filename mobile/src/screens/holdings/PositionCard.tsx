@@ -1,85 +1,97 @@
-import { calculatePosition, calculateProfit } from '@hongpan/core/watchlists/holdingProfit';
-import type { WatchItem } from '@hongpan/core/watchlists/watchlistSchemas';
+import type { Position } from '@hongpan/core/portfolio/position';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FactGrid } from '../../components/FactGrid';
+import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
-import { formatNumber, MISSING_VALUE } from '../../format/numbers';
+import { WarningText } from '../../components/WarningText';
+import {
+  formatAverageCost,
+  formatExactAmount,
+  formatMoney,
+  formatProfit,
+} from '../../format/money';
+import { MISSING_VALUE } from '../../format/numbers';
 import { formatPrice } from '../../format/prices';
+import { formatDate } from '../../format/times';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
+import { useActionHistories } from '../../portfolio/useActionHistories';
 import { useInstrument, useLiveColor, useQuote } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { useSymbolName } from '../../watchlists/useSymbolName';
-import { formatTypedAmount, getMoneyDecimals } from './formatHoldings';
-import { HoldingRow } from './HoldingRow';
-import { LiveProfit } from './LiveProfit';
+import { LiveProfit } from './ProfitFigures';
+import { useSharePrice } from './useSharePrice';
 
-/** One instrument's totals, over a row for each of its purchases. */
-export function PositionCard({ groupId, item }: { groupId: string; item: WatchItem }) {
+/** One instrument's totals in its own currency. A tap opens the instrument. */
+export function PositionCard({ symbol, position }: { symbol: string; position: Position | null }) {
   const { t } = useTranslation();
   const openInstrument = useOpenInstrument();
-  const { symbol, holdings } = item;
+  const { isLoading } = useActionHistories();
   const name = useSymbolName(symbol);
-  const { shares } = calculatePosition(holdings);
+  const shares = formatExactAmount(position?.shares);
 
   return (
-    <Card isPadded={false} testID={`position-${symbol}`} style={styles.card}>
-      <Touchable onPress={() => openInstrument(symbol)} style={styles.summary}>
+    <Touchable testID={`position-${symbol}`} onPress={() => openInstrument(symbol)}>
+      <Card>
         <View style={styles.headline}>
           <View style={styles.names}>
             <AppText variant="subheading" numberOfLines={1}>
               {name}
             </AppText>
             <AppText variant="figureCaption" color="textSecondary">
-              {`${symbol} · ${t('holdings.shareCount', { shares: formatTypedAmount(shares) })}`}
+              {`${symbol} · ${t('holdings.shareCount', { shares })}`}
             </AppText>
           </View>
-          <LiveProfit symbol={symbol} holdings={holdings} variant="figureStrong" />
+          {position?.cost.gt(0) && <LiveProfit position={position} />}
         </View>
-        <PositionFacts item={item} />
-      </Touchable>
-      {holdings.map((holding) => (
-        <HoldingRow key={holding.id} groupId={groupId} symbol={symbol} holding={holding} />
-      ))}
-    </Card>
+        {position && <PositionFacts position={position} />}
+        {!position && isLoading && <SkeletonBlock height={84} />}
+        {!position && !isLoading && (
+          <WarningText message={t('portfolio.warnings.noHistory', { symbols: symbol })} />
+        )}
+        {position?.unappliedActions.map(({ ex_date }) => (
+          <WarningText
+            key={ex_date}
+            message={t('holdings.unknownRatio', { date: formatDate(ex_date) })}
+          />
+        ))}
+      </Card>
+    </Touchable>
   );
 }
 
-function PositionFacts({ item: { symbol, holdings } }: { item: WatchItem }) {
+function PositionFacts({ position }: { position: Position }) {
   const { t } = useTranslation();
-  const instrument = useInstrument(symbol);
-  const quote = useQuote(symbol);
+  const instrument = useInstrument(position.symbol);
+  const quote = useQuote(position.symbol);
+  const marketValue = useSharePrice(position)?.times(position.shares);
   const priceColor = useLiveColor(quote?.change);
-  const marketValue = quote && calculateProfit(holdings, quote.last).marketValue;
-  const formatInstrumentPrice = (price?: number) =>
-    instrument ? formatPrice(price, instrument) : MISSING_VALUE;
+  const currency = instrument?.currency;
 
   return (
     <FactGrid
       facts={[
         {
           label: t('holdings.lastPrice'),
-          value: formatInstrumentPrice(quote?.last),
+          value: instrument ? formatPrice(quote?.last, instrument) : MISSING_VALUE,
           color: priceColor,
         },
+        { label: t('holdings.averageCost'), value: formatAverageCost(position.averageCost) },
         {
-          label: t('holdings.averageCost'),
-          value: formatInstrumentPrice(calculatePosition(holdings).averageCost),
+          label: t('holdings.marketValue', { currency: currency ?? '' }),
+          value: formatMoney(marketValue, currency),
         },
-        {
-          label: t('holdings.marketValue', { currency: instrument?.currency ?? '' }),
-          value: formatNumber(marketValue, getMoneyDecimals(instrument?.currency)),
-        },
+        { label: t('holdings.cost'), value: formatMoney(position.cost, currency) },
+        { label: t('holdings.realized'), value: formatProfit(position.realizedProfit, currency) },
+        { label: t('holdings.dividends'), value: formatMoney(position.dividendIncome, currency) },
       ]}
     />
   );
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: SPACING.lg, marginBottom: SPACING.md },
-  summary: { gap: SPACING.md, padding: SPACING.lg },
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   names: { flex: 1 },
 });

@@ -1,6 +1,8 @@
 import Bell from 'lucide-react-native/icons/bell';
 import Crown from 'lucide-react-native/icons/crown';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserRound from 'lucide-react-native/icons/user-round';
+import Wallet from 'lucide-react-native/icons/wallet';
 import { useTranslation } from 'react-i18next';
 import { useUser } from '../../auth/useUser';
 import { describeSubscription } from '../../billing/describeSubscription';
@@ -24,10 +26,22 @@ export function MoreScreen() {
       <MenuCard
         rows={[
           {
+            icon: Wallet,
+            title: t('portfolio.title'),
+            hint: t('portfolio.menuHint'),
+            onPress: () => navigation.navigate('Portfolio'),
+          },
+          {
             icon: Bell,
             title: t('alerts.title'),
             hint: t('alerts.menuHint'),
             onPress: () => navigation.navigate('Alerts'),
+          },
+          {
+            icon: FileSpreadsheet,
+            title: t('importExport.title'),
+            hint: t('importExport.menuHint'),
+            onPress: () => navigation.navigate('ImportExport'),
           },
         ]}
       />

@@ -35,8 +35,8 @@ export function GroupBar({ selectedGroup }: { selectedGroup: WatchGroup }) {
       <GroupPills onCreate={startCreating} />
       <IconButton
         icon={Wallet}
-        label={t('holdings.title')}
-        onPress={() => navigation.navigate('Holdings', { groupId })}
+        label={t('portfolio.title')}
+        onPress={() => navigation.navigate('Portfolio')}
       />
       <IconButton
         icon={Pencil}

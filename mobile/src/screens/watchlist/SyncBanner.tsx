@@ -7,11 +7,10 @@ import { useUser } from '../../auth/useUser';
 import { useEntitlement } from '../../billing/useEntitlement';
 import { useOpenPaywall } from '../../billing/useOpenPaywall';
 import { Banner } from '../../components/Banner';
+import { formatShortList } from '../../format/names';
 import { useStackNavigation } from '../../navigation/routes';
 import { useRuntime } from '../../runtime/RuntimeContext';
 import type { Rejection } from '../../watchlists/replicaData';
-
-const MAX_LISTED_SUBJECTS = 5;
 
 /** Shows the most urgent reason, if any, why this phone's lists differ from the account's. */
 export function SyncBanner() {
@@ -54,9 +53,7 @@ function formatSubjects(rejections: Rejection[]): string {
     if ('symbol' in mutation) return mutation.symbol;
     return 'name' in mutation ? mutation.name : [];
   });
-  const distinctSubjects = [...new Set(subjects)];
-  const ellipsis = distinctSubjects.length > MAX_LISTED_SUBJECTS ? '…' : '';
-  return distinctSubjects.slice(0, MAX_LISTED_SUBJECTS).join(', ') + ellipsis;
+  return formatShortList([...new Set(subjects)]);
 }
 
 function RejectionBanner({ rejections }: { rejections: Rejection[] }) {

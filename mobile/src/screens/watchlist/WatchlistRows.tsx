@@ -76,7 +76,7 @@ export function WatchlistRows({ group }: { group: WatchGroup }) {
             <AddHoldingButton
               group={group}
               variant="secondary"
-              onSaved={() => navigation.navigate('Holdings', { groupId: group.id })}
+              onSaved={(symbol) => navigation.navigate('Holdings', { symbol, groupId: group.id })}
             />
             <AppText variant="caption" color="textHint" style={styles.hint}>
               {t('watchlist.gestureHint')}

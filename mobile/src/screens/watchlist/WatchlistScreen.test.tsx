@@ -202,7 +202,8 @@ describe('holdings', () => {
 
   test('edits a holding', async () => {
     await renderWatchlist({ holdings: [HOLDING] });
-    await pressButton('Holdings');
+    await pressButton('Portfolio');
+    fireEvent.press(await screen.findByTestId('portfolio-2330'));
     await pressButton('1,000 × 500');
 
     await typeText('Quantity', '3');
@@ -213,12 +214,13 @@ describe('holdings', () => {
 
   test('deletes a holding', async () => {
     await renderWatchlist({ holdings: [HOLDING] });
-    await pressButton('Holdings');
+    await pressButton('Portfolio');
+    fireEvent.press(await screen.findByTestId('portfolio-2330'));
     await pressButton('1,000 × 500');
 
     await pressButton('Delete holding');
 
-    expect(await screen.findByText('No holdings in this group')).toBeOnTheScreen();
+    expect(await screen.findByText('No purchases or sales')).toBeOnTheScreen();
   });
 
   test("opens the Paywall for a free user's sixth holding", async () => {

@@ -1,13 +1,10 @@
 import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorState } from '../../components/ErrorState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { SkeletonRows } from '../../components/Skeleton';
 import { useStackNavigation } from '../../navigation/routes';
-import { useRuntime } from '../../runtime/RuntimeContext';
 import { useSelectedGroup, useWatchlistStore } from '../../watchlists/useWatchlists';
+import { FirstSyncState } from './FirstSyncState';
 import { GroupBar } from './GroupBar';
 import { ReadOnlyBanner } from './ReadOnlyBanner';
 import { SyncBanner } from './SyncBanner';
@@ -30,13 +27,6 @@ export function WatchlistScreen() {
       )}
     </>
   );
-}
-
-function FirstSyncState() {
-  const { watchlistSync } = useRuntime();
-  const { error } = useStore(watchlistSync.store);
-  if (!error) return <SkeletonRows />;
-  return <ErrorState error={error} onRetry={() => void watchlistSync.requestSync()} />;
 }
 
 function EmptyGroupState({ groupId }: { groupId: string | undefined }) {

@@ -1,0 +1,16 @@
+import { expect, test } from 'vitest';
+import { areHistoriesCurrent } from './corporateActions';
+
+const HISTORIES = { as_of: '2026-09-11', data_version: 3 };
+
+test('histories are current for a quote of their own day', () => {
+  expect(areHistoriesCurrent(HISTORIES, '2026-09-11', 3)).toBe(true);
+});
+
+test('a quote of a later day outdates histories', () => {
+  expect(areHistoriesCurrent(HISTORIES, '2026-09-14', 3)).toBe(false);
+});
+
+test('a later import outdates histories', () => {
+  expect(areHistoriesCurrent(HISTORIES, '2026-09-11', 4)).toBe(false);
+});

@@ -1,0 +1,14 @@
+/** Groups `items` by key, in the order in which each key first occurs. */
+export function groupBy<Item>(
+  items: readonly Item[],
+  getKey: (item: Item) => string,
+): Map<string, [Item, ...Item[]]> {
+  const itemsByKey = new Map<string, [Item, ...Item[]]>();
+  for (const item of items) {
+    const key = getKey(item);
+    const keyItems = itemsByKey.get(key);
+    if (keyItems) keyItems.push(item);
+    else itemsByKey.set(key, [item]);
+  }
+  return itemsByKey;
+}

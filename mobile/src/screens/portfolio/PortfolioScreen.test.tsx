@@ -1,0 +1,57 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { api } from '../../../test/renderApp';
+import { renderSignedInApp } from '../../../test/renderSignedInApp';
+import { pressButton } from '../../../test/userActions';
+
+// A sample action splits 0050 from 1 share into 4 after this purchase.
+const ACCOUNT = {
+  groups: { Core: ['0050'] },
+  holdings: [{ symbol: '0050', shares: 1000, cost_price: 200, bought_on: '2020-01-02' }],
+};
+
+afterEach(() => {
+  globalThis.fetch = globalThis.nodeFetch;
+});
+
+test('shows the profit of the shares after a split', async () => {
+  await api.setPrice('0050', 100);
+
+  await renderSignedInApp({ path: 'portfolio', ...ACCOUNT });
+
+  await waitFor(() =>
+    expect(screen.getByTestId('portfolio-0050')).toHaveTextContent(/4,000 sh.*\+200,000/),
+  );
+});
+
+test('shows no profit from stored actions that are older than the quote', async () => {
+  const value = {
+    as_of: '2020-01-02',
+    data_version: 1_000,
+    items: [{ symbol: '0050', actions: [] }],
+  };
+  await AsyncStorage.setItem('hongpan.actionHistories', JSON.stringify({ version: 1, value }));
+  globalThis.fetch = (url, options) =>
+    url.includes('/corporate-actions')
+      ? Promise.reject(new Error('No network'))
+      : globalThis.nodeFetch(url, options);
+
+  await renderSignedInApp({ path: 'portfolio', ...ACCOUNT });
+
+  expect(await screen.findByText(/until their splits and dividends load: 0050/)).toBeOnTheScreen();
+  expect(screen.getByTestId('portfolio-totals')).toHaveTextContent(/Unrealized P\/L—/);
+});
+
+test('hands the CSV to the share sheet', async () => {
+  const fileService = { shareCsv: jest.fn().mockResolvedValue() };
+  await renderSignedInApp({ path: 'portfolio', services: { fileService }, ...ACCOUNT });
+  await screen.findByText('Yuanta Taiwan Top 50');
+  await pressButton('Import and export');
+
+  await pressButton(/Export a CSV file/);
+
+  expect(fileService.shareCsv).toHaveBeenCalledWith(
+    expect.stringMatching(/^hongpan-[\d-]{10}\.csv$/),
+    expect.stringContaining('Yuanta Taiwan Top 50,Buy,2020-01-02,1000,200'),
+  );
+});

@@ -1,0 +1,35 @@
+import { createSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
+import { getTradingDate } from '@hongpan/core/markets/tradingHours';
+import {
+  actionHistoriesSchema,
+  constituentListSchema,
+} from '@hongpan/core/portfolio/portfolioSchemas';
+import { z } from 'zod';
+import { selectMarketDataState } from '../marketData/marketDataState';
+import type { ServerContext } from '../serverContext';
+import { selectActionHistories, selectConstituents } from './portfolioTables';
+
+const querystring = z.object({ symbols: createSymbolListSchema().pipe(z.array(symbolSchema)) });
+
+/** Serves the public data from which a phone calculates its portfolio, for guests too. */
+export function registerPortfolioRoutes({ http, pool, clock }: ServerContext): void {
+  http.get(
+    '/corporate-actions',
+    { schema: { querystring, response: { 200: actionHistoriesSchema } }, compress: {} },
+    async ({ query }) => {
+      // The version is read first, so that it is never newer than the actions.
+      const { version } = await selectMarketDataState(pool);
+      return {
+        as_of: getTradingDate('TWSE', clock.getTime()),
+        data_version: version,
+        items: await selectActionHistories(pool, query.symbols),
+      };
+    },
+  );
+
+  http.get(
+    '/etfs/constituents',
+    { schema: { querystring, response: { 200: constituentListSchema } }, compress: {} },
+    async ({ query }) => ({ items: await selectConstituents(pool, query.symbols) }),
+  );
+}
