@@ -100,8 +100,9 @@ export function WatchlistRow({ groupId, symbol, customColumns, onMove }: Watchli
 
 const useStyles = createStylesHook((colors) => ({
   row: {
-    borderBottomWidth: 1,
-    borderBottomColor: colors.divider,
+    // The sortable grid lets rows overlap by up to 1 px, which would hide a bottom border.
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
     backgroundColor: colors.background,
   },
   removeAction: {
