@@ -19,3 +19,11 @@ export async function createTestDatabase() {
   await migrateDatabase(pool);
   return { databaseUrl, pool };
 }
+
+/** Counts the queries that wait for a lock. */
+export async function countBlockedQueries(pool) {
+  const { rowCount } = await pool.query(
+    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
+  );
+  return rowCount;
+}

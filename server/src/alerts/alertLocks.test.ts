@@ -5,6 +5,7 @@ import {
   signInAlertDevice,
   startAlertServer,
 } from '../../test/alertFixtures';
+import { countBlockedQueries } from '../../test/testDatabase';
 import { startTestServer } from '../../test/testServer';
 import { runInTransaction } from '../database/pool';
 import { ingestTicks } from '../quotes/ingestTicks';
@@ -16,13 +17,6 @@ function ingestPrice({ pool, clock, tickObservers }, last, beforeCommit) {
     await ingestTicks(client, [tick], { origin: 'real', clock, observers: tickObservers });
     await beforeCommit();
   });
-}
-
-async function countBlockedQueries({ pool }) {
-  const { rowCount } = await pool.query(
-    "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
-  );
-  return rowCount;
 }
 
 test('two servers that are given the same ticks send one email', async () => {
@@ -48,13 +42,25 @@ test("an alert created on one server fires on another server's next tick", async
   expect(await device.listFiredPrices()).toEqual([101]);
 });
 
+test("an alert edited on one server fires at its new value on another server's ticks", async () => {
+  const { server, device } = await startAlertServer();
+  const feedServer = await startTestServer({ databaseUrl: server.databaseUrl });
+  const alert = await device.createAlert('above', 101);
+  await postPrices(feedServer, 100);
+  await device.updateAlert(alert, { value: 103 });
+
+  await postPrices(feedServer, 102, 104);
+
+  expect(await device.listFiredPrices()).toEqual([104]);
+});
+
 test('an alert created between the evaluation and the commit of a tick fires on it', async () => {
   const { server, device } = await startAlertServer();
 
   let creation;
   await ingestPrice(server, 102, async () => {
     creation = device.createAlert('above', 101);
-    await expect.poll(() => countBlockedQueries(server)).toBe(1);
+    await expect.poll(() => countBlockedQueries(server.pool)).toBe(1);
   });
 
   expect(await creation).toMatchObject({ state: 'triggered' });

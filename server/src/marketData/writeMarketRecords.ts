@@ -7,8 +7,9 @@ import { ingestTicks } from '../quotes/ingestTicks';
 import { refreshClosingQuotes, selectAffectedSymbols } from '../quotes/refreshClosingQuotes';
 import type { TickObserver } from '../quotes/tickObserver';
 import { lockMarketData } from './lockMarketData';
-import { publishMarketDataChange } from './marketDataState';
+import { publishMarketDataChange, selectMarketDataState } from './marketDataState';
 import { listTables, type MarketRecords } from './marketRecords';
+import { separateLiveBars } from './separateLiveBars';
 import { calculatePrecedence, type Source } from './sourcePrecedence';
 import { upsertRows } from './upsertRows';
 
@@ -43,16 +44,25 @@ export async function writeMarketRecords(
   { reportDate, inferredRecords = {}, ticks = [], onProgress }: WriteOptions = {},
 ): Promise<void> {
   const origin = source === 'sample' ? 'sample' : 'real';
+  const reportRows = createProgressReporter(records, onProgress);
   await runInTransaction(pool, async (client) => {
-    if (!(await lockMarketData(client, origin))) return;
+    await client.query("SELECT pg_advisory_xact_lock(hashtext('import'))");
+    // Beside real data, the lock that ticks wait for is not needed until the history is written.
+    const hasRealData = (await selectMarketDataState(client)).origin === 'real';
+    const canLockLater = origin === 'real' && hasRealData;
+    if (!canLockLater && !(await lockMarketData(client, origin))) return;
 
+    const precedence = calculatePrecedence(source, reportDate);
+    const { liveBars, otherRecords } = await separateLiveBars(client, records);
     await deleteEarlierHoldings(client, records);
     await deleteEarlierTags(client, records);
     await upsertRecords(client, inferredRecords, calculatePrecedence('inferred'));
-    await upsertRecords(client, records, calculatePrecedence(source, reportDate), onProgress);
+    await upsertRecords(client, otherRecords, precedence, reportRows);
     // Feeds arrive every few minutes, and no quote or cache depends on them.
     if (source === 'news_feed') return;
 
+    await lockMarketData(client, origin);
+    await upsertRecords(client, liveBars, precedence, reportRows);
     if (ticks.length > 0) {
       const calendar = await selectTradingCalendar(client);
       const isCurrent = reportDate === calendar.getLatestTradingDate('TWSE', clock.getTime());
@@ -82,21 +92,27 @@ async function deleteEarlierTags(client: pg.PoolClient, records: MarketRecords):
   await client.query('DELETE FROM news_symbols WHERE news_id = ANY ($1)', [newsIds]);
 }
 
+/** Returns a function that receives the row count of each batch that has been written. */
+function createProgressReporter(records: MarketRecords, onProgress: WriteOptions['onProgress']) {
+  const totalRowCount = listTables(records).reduce((sum, [, rows]) => sum + rows.length, 0);
+  let writtenRowCount = 0;
+  return (rowCount: number) => {
+    writtenRowCount += rowCount;
+    onProgress?.(writtenRowCount / totalRowCount);
+  };
+}
+
 async function upsertRecords(
   client: pg.PoolClient,
   records: MarketRecords,
   precedence: number,
-  onProgress?: (fraction: number) => void,
+  reportRows?: (rowCount: number) => void,
 ): Promise<void> {
-  const tables = listTables(records);
-  const totalRowCount = tables.reduce((sum, [, rows]) => sum + rows.length, 0);
-  let writtenRowCount = 0;
-  for (const [tableName, rows] of tables) {
+  for (const [tableName, rows] of listTables(records)) {
     for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_BATCH) {
       const batch = rows.slice(startIndex, startIndex + ROWS_PER_BATCH);
       await upsertRows(client, tableName, batch, precedence);
-      writtenRowCount += batch.length;
-      onProgress?.(writtenRowCount / totalRowCount);
+      reportRows?.(batch.length);
     }
   }
 }
