@@ -11,10 +11,13 @@ interface JsonTable {
 
 /** The keys under which the exchanges nest tables or lists of records. */
 const CONTAINER_KEYS = ['tables', 'a1', 'msgArray'];
+/** Far above any report's nesting, and far below what would overflow the call stack. */
+const MAX_DEPTH = 32;
 
 /** Presents each table as its CSV edition has it: a title row, the header, then the data. */
 export function readJsonRows(text: string, visitor: RowVisitor): void {
   const document = parseJson(text);
+  checkDepth(document, 0);
   if (isObject(document)) visitor.visitRow([formatCell(document.stat)]);
 
   for (const { title, header, rows } of findTables(document, '')) {
@@ -31,6 +34,13 @@ function parseJson(text: string): unknown {
     const cause = (error as SyntaxError).message.replace(/\s+/g, ' ');
     throw new ImportError(`the JSON is truncated or malformed (${cause})`);
   }
+}
+
+function checkDepth(value: unknown, depth: number): void {
+  if (typeof value !== 'object' || value === null) return;
+  if (depth === MAX_DEPTH)
+    throw new ImportError(`the JSON is nested over ${MAX_DEPTH} levels deep`);
+  for (const child of Object.values(value)) checkDepth(child, depth + 1);
 }
 
 function findTables(value: unknown, outerTitle: string): JsonTable[] {

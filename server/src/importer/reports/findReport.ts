@@ -9,7 +9,7 @@ import { QUOTE_REPORTS } from './quoteReports';
 import type { Report } from './report';
 import { snapshotReport } from './snapshotReport';
 
-const REPORTS: Report[] = [
+export const REPORTS: Report[] = [
   ...QUOTE_REPORTS,
   snapshotReport,
   ...COMPANY_REPORTS,
