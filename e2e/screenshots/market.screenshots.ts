@@ -1,4 +1,5 @@
 import { expect, test } from '../support/screenshotFixtures';
+import { stubStalledFeed } from '../support/stalledFeed';
 import { getPointIn, startTouch } from '../support/touch';
 
 test('market', async ({ page, t, captureScreen }) => {
@@ -65,4 +66,12 @@ test('stock detail', async ({ page, context, t, captureScreen }) => {
   await context.setOffline(true);
   await expect(page.getByRole('status').filter({ hasText: t('quote.offline') })).toBeVisible();
   await captureScreen('stock-detail-offline');
+});
+
+test('stalled feed', async ({ page, t, captureScreen }) => {
+  await stubStalledFeed(page, 'TWSE');
+  await page.goto('/');
+  await expect(page.getByRole('img', { name: t('quote.chart.label') })).toBeVisible();
+  await expect(page.getByText(t('quote.feedStalled'))).toBeVisible();
+  await captureScreen('market-stalled-feed');
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { stubStalledFeed } from '../support/stalledFeed';
 
 async function openLiveQuote(page, api) {
   await api.setPrice('AAPL', 200);
@@ -39,4 +40,14 @@ test('a request without a reply for 10 s shows a toast with Retry', async ({ pag
   await expect(page.getByTestId('toast')).toHaveText(
     'The server is taking too long to answer.Retry',
   );
+});
+
+test('a stalled feed shows its prices in grey, as stale, with a notice', async ({ page, api }) => {
+  await stubStalledFeed(page, 'US');
+
+  await openLiveQuote(page, api);
+
+  await expect(page.getByRole('status').filter({ hasText: 'feed interrupted' })).toBeVisible();
+  await expect(page.getByText(/^Stale /)).toBeVisible();
+  await expect(page.getByTestId('price-AAPL')).toHaveCSS('color', 'rgb(127, 139, 157)');
 });

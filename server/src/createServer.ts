@@ -14,22 +14,24 @@ import { registerCandleRoutes } from './candles/candleRoutes';
 import { registerChipFlowRoutes } from './chipFlow/chipFlowRoutes';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
-import { connectPool } from './database/pool';
+import { connectPool, SERVER_TIMEOUTS } from './database/pool';
 import { registerEventRoutes } from './events/eventRoutes';
 import { registerEtfRoutes } from './etfs/etfRoutes';
 import { registerFxRoutes } from './fx/fxRoutes';
 import { registerGlobalRoutes } from './globalMarkets/globalRoutes';
-import { createHttpServer, type LogLevel } from './http/createHttpServer';
+import { createHttpServer, type HttpOptions } from './http/createHttpServer';
 import { InstrumentCatalog } from './instruments/instrumentCatalog';
 import { startJobWorkers } from './jobs/startJobWorkers';
 import { createMailer } from './mail/createMailer';
 import { registerInstrumentRoutes } from './instruments/instrumentRoutes';
 import { CacheReloader } from './marketData/cacheReloader';
+import { FeedMonitor } from './markets/feedMonitor';
 import { registerMarketRoutes } from './markets/marketRoutes';
 import { MarketStatusCache } from './markets/marketStatusCache';
 import { registerNewsRoutes } from './news/newsRoutes';
 import { registerSamplePageRoutes } from './news/samplePageRoutes';
 import { registerReadinessRoutes } from './operations/readinessRoutes';
+import { registerRetention } from './operations/retention';
 import { registerPortfolioRoutes } from './portfolio/portfolioRoutes';
 import type { MarketFeed } from './quotes/marketFeed';
 import { QuoteCache } from './quotes/quoteCache';
@@ -41,14 +43,14 @@ import { registerSearchRoutes } from './search/searchRoutes';
 import type { ServerContext } from './serverContext';
 import { createSocketServer } from './socket/createSocketServer';
 import { registerQuoteEvents } from './socket/quoteEvents';
+import { registerRoomEvents } from './socket/roomEvents';
 import { registerWatchlistRoutes } from './watchlists/watchlistRoutes';
 
 /** What differs between the production entry point, the dev entry point and a test. */
-export interface ServerDependencies {
+export interface ServerDependencies extends HttpOptions {
   /** The address of a migrated database. */
   databaseUrl: string;
   clock: Clock;
-  logLevel: LogLevel;
   marketFeeds: MarketFeed[];
   smtpUrl: string;
   mailFrom: string;
@@ -60,10 +62,10 @@ export interface ServerDependencies {
 
 /** Assembles the server and loads its caches. `http.listen` starts it and `http.close` stops it. */
 export async function createServer(dependencies: ServerDependencies): Promise<ServerContext> {
-  const { databaseUrl, clock, logLevel, marketFeeds } = dependencies;
+  const { databaseUrl, clock, marketFeeds } = dependencies;
 
-  const { http } = await createHttpServer(logLevel);
-  const pool = await connectPool(databaseUrl);
+  const { http } = await createHttpServer(dependencies);
+  const pool = await connectPool(databaseUrl, SERVER_TIMEOUTS);
   const listener = new ChannelListener(databaseUrl, http.log);
   const cacheReloader = new CacheReloader(listener, http.log);
   // onClose hooks run in reverse order, so the modules below stop before the pool ends.
@@ -73,9 +75,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     await pool.end();
   });
 
+  const marketStatus = cacheReloader.addCache(new MarketStatusCache(pool));
   const context: ServerContext = {
     http,
-    io: await createSocketServer(http, databaseUrl),
+    io: createSocketServer(http),
     pool,
     clock,
     mailer: createMailer(dependencies.smtpUrl, dependencies.mailFrom),
@@ -83,7 +86,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     guards: createGuards({ pool, clock }),
     listener,
     cacheReloader,
-    marketStatus: cacheReloader.addCache(new MarketStatusCache(pool)),
+    marketStatus,
+    feedMonitor: cacheReloader.addCache(new FeedMonitor({ pool, clock, listener, marketStatus })),
     instruments: cacheReloader.addCache(new InstrumentCatalog(pool)),
     quotes: cacheReloader.addCache(new QuoteCache(pool, listener)),
     tickObservers: [createAlertObserver(clock)],
@@ -93,6 +97,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerMarketRoutes(context);
   registerQuoteRoutes(context);
   registerQuoteEvents(context);
+  registerRoomEvents(context);
   registerBarRoutes(context);
   registerCandleRoutes(context);
   registerChipFlowRoutes(context);
@@ -120,7 +125,8 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   await listener.connect();
   await cacheReloader.reloadCaches();
   const notifier = dependencies.createNotifier(context);
-  await startJobWorkers(http, databaseUrl, createDeliveryTasks(context, notifier));
+  const tasks = { ...createDeliveryTasks(context, notifier), ...registerRetention(context) };
+  await startJobWorkers(http, databaseUrl, tasks);
   for (const feed of marketFeeds) await startMarketFeed(context, feed);
   return context;
 }

@@ -8,6 +8,7 @@ import { migrateDatabase } from './database/migrateDatabase';
 import { connectPool } from './database/pool';
 import type { HttpServer } from './http/createHttpServer';
 import { startListening } from './http/startListening';
+import { startMetricsServer } from './operations/metrics';
 import { createHttpFeed } from './quotes/httpFeed';
 import { loadSettings, settingsSchema } from './settings';
 
@@ -36,10 +37,12 @@ await runEntryPoint(async () => {
   const settings = loadSettings(settingsSchema);
   await prepareDatabase(settings.DATABASE_URL);
 
-  const { http } = await createServer({
+  const context = await createServer({
     databaseUrl: settings.DATABASE_URL,
     clock: systemClock,
     logLevel: settings.LOG_LEVEL,
+    trustedProxies: settings.TRUSTED_PROXIES,
+    requestsPerMinute: settings.REQUESTS_PER_MINUTE,
     marketFeeds: [createHttpFeed(settings.FEED_TOKEN)],
     smtpUrl: settings.SMTP_URL,
     mailFrom: settings.MAIL_FROM,
@@ -47,6 +50,10 @@ await runEntryPoint(async () => {
     receiptVerifier: activationCodeVerifier,
     createNotifier: createSocketNotifier,
   });
+  if (settings.METRICS_PORT !== undefined) {
+    await startMetricsServer(context, settings.METRICS_HOST, settings.METRICS_PORT);
+  }
+  const { http } = context;
   const url = await startListening(http, settings.HOST, settings.PORT);
 
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => void shutDownServer(http));

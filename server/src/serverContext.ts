@@ -6,6 +6,7 @@ import type { HttpServer } from './http/createHttpServer';
 import type { InstrumentCatalog } from './instruments/instrumentCatalog';
 import type { Mailer } from './mail/createMailer';
 import type { CacheReloader } from './marketData/cacheReloader';
+import type { FeedMonitor } from './markets/feedMonitor';
 import type { MarketStatusCache } from './markets/marketStatusCache';
 import type { QuoteCache } from './quotes/quoteCache';
 import type { TickObserver } from './quotes/tickObserver';
@@ -23,6 +24,7 @@ export interface ServerContext {
   listener: ChannelListener;
   cacheReloader: CacheReloader;
   marketStatus: MarketStatusCache;
+  feedMonitor: FeedMonitor;
   instruments: InstrumentCatalog;
   quotes: QuoteCache;
   /** A module adds its observer here to see every tick that this server accepts. */

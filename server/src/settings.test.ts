@@ -8,7 +8,7 @@ const REQUIRED_SETTINGS = {
   AUTH_SECRET: '0123456789abcdef',
 };
 
-test('defaults to loopback, with the feed route off', () => {
+test('defaults to loopback, with the feed route and metrics off', () => {
   const settings = parseSettings(settingsSchema, { ...REQUIRED_SETTINGS, FEED_TOKEN: '' });
 
   expect(settings).toEqual({
@@ -16,6 +16,7 @@ test('defaults to loopback, with the feed route off', () => {
     HOST: '127.0.0.1',
     PORT: 3000,
     LOG_LEVEL: 'warn',
+    METRICS_HOST: '127.0.0.1',
   });
 });
 
@@ -29,6 +30,7 @@ test.each([
   ['PORT', '70000', 'PORT must be a whole number from 0 to 65535'],
   ['AUTH_SECRET', 'short', 'AUTH_SECRET must have at least 16 characters'],
   ['DATABASE_URL', 'hongpan', 'DATABASE_URL must be postgres://'],
+  ['TRUSTED_PROXIES', '10.0.0.0/8, true', 'must be an IP address or a CIDR range'],
 ])('rejects %s=%s', (name, value, expectedMessage) => {
   const environment = { ...REQUIRED_SETTINGS, [name]: value };
 

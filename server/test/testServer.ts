@@ -28,7 +28,7 @@ export function createManualClock(timestamp = DEFAULT_TIME) {
  * Starts a server on a new database, and stops it when the current test finishes.
  * `overrides` replace dependencies: pass another server's `databaseUrl` to share its database.
  */
-export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}) {
+export async function startTestServer({ time = DEFAULT_TIME, beforeListening, ...overrides } = {}) {
   const databaseUrl = overrides.databaseUrl ?? (await createTestDatabase()).databaseUrl;
   const mailServer = await startLocalMailServer();
   onTestFinished(() => mailServer.close());
@@ -42,6 +42,7 @@ export async function startTestServer({ time = DEFAULT_TIME, ...overrides } = {}
     ...overrides,
   });
   onTestFinished(() => context.http.close());
+  await beforeListening?.(context);
   const url = await context.http.listen({ host: '127.0.0.1', port: 0 });
 
   async function sendRequest(method, path, { body, token } = {}) {

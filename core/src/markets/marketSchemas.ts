@@ -40,5 +40,7 @@ export const marketsReplySchema = z.object({
   items: z.array(
     z.object({ market: marketSchema, state: marketStateSchema, latest_trading_date: dateSchema }),
   ),
+  /** The open markets whose live feed has stopped, so that their prices are stale. */
+  stalled_markets: z.array(marketSchema),
 });
 export type MarketsReply = z.infer<typeof marketsReplySchema>;

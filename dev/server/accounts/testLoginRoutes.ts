@@ -2,7 +2,7 @@ import { emailSchema } from '@hongpan/core/auth/authSchemas';
 import { calculateHmac } from '@hongpan/server/auth/hashes';
 import { sendSignInCode } from '@hongpan/server/auth/signInCodes';
 import { upsertUser } from '@hongpan/server/auth/users';
-import { getUserRoom } from '@hongpan/server/auth/socketSessions';
+import { announceAccountChange } from '@hongpan/server/auth/socketSessions';
 import type { ServerContext } from '@hongpan/server/serverContext';
 import { z } from 'zod';
 import type { LocalMailServer } from './localMailServer';
@@ -15,14 +15,14 @@ const testLoginSchema = z.object({
 });
 
 export function registerTestLoginRoutes(context: ServerContext, mailServer: LocalMailServer): void {
-  const { http, io, pool, authSecret } = context;
+  const { http, pool, authSecret } = context;
 
   // Sets an account's subscription, and emails it a code. The reply is the body for /auth/verify.
   http.post('/dev/test-logins', { schema: { body: testLoginSchema } }, async ({ body }) => {
     const email = body.email ?? `${body.subscription}@hongpan.test`;
     const user = await upsertUser(context, email, 'en');
     await setSubscription(context, user.id, body.subscription);
-    io.to(getUserRoom(user.id)).emit('account_changed');
+    await announceAccountChange(pool, user.id);
 
     // Deleting the earlier codes resets the sign-in limits, so that a login can be repeated.
     await pool.query('DELETE FROM sign_in_codes WHERE email_hmac = $1', [

@@ -37,6 +37,11 @@ export function MarketStatusProvider({ children }: PropsWithChildren) {
     }
   }, [dataVersion, isSample, queryClient, quoteStore, quoteSubscriptions]);
 
+  const stalledMarkets = markets?.stalled_markets;
+  useEffect(() => {
+    if (stalledMarkets) quoteStore.setState({ stalledMarkets });
+  }, [quoteStore, stalledMarkets]);
+
   // Rounded to minutes, so that network latency does not re-render every consumer on each poll.
   const clockOffsetMinutes = markets
     ? Math.round((Date.parse(markets.server_time) - dataUpdatedAt) / MINUTE_MS)

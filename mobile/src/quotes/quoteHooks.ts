@@ -5,7 +5,7 @@ import { useCallback } from 'react';
 import { useStore } from 'zustand';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { getDirectionColor, type ColorName } from '../theme/colors';
-import type { QuoteState } from './quoteStore';
+import { selectIsStalled, type QuoteState } from './quoteStore';
 
 export function useQuoteStore<Selection>(selector: (state: QuoteState) => Selection): Selection {
   return useStore(useRuntime().quoteStore, selector);
@@ -34,8 +34,12 @@ export function useInstrument(symbol: string): Instrument | undefined {
   return useQuoteStore((state) => state.instruments[symbol]);
 }
 
-/** Returns the direction color of `change` while quotes are live, and grey otherwise. */
-export function useLiveColor(change: number | null | undefined): ColorName {
-  const isLive = useQuoteStore((state) => state.connection === 'live');
-  return isLive ? getDirectionColor(change) : 'textHint';
+/** Whether the prices of `symbol` are updating or, without one, all prices on screen. */
+export function useIsLive(symbol?: string): boolean {
+  return useQuoteStore((state) => state.connection === 'live' && !selectIsStalled(state, symbol));
+}
+
+/** Returns the direction color of `change` while `useIsLive(symbol)` is true, and grey otherwise. */
+export function useLiveColor(change: number | null | undefined, symbol?: string): ColorName {
+  return useIsLive(symbol) ? getDirectionColor(change) : 'textHint';
 }

@@ -1,4 +1,5 @@
 import { instrumentSchema, type Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import type { Market } from '@hongpan/core/markets/marketSchemas';
 import { quoteSchema, type Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand/vanilla';
@@ -17,6 +18,8 @@ export interface QuoteState extends QuoteCache {
   /** `connecting` lasts until the first attempt after a launch or a return to the foreground. */
   connection: 'connecting' | 'live' | 'dropped';
   subscribedSymbols: string[];
+  /** The open markets for which the server receives no prices. */
+  stalledMarkets: Market[];
 }
 
 export type QuoteStore = StoreApi<QuoteState>;
@@ -30,6 +33,7 @@ export function createQuoteStore(cache: QuoteCache | null): QuoteStore {
     ...cache,
     connection: 'connecting',
     subscribedSymbols: [],
+    stalledMarkets: [],
   }));
 }
 
@@ -53,6 +57,14 @@ export function storeInstruments(store: QuoteStore, instruments: Instrument[]): 
   store.setState((state) => ({
     instruments: { ...state.instruments, ...keyBySymbol(instruments) },
   }));
+}
+
+/** True if the feed of `symbol` has stalled or, without one, that of any symbol on screen. */
+export function selectIsStalled(state: QuoteState, symbol?: string): boolean {
+  const symbols = symbol ? [symbol] : state.subscribedSymbols;
+  return state.stalledMarkets.some((market) =>
+    symbols.some((eachSymbol) => state.instruments[eachSymbol]?.market === market),
+  );
 }
 
 /** Returns the update time of the oldest quote on screen, or null if no quote is on screen. */

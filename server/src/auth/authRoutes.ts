@@ -7,20 +7,32 @@ import {
 } from '@hongpan/core/auth/authSchemas';
 import { lockAlertsForEdit } from '../alerts/alertLocks';
 import { runInTransaction } from '../database/pool';
+import { createRateLimitHook } from '../http/rateLimits';
 import type { ServerContext } from '../serverContext';
+import { disconnectRoom } from '../socket/roomEvents';
 import { getSession } from './guards';
 import { createSession } from './sessions';
 import { consumeSignInCode, sendSignInCode } from './signInCodes';
-import { disconnectRoom, getSessionRoom, getUserRoom } from './socketSessions';
+import { getSessionRoom, getUserRoom } from './socketSessions';
 import { upsertUser } from './users';
+
+/** For each IP address. signInLimits.ts holds the limits of each email address. */
+const CODE_REQUESTS_PER_MINUTE = 3_000;
 
 export function registerAuthRoutes(context: ServerContext): void {
   const { http, pool, guards } = context;
 
-  http.post('/auth/request', { schema: { body: codeRequestSchema } }, async ({ body }) => {
-    await sendSignInCode(context, body.email, body.language);
-    return {};
-  });
+  http.post(
+    '/auth/request',
+    {
+      onRequest: createRateLimitHook(http, CODE_REQUESTS_PER_MINUTE),
+      schema: { body: codeRequestSchema },
+    },
+    async ({ body }) => {
+      await sendSignInCode(context, body.email, body.language);
+      return {};
+    },
+  );
 
   http.post(
     '/auth/verify',

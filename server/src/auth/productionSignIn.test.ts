@@ -1,13 +1,8 @@
 import { startLocalMailServer } from '@hongpan/dev/server/accounts/localMailServer';
-import { createDevApi } from '@hongpan/dev/test/devApi';
-import { spawn } from 'node:child_process';
-import { once } from 'node:events';
-import { fileURLToPath } from 'node:url';
 import { expect, onTestFinished, test } from 'vitest';
+import { startServerProcess } from '../../test/serverProcess';
 import { createTestDatabase } from '../../test/testDatabase';
 
-const ENTRY_PATH = fileURLToPath(new URL('../main.ts', import.meta.url));
-const LISTENING_LINE = /Hongpan is listening at (\S+)\n/;
 const EMAIL = 'mei@example.test';
 
 /** Runs the production entry point with every log level on, and signs a user in to it. */
@@ -18,36 +13,15 @@ async function signInToProductionServer() {
   const mailServer = await startLocalMailServer();
   onTestFinished(() => mailServer.close());
 
-  const serverProcess = spawn(process.execPath, ['--import', 'tsx', ENTRY_PATH], {
-    env: {
-      ...process.env,
-      DATABASE_URL: databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      SMTP_URL: mailServer.smtpUrl,
-      MAIL_FROM: 'no-reply@example.test',
-      AUTH_SECRET: 'a-secret-for-this-test-only',
-      LOG_LEVEL: 'debug',
-    },
+  const { sendRequest, stopProcess } = await startServerProcess({
+    DATABASE_URL: databaseUrl,
+    SMTP_URL: mailServer.smtpUrl,
+    LOG_LEVEL: 'debug',
   });
-  let output = '';
-  for (const stream of [serverProcess.stdout, serverProcess.stderr]) {
-    stream.on('data', (chunk) => (output += chunk));
-  }
-  const exit = once(serverProcess, 'close');
-  async function stopServer() {
-    serverProcess.kill();
-    await exit;
-    return output;
-  }
-  onTestFinished(stopServer);
-  await expect.poll(() => output, { timeout: 50_000 }).toMatch(LISTENING_LINE);
-
-  const { sendRequest } = createDevApi(LISTENING_LINE.exec(output)[1]);
   await sendRequest('POST', '/auth/request', { body: { email: EMAIL } });
   const code = mailServer.findSignInCode(EMAIL);
   const { token } = await sendRequest('POST', '/auth/verify', { body: { email: EMAIL, code } });
-  return { sendRequest, stopServer, code, token };
+  return { sendRequest, stopProcess, code, token };
 }
 
 test('the production server has no test login', async () => {
@@ -69,14 +43,15 @@ test('the production server rejects a sandbox receipt', async () => {
   await expect(reply).rejects.toThrow('invalid_receipt');
 });
 
-test('the production log holds no code or token', async () => {
-  const { sendRequest, stopServer, code, token } = await signInToProductionServer();
+test('the production log holds no code, token or email address', async () => {
+  const { sendRequest, stopProcess, code, token } = await signInToProductionServer();
   await sendRequest('GET', '/me', { token });
 
-  const output = await stopServer();
+  const { output } = await stopProcess('SIGTERM');
 
   expect(output).toContain('"url":"/me"');
   expect(output).not.toContain(token);
+  expect(output).not.toContain(EMAIL);
   // Timestamps and durations contain runs of digits too.
   expect(output).not.toMatch(new RegExp(`["\\s]${code}\\b`));
 });

@@ -13,21 +13,17 @@ export interface Session {
 export type SessionContext = Pick<ServerContext, 'pool' | 'clock'>;
 
 const TOKEN_BYTES = 32;
-const IDLE_TIMEOUT_MS = Duration.fromObject({ days: 90 }).toMillis();
+export const IDLE_TIMEOUT_MS = Duration.fromObject({ days: 90 }).toMillis();
 // last_used_at is written this rarely so that most requests only read.
 const RENEWAL_INTERVAL_MS = Duration.fromObject({ hours: 1 }).toMillis();
 
-/** Starts a session and returns its token. The user's expired sessions are deleted. */
+/** Starts a session and returns its token. */
 export async function createSession(
   { pool, clock }: SessionContext,
   userId: string,
 ): Promise<string> {
   const time = clock.getTime();
   const token = randomBytes(TOKEN_BYTES).toString('base64url');
-  await pool.query('DELETE FROM sessions WHERE user_id = $1 AND last_used_at <= $2', [
-    userId,
-    new Date(time - IDLE_TIMEOUT_MS),
-  ]);
   await pool.query('INSERT INTO sessions (user_id, token_hash, last_used_at) VALUES ($1, $2, $3)', [
     userId,
     hashSecret(token),

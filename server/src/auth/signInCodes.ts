@@ -11,12 +11,7 @@ import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { calculateHmac } from './hashes';
 import { createSignInEmail } from './signInEmail';
-import {
-  checkFailureLimit,
-  checkRequestLimits,
-  FAILURE_WINDOW,
-  type CodeRequest,
-} from './signInLimits';
+import { checkFailureLimit, checkRequestLimits, type CodeRequest } from './signInLimits';
 
 interface StoredCode extends CodeRequest {
   id: string;
@@ -57,9 +52,6 @@ export async function sendSignInCode(
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
   const codeId = randomUUID();
 
-  await pool.query('DELETE FROM sign_in_codes WHERE requested_at < $1', [
-    now.minus(FAILURE_WINDOW).toISO(),
-  ]);
   await runInTransaction(pool, async (client) => {
     const storedCodes = await lockCodes(client, emailHmac);
     checkFailureLimit(storedCodes, now);

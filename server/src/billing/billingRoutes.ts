@@ -2,7 +2,6 @@ import { userSchema } from '@hongpan/core/auth/authSchemas';
 import { planListSchema, receiptSubmissionSchema } from '@hongpan/core/billing/billingSchemas';
 import { PLANS } from '@hongpan/core/billing/plans';
 import { getSession } from '../auth/guards';
-import { getUserRoom } from '../auth/socketSessions';
 import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 import { redeemReceipt, startTrial } from './entitlements';
@@ -12,7 +11,7 @@ export function registerBillingRoutes(
   context: ServerContext,
   receiptVerifier: ReceiptVerifier,
 ): void {
-  const { http, io, pool, guards } = context;
+  const { http, pool, guards } = context;
 
   http.get('/billing/plans', { schema: { response: { 200: planListSchema } } }, () => ({
     items: Object.values(PLANS),
@@ -21,11 +20,7 @@ export function registerBillingRoutes(
   http.post(
     '/billing/trial',
     { onRequest: guards.requireUser, schema: { response: { 200: userSchema } } },
-    async (request) => {
-      const user = await startTrial(context, getSession(request).user.id);
-      io.to(getUserRoom(user.id)).emit('account_changed');
-      return user;
-    },
+    (request) => startTrial(context, getSession(request).user.id),
   );
 
   http.post(
@@ -38,9 +33,7 @@ export function registerBillingRoutes(
       const receipt = await receiptVerifier.verifyReceipt(request.body.receipt, pool);
       if (!receipt) throw new HttpError(400, 'invalid_receipt', 'receipt could not be verified.');
 
-      const user = await redeemReceipt(context, getSession(request).user.id, receipt);
-      io.to(getUserRoom(user.id)).emit('account_changed');
-      return user;
+      return redeemReceipt(context, getSession(request).user.id, receipt);
     },
   );
 }

@@ -3,6 +3,7 @@ import { PLANS, TRIAL_DAYS } from '@hongpan/core/billing/plans';
 import { DateTime, type DurationLike } from 'luxon';
 import type pg from 'pg';
 import { calculateHmac } from '../auth/hashes';
+import { announceAccountChange } from '../auth/socketSessions';
 import { lockUser } from '../auth/users';
 import { runInTransaction } from '../database/pool';
 import { HttpError } from '../http/httpError';
@@ -19,6 +20,7 @@ async function extendVip(
   const startTime = Math.max(time, user.vip_expires_at ? Date.parse(user.vip_expires_at) : time);
   const expiry = DateTime.fromMillis(startTime, { zone: 'Asia/Taipei' }).plus(duration).toJSDate();
   await client.query('UPDATE users SET vip_expires_at = $2 WHERE id = $1', [user.id, expiry]);
+  await announceAccountChange(client, user.id);
   return { ...user, tier: 'vip', vip_expires_at: expiry.toISOString() };
 }
 

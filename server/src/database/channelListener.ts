@@ -3,7 +3,8 @@ import pg from 'pg';
 import type { Queryable } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
-const QUERY_TIMEOUT_MS = 5_000;
+const HEARTBEAT_INTERVAL_MS = 2_000;
+const RESPONSE_TIMEOUT_MS = 10_000;
 
 export interface ChannelSubscriber {
   onMessage(payload: string): void;
@@ -20,11 +21,12 @@ export async function publishMessage(
   await database.query('SELECT pg_notify($1, $2)', [channel, payload]);
 }
 
-/** The server's one LISTEN connection, which reconnects when it is lost. */
+/** The server's one LISTEN connection, which reconnects when it is lost or stops answering. */
 export class ChannelListener {
   private readonly subscribers = new Map<string, ChannelSubscriber>();
   private client: pg.Client | null = null;
   private reconnectTimer: NodeJS.Timeout | undefined;
+  private heartbeatTimer: NodeJS.Timeout | undefined;
   private isClosed = false;
 
   constructor(
@@ -40,8 +42,8 @@ export class ChannelListener {
   async connect(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
-      keepAlive: true,
-      query_timeout: QUERY_TIMEOUT_MS,
+      connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
+      query_timeout: RESPONSE_TIMEOUT_MS,
     });
     this.client = client;
     client.on('notification', ({ channel, payload }) => {
@@ -51,9 +53,7 @@ export class ChannelListener {
     client.once('end', () => this.scheduleReconnect());
 
     await client.connect();
-    for (const channel of this.subscribers.keys()) {
-      await client.query(`LISTEN ${pg.escapeIdentifier(channel)}`);
-    }
+    await this.listenToChannels(client);
   }
 
   /** Resolves once the subscribers have every message committed so far, if the connection is up. */
@@ -67,10 +67,28 @@ export class ChannelListener {
   async close(): Promise<void> {
     this.isClosed = true;
     clearTimeout(this.reconnectTimer);
+    clearTimeout(this.heartbeatTimer);
     await this.client?.end();
   }
 
+  /** LISTEN is idempotent, so repeating it serves as the heartbeat. A failure ends `client`. */
+  private async listenToChannels(client: pg.Client): Promise<void> {
+    const channels = [...this.subscribers.keys()].map(pg.escapeIdentifier);
+    try {
+      await client.query(channels.map((channel) => `LISTEN ${channel};`).join(''));
+    } catch (error) {
+      await client.end();
+      throw error;
+    }
+    this.heartbeatTimer = setTimeout(() => {
+      this.listenToChannels(client).catch((error) =>
+        this.logger.warn(error, 'LISTEN heartbeat failed'),
+      );
+    }, HEARTBEAT_INTERVAL_MS);
+  }
+
   private scheduleReconnect(): void {
+    clearTimeout(this.heartbeatTimer);
     if (this.isClosed) return;
     this.reconnectTimer = setTimeout(() => {
       this.connect().then(

@@ -6,6 +6,15 @@ export type Queryable = pg.Pool | pg.PoolClient;
 
 const CONNECTION_TIMEOUT_MS = 10_000;
 
+/**
+ * A network failure can leave a connection open but silent. With these, a server abandons its
+ * query, and PostgreSQL releases the locks that other servers wait for. An import needs more time.
+ */
+export const SERVER_TIMEOUTS: pg.PoolConfig = {
+  query_timeout: 60_000,
+  idle_in_transaction_session_timeout: 30_000,
+};
+
 // Rows arrive in the API's own representation: numbers, YYYY-MM-DD dates and ISO timestamps.
 const { builtins } = pg.types;
 const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
@@ -16,11 +25,15 @@ typeParsers.setTypeParser(builtins.DATE, String);
 typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
 
 /** Opens a pool and checks the connection. Throws a ConfigurationError if that fails. */
-export async function connectPool(databaseUrl: string): Promise<pg.Pool> {
+export async function connectPool(
+  databaseUrl: string,
+  timeouts: pg.PoolConfig = {},
+): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
+    ...timeouts,
   });
   // A lost connection rejects its own query, and the pool replaces it. Without these listeners,
   // the 'error' event that pg also emits would end the process.

@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { createHttpServer } from './createHttpServer';
 
 test('answers an unknown route with a 404 in the error format', async () => {
-  const { http } = await createHttpServer('silent');
+  const { http } = await createHttpServer({ logLevel: 'silent' });
 
   const response = await http.inject('/unknown');
 
@@ -13,7 +13,7 @@ test('answers an unknown route with a 404 in the error format', async () => {
 });
 
 test('names the parameter that fails validation', async () => {
-  const { http } = await createHttpServer('silent');
+  const { http } = await createHttpServer({ logLevel: 'silent' });
   http.get('/items', { schema: { querystring: z.object({ limit: z.coerce.number() }) } }, () => []);
 
   const response = await http.inject('/items?limit=many');
@@ -24,8 +24,21 @@ test('names the parameter that fails validation', async () => {
   });
 });
 
+test('refuses a body of more than 1 MiB', async () => {
+  const { http } = await createHttpServer({ logLevel: 'silent' });
+  http.post('/items', () => ({}));
+
+  const response = await http.inject({
+    method: 'POST',
+    url: '/items',
+    body: ['x'.repeat(2 ** 20)],
+  });
+
+  expect([response.statusCode, response.json().error.code]).toEqual([413, 'payload_too_large']);
+});
+
 test('hides the message of an unexpected error', async () => {
-  const { http } = await createHttpServer('silent');
+  const { http } = await createHttpServer({ logLevel: 'silent' });
   http.get('/failure', () => Promise.reject(new Error('password=secret')));
 
   const response = await http.inject('/failure');
@@ -36,7 +49,7 @@ test('hides the message of an unexpected error', async () => {
 });
 
 test('closes once a keep-alive request in progress is answered', async () => {
-  const { http } = await createHttpServer('silent');
+  const { http } = await createHttpServer({ logLevel: 'silent' });
   let closing;
   http.get('/slow', async () => {
     closing = http.close();

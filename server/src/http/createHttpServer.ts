@@ -1,5 +1,6 @@
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -9,12 +10,21 @@ import {
   type ZodTypeProvider,
 } from 'fastify-type-provider-zod';
 import { HttpError } from './httpError';
+import { createLogOptions, type LogLevel } from './logOptions';
+import { createRateLimitHook, DEFAULT_REQUESTS_PER_MINUTE } from './rateLimits';
 
-export type LogLevel = 'silent' | 'error' | 'warn' | 'info' | 'debug';
+export interface HttpOptions {
+  logLevel: LogLevel;
+  /** The addresses or CIDR ranges whose X-Forwarded-For header names the client. */
+  trustedProxies?: string[];
+  requestsPerMinute?: number;
+}
 
 export type HttpServer = ReturnType<typeof createFastify>;
 
-const ERROR_CODES: Record<number, string> = { 413: 'payload_too_large', 429: 'rate_limited' };
+const MAX_BODY_BYTES = 1024 * 1024;
+/** The time that a client has to send a whole request. */
+const REQUEST_TIMEOUT_MS = 60_000;
 
 function convertToHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
@@ -23,9 +33,8 @@ function convertToHttpError(error: FastifyError | HttpError): HttpError {
   if (statusCode >= 500) {
     return new HttpError(500, 'internal_error', 'The server failed to handle the request.');
   }
-  const code = ERROR_CODES[statusCode];
-  return code
-    ? new HttpError(statusCode, code, error.message)
+  return statusCode === 413
+    ? new HttpError(413, 'payload_too_large', error.message)
     : new HttpError(400, 'invalid_request', error.message);
 }
 
@@ -35,16 +44,19 @@ function sendError(error: FastifyError | HttpError, request: FastifyRequest, rep
   reply.status(statusCode).send({ error: { code, message } } satisfies ErrorReply);
 }
 
-function createFastify(logLevel: LogLevel) {
+function createFastify({ logLevel, trustedProxies }: HttpOptions) {
   return Fastify({
-    logger: { level: logLevel },
+    logger: createLogOptions(logLevel),
+    trustProxy: trustedProxies,
+    bodyLimit: MAX_BODY_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
 }
 
-/** Creates the Fastify instance with validation, the error format and OpenAPI, and no features. */
-export async function createHttpServer(logLevel: LogLevel): Promise<{ http: HttpServer }> {
-  const http = createFastify(logLevel);
+/** Creates the Fastify instance with limits, validation, the error format and OpenAPI. */
+export async function createHttpServer(options: HttpOptions): Promise<{ http: HttpServer }> {
+  const http = createFastify(options);
 
   http.setValidatorCompiler(validatorCompiler);
   // Reply schemas type the handlers and document the API. Replies are not parsed again at runtime.
@@ -60,6 +72,10 @@ export async function createHttpServer(logLevel: LogLevel): Promise<{ http: Http
   });
 
   await http.register(helmet);
+  // The plugin's global mode counts a request only after its route's guard has queried the session.
+  await http.register(rateLimit, { global: false });
+  const { requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE } = options;
+  http.addHook('onRequest', createRateLimitHook(http, requestsPerMinute));
   await http.register(compress, { global: false });
   await http.register(swagger, {
     openapi: { info: { title: 'Hongpan API', version: '1' } },

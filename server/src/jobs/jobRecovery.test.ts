@@ -1,9 +1,9 @@
-import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { expect, onTestFinished, test } from 'vitest';
 import { drainJobQueue, startAlertServer } from '../../test/alertFixtures';
 import { createDailyBar } from '../../test/seedMarketData';
+import { startServerProcess } from '../../test/serverProcess';
 import { createTestDatabase } from '../../test/testDatabase';
 import { startTestServer } from '../../test/testServer';
 import { writeMarketRecords } from '../marketData/writeMarketRecords';
@@ -24,31 +24,19 @@ async function createDatabaseWithFiredAlert() {
 async function startStalledServer({ databaseUrl }) {
   const smtpServer = createServer().listen(0, '127.0.0.1');
   await once(smtpServer, 'listening');
-  const child = fork(new URL('../main.ts', import.meta.url), {
-    execArgv: ['--import', 'tsx'],
-    silent: true,
-    env: {
-      DATABASE_URL: databaseUrl,
-      HOST: '127.0.0.1',
-      PORT: '0',
-      SMTP_URL: `smtp://127.0.0.1:${smtpServer.address().port}`,
-      MAIL_FROM: 'no-reply@hongpan.test',
-      AUTH_SECRET: 'a-secret-for-this-test',
-    },
-  });
-  onTestFinished(() => {
-    child.kill('SIGKILL');
-    smtpServer.close();
-  });
-  await once(smtpServer, 'connection');
-  return child;
+  onTestFinished(() => smtpServer.close());
+  const smtpUrl = `smtp://127.0.0.1:${smtpServer.address().port}`;
+  const [serverProcess] = await Promise.all([
+    startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl }),
+    once(smtpServer, 'connection'),
+  ]);
+  return serverProcess;
 }
 
 test('a server that is killed during a delivery completes it after its restart', async () => {
   const database = await createDatabaseWithFiredAlert();
-  const child = await startStalledServer(database);
-  child.kill('SIGKILL');
-  await once(child, 'exit');
+  const serverProcess = await startStalledServer(database);
+  await serverProcess.stopProcess('SIGKILL');
 
   const server = await startTestServer({ databaseUrl: database.databaseUrl });
   await drainJobQueue(server);

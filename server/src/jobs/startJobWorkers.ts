@@ -2,7 +2,7 @@ import type { FastifyBaseLogger } from 'fastify';
 import { runTaskList, type TaskList, type WorkerEvents, type WorkerPool } from 'graphile-worker';
 import { EventEmitter } from 'node:events';
 import type pg from 'pg';
-import { connectPool } from '../database/pool';
+import { connectPool, SERVER_TIMEOUTS } from '../database/pool';
 import type { HttpServer } from '../http/createHttpServer';
 import { createJobLogger } from './jobLogger';
 import { markWorkerPoolAlive, unlockOrphanedJobs } from './jobRecovery';
@@ -59,7 +59,7 @@ export async function startJobWorkers(
   databaseUrl: string,
   tasks: TaskList,
 ): Promise<void> {
-  const pool = await connectPool(databaseUrl);
+  const pool = await connectPool(databaseUrl, SERVER_TIMEOUTS);
   await unlockOrphanedJobs(pool);
   const recoveryTimer = setInterval(() => {
     unlockOrphanedJobs(pool).catch((error) => http.log.warn(error, 'Unlocking jobs failed'));

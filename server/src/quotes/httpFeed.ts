@@ -31,6 +31,7 @@ export function createHttpFeed(feedToken: string | undefined): MarketFeed {
         {
           schema: { body: feedBodySchema, response: { 200: ingestResultSchema } },
           bodyLimit: MAX_BODY_BYTES,
+          config: { rateLimit: false },
           // This hook runs before the body is read.
           onRequest({ headers }, _reply, done) {
             if (!isAuthorized(headers.authorization, feedToken)) {

@@ -3,6 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startQuoteServer } from '../../test/quoteServer';
 import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
+import { emitToRoom } from './roomEvents';
 
 function waitForEvent(socket, eventName) {
   return new Promise((resolve) => socket.once(eventName, (...values) => resolve(values)));
@@ -56,10 +57,11 @@ test("delivers an event for a room to another server's socket", async () => {
   const server = await startQuoteServer();
   const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });
   const { socket } = await subscribeClient(server, ['2330']);
+  const push = waitForEvent(socket, 'push');
 
-  otherServer.io.to(socket.id).emit('message', 'x'.repeat(10_000));
+  await emitToRoom(otherServer.pool, socket.id, 'push', { title: '台積電' });
 
-  expect((await waitForEvent(socket, 'message'))[0]).toHaveLength(10_000);
+  expect(await push).toEqual([{ title: '台積電' }]);
 });
 
 test('sends a price that changed while the LISTEN connections were cut', async () => {
@@ -81,4 +83,23 @@ test('leaves a client reconnecting when the server closes', async () => {
   await Promise.all([waitForEvent(socket, 'disconnect'), server.http.close()]);
 
   expect(socket.active).toBe(true);
+});
+
+test('refuses the 10,001st event of a minute', async () => {
+  const server = await startQuoteServer();
+  const { socket } = await subscribeClient(server, ['2330'], { transports: ['websocket'] });
+  const error = waitForEvent(socket, 'subscription_error');
+
+  for (let index = 0; index < 10_000; index++) socket.emit('unsubscribe', []);
+
+  expect(await error).toMatchObject([{ code: 'rate_limited' }]);
+});
+
+test('closes a socket that sends a message of more than 100,000 bytes', async () => {
+  const server = await startQuoteServer();
+  const { socket } = await subscribeClient(server, ['2330'], { transports: ['websocket'] });
+
+  socket.emit('subscribe', ['x'.repeat(100_000)]);
+
+  expect(await waitForEvent(socket, 'disconnect')).toContain('transport close');
 });

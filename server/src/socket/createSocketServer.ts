@@ -1,9 +1,7 @@
 import type { ClientToServerEvents, ServerToClientEvents } from '@hongpan/core/api/socketEvents';
-import { createAdapter } from '@socket.io/postgres-adapter';
-import type pg from 'pg';
+import type { Duplex } from 'node:stream';
 import { Server, type Socket } from 'socket.io';
 import { Decoder } from 'socket.io-parser';
-import { connectPool } from '../database/pool';
 import type { HttpServer } from '../http/createHttpServer';
 import { QuoteEncoder } from './quoteEncoder';
 
@@ -11,44 +9,40 @@ export type SocketServer = Server<ClientToServerEvents, ServerToClientEvents>;
 export type ClientSocket = Socket<ClientToServerEvents, ServerToClientEvents>;
 
 const MAX_MESSAGE_BYTES = 100_000;
+const MAX_EVENTS_PER_MINUTE = 10_000;
 
-/**
- * The adapter never releases its LISTEN client when the connection is lost, which would exhaust
- * the pool and block `pool.end`. It therefore gets its own pool, which releases such a client.
- */
-async function connectAdapterPool(databaseUrl: string): Promise<pg.Pool> {
-  const pool = await connectPool(databaseUrl);
-  function releaseClient(this: pg.PoolClient) {
-    this.release(true);
-  }
-  pool.on('acquire', (client) => client.once('end', releaseClient));
-  pool.on('release', (_error, client) => client.off('end', releaseClient));
-  return pool;
+function limitEventRate(socket: ClientSocket): void {
+  let eventCount = 0;
+  const resetTimer = setInterval(() => (eventCount = 0), 60_000);
+  socket.on('disconnect', () => clearInterval(resetTimer));
+  socket.onAny(() => {
+    if (++eventCount <= MAX_EVENTS_PER_MINUTE) return;
+    const message = `A socket can send ${MAX_EVENTS_PER_MINUTE} events a minute.`;
+    socket.emit('subscription_error', { code: 'rate_limited', message });
+    socket.disconnect(true);
+  });
 }
 
-/** Serves socket.io on the port of `http`. An emit to a room reaches its sockets on every server. */
-export async function createSocketServer(
-  http: HttpServer,
-  databaseUrl: string,
-): Promise<SocketServer> {
-  const adapterPool = await connectAdapterPool(databaseUrl);
+/** Serves socket.io on the port of `http`. To reach other servers' sockets, use `emitToRoom`. */
+export function createSocketServer(http: HttpServer): SocketServer {
   const io: SocketServer = new Server(http.server, {
-    adapter: createAdapter(adapterPool, {
-      errorHandler: (error) => http.log.warn(error, 'The socket.io adapter failed'),
-    }),
     parser: { Encoder: QuoteEncoder, Decoder },
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
   });
+  io.on('connection', limitEventRate);
 
+  const connections = new Set<Duplex>();
+  http.server.on('upgrade', (_request, connection) => {
+    connections.add(connection);
+    connection.once('close', () => connections.delete(connection));
+  });
   // Open sockets would keep the HTTP server from closing. Clients reconnect by themselves.
   http.addHook('preClose', (done) => {
     io.engine.close();
+    // An unreachable phone never answers the close frame, for which ws would wait 30 s.
+    for (const connection of connections) connection.destroy();
     done();
-  });
-  http.addHook('onClose', async () => {
-    await io.close();
-    await adapterPool.end();
   });
   return io;
 }

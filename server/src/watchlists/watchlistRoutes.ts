@@ -1,11 +1,11 @@
 import { syncReplySchema, syncRequestSchema } from '@hongpan/core/watchlists/syncSchemas';
 import { getSession } from '../auth/guards';
-import { getUserRoom } from '../auth/socketSessions';
+import { announceAccountChange } from '../auth/socketSessions';
 import type { ServerContext } from '../serverContext';
 import { syncWatchlists } from './syncWatchlists';
 
 export function registerWatchlistRoutes(context: ServerContext): void {
-  const { http, io, guards } = context;
+  const { http, pool, guards } = context;
 
   http.post(
     '/watchlists/sync',
@@ -18,7 +18,7 @@ export function registerWatchlistRoutes(context: ServerContext): void {
       const { user } = getSession(request);
       const reply = await syncWatchlists(context, user.id, request.body.mutations);
       if (reply.results.some((result) => result.status === 'applied')) {
-        io.to(getUserRoom(user.id)).emit('account_changed');
+        await announceAccountChange(pool, user.id);
       }
       return reply;
     },

@@ -24,7 +24,7 @@ interface LivePriceProps {
 /** The last price. It flashes when it changes, and is filled at a daily limit. */
 export function LivePrice({ instrument, quote, variant }: LivePriceProps) {
   const { colors } = useTheme();
-  const color = useLiveColor(quote?.change);
+  const color = useLiveColor(quote?.change, instrument.symbol);
   const flashStyle = useFlashStyle(instrument.symbol, quote?.last);
   const isFilled = quote !== undefined && isAtDailyLimit(quote);
   const fillStyle = { backgroundColor: colors[color] };

@@ -10,7 +10,7 @@ import { QuoteTimestamp } from './QuoteTimestamp';
 /** The large live price at the top of a screen, with its change and time. */
 export function QuoteHeadline({ instrument }: { instrument: PricedInstrument }) {
   const quote = useQuote(instrument.symbol);
-  const color = useLiveColor(quote?.change);
+  const color = useLiveColor(quote?.change, instrument.symbol);
 
   return (
     <View>

@@ -23,7 +23,7 @@ export interface QuoteSummaryProps {
 export function QuoteSummary({ instrument, initialQuote, note }: QuoteSummaryProps) {
   const language = useLanguage();
   const quote = useQuote(instrument.symbol) ?? initialQuote;
-  const color = useLiveColor(quote?.change);
+  const color = useLiveColor(quote?.change, instrument.symbol);
   const hasVolume = Boolean(quote?.volume) && instrument.kind !== 'index';
 
   return (

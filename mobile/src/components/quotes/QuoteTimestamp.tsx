@@ -3,6 +3,7 @@ import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { formatForeignOffset, formatTimestamp, getDisplayTimeZone } from '../../format/times';
+import { useQuoteStore } from '../../quotes/quoteHooks';
 import { getQuoteState } from '../../quotes/quoteStatus';
 import { useMarketStatus, useServerClock } from '../../quotes/useMarketStatus';
 import { AppText } from '../AppText';
@@ -14,16 +15,17 @@ interface QuoteTimestampProps {
   isDetailed?: boolean;
 }
 
-/** The time of a quote, with its "Closed" and "Delayed" labels. */
+/** The time of a quote, with its "Closed", "Stale" and "Delayed" labels. */
 export function QuoteTimestamp({ market, quote, isDetailed = false }: QuoteTimestampProps) {
   const { t } = useTranslation();
   const marketStatus = useMarketStatus(market);
+  const isStalled = useQuoteStore((state) => state.stalledMarkets.includes(market));
   const serverClock = useServerClock();
 
   function describeQuote(currentQuote: Quote): string {
     const time = Date.parse(currentQuote.ts);
     const timeZone = getDisplayTimeZone(market);
-    const state = marketStatus && getQuoteState(currentQuote, marketStatus);
+    const state = isStalled ? 'stale' : marketStatus && getQuoteState(currentQuote, marketStatus);
     const parts = [
       state && (isDetailed || state !== 'open') && t(`quote.states.${state}`),
       currentQuote.delayed && t('quote.delayed'),

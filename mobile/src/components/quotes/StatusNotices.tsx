@@ -1,3 +1,4 @@
+import ClockAlert from 'lucide-react-native/icons/clock-alert';
 import FlaskConical from 'lucide-react-native/icons/flask-conical';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { LucideIcon } from 'lucide-react-native';
@@ -5,7 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { formatDeviceTimestamp } from '../../format/times';
 import { useQuoteStore } from '../../quotes/quoteHooks';
-import { selectLastUpdateTime } from '../../quotes/quoteStore';
+import { selectIsStalled, selectLastUpdateTime } from '../../quotes/quoteStore';
 import { useIsOnline } from '../../runtime/useIsOnline';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
@@ -18,11 +19,13 @@ export function StatusNotices() {
   const { t } = useTranslation();
   const isSample = useQuoteStore((state) => state.isSample);
   const isDropped = useQuoteStore((state) => state.connection === 'dropped');
+  const isStalled = useQuoteStore(selectIsStalled) && !isDropped;
 
   return (
     <>
       {isSample && <Notice icon={FlaskConical} color="textHint" text={t('quote.sampleData')} />}
       {isDropped && <ConnectionNotice />}
+      {isStalled && <Notice icon={ClockAlert} color="warning" text={t('quote.feedStalled')} />}
     </>
   );
 }

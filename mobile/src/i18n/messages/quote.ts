@@ -8,6 +8,7 @@ export const quoteMessages = defineMessages({
       break: 'Break',
       closed: 'Closed',
       holiday: 'Closed',
+      stale: 'Stale',
     },
     delayed: 'Delayed',
     noQuote: 'No quote yet',
@@ -15,6 +16,7 @@ export const quoteMessages = defineMessages({
     offline: 'Offline',
     reconnecting: 'Reconnecting',
     lastUpdated: 'Last updated {{time}}',
+    feedStalled: 'Price feed interrupted · Grey prices are not updating',
     sampleData: 'Sample data, not real prices',
     kinds: {
       stock: 'Stock',
@@ -46,13 +48,21 @@ export const quoteMessages = defineMessages({
     },
   },
   'zh-TW': {
-    states: { pre_open: '未開盤', open: '盤中', break: '午休', closed: '已收盤', holiday: '休市' },
+    states: {
+      pre_open: '未開盤',
+      open: '盤中',
+      break: '午休',
+      closed: '已收盤',
+      holiday: '休市',
+      stale: '報價中斷',
+    },
     delayed: '延遲',
     noQuote: '尚無報價',
     taiwanMarketState: '台股：{{state}}',
     offline: '離線',
     reconnecting: '重新連線中',
     lastUpdated: '最後更新 {{time}}',
+    feedStalled: '報價來源中斷，灰色價格暫停更新',
     sampleData: '範例資料，非真實行情',
     kinds: {
       stock: '股票',

@@ -42,7 +42,7 @@ function StripItem({ symbol }: { symbol: string }) {
   const openInstrument = useOpenInstrument();
   const instrument = useInstrument(symbol);
   const quote = useQuote(symbol);
-  const color = useLiveColor(quote?.change);
+  const color = useLiveColor(quote?.change, symbol);
   if (!instrument || !quote) return null;
 
   return (

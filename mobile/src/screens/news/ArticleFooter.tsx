@@ -46,7 +46,7 @@ function InstrumentLink({ symbol }: { symbol: string }) {
   const openInstrument = useOpenInstrument();
   const name = useSymbolName(symbol);
   const changePct = useQuote(symbol)?.change_pct;
-  const color = useLiveColor(changePct);
+  const color = useLiveColor(changePct, symbol);
 
   return (
     <Touchable onPress={() => openInstrument(symbol)} style={styles.link}>

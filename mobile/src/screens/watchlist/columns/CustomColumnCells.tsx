@@ -12,7 +12,7 @@ import {
 import { getDisplayName } from '../../../format/names';
 import { formatSignedPercent } from '../../../format/numbers';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { useLiveColor, useQuote, useQuoteStore } from '../../../quotes/quoteHooks';
+import { useIsLive, useLiveColor, useQuote } from '../../../quotes/quoteHooks';
 import { SPACING } from '../../../theme/layout';
 import { CUSTOM_COLUMN_WIDTH } from './useColumnPages';
 
@@ -29,8 +29,8 @@ export function CustomColumnCells({
 }: CustomColumns & { instrument: Instrument }) {
   const language = useLanguage();
   const quote = useQuote(instrument.symbol);
-  const changeColor = useLiveColor(quote?.change);
-  const isLive = useQuoteStore((state) => state.connection === 'live');
+  const changeColor = useLiveColor(quote?.change, instrument.symbol);
+  const isLive = useIsLive(instrument.symbol);
   // The quote's own fields are newer than the polled values of the same keys.
   const liveValues: PartialIndicatorValues = { ...values, ...quote };
 
