@@ -9,3 +9,12 @@ export function canCombinePrices(dates: readonly string[]): boolean {
     dates.every((toDate) => countDays(fromDate, toDate) <= MAX_GAP_DAYS),
   );
 }
+
+/**
+ * Returns the day that a ranking of `quotes` describes, since figures of different days do not
+ * compare. It is their median date, so that a few newer quotes do not empty the ranking.
+ */
+export function getRankingDate(quotes: readonly { trading_date: string }[]): string | undefined {
+  const dates = quotes.map((quote) => quote.trading_date).sort();
+  return dates[Math.floor(dates.length / 2)];
+}

@@ -108,6 +108,16 @@ describe('daily bars', () => {
     expect(chart).toMatchObject({ reference_price: 48, items: [{ c: 50 }, { c: 52 }] });
   });
 
+  test('take no change from a close that is months before the range', async () => {
+    const server = await startServerWithCloses({
+      '2026-03-02': 30,
+      '2026-09-09': 50,
+      '2026-09-10': 52,
+    });
+
+    expect((await fetchBars(server, '2330', '1M')).reference_price).toBeNull();
+  });
+
   test('show no drop at a split', async () => {
     const split = { symbol: '2330', ex_date: '2026-09-10', shares_before: 1, shares_after: 4 };
     const closes = { '2026-08-03': 180, '2026-09-09': 200, '2026-09-10': 51 };

@@ -1,5 +1,6 @@
 import { addToDate } from '@hongpan/core/dates/calendarDates';
 import type { ChartRange } from '@hongpan/core/quotes/barSchemas';
+import { canCombinePrices } from '@hongpan/core/quotes/priceDates';
 import { adjustBars, type DatedBar } from '@hongpan/core/quotes/splitAdjustment';
 import type { Queryable } from '../database/pool';
 import { loadBars } from '../fx/crossBars';
@@ -18,7 +19,7 @@ const RANGE_LENGTHS: Record<ChartRange, { barCount: number } | { monthCount: num
 
 export interface DailyRange {
   bars: DatedBar[];
-  /** The close before `bars`. Null if the stored history starts inside the range. */
+  /** The close before `bars`. Null if the stored history starts, or has a gap, there. */
   previousClose: number | null;
 }
 
@@ -38,10 +39,11 @@ export async function loadDailyRange(
   if (!latestDate) return { bars: [], previousClose: null };
 
   const history = adjustBars(storedBars, await selectShareActions(database, symbol), latestDate);
-  let bars = history.slice(-maxBarCount);
-  if ('monthCount' in length) {
-    const startDate = addToDate(latestDate, { months: -length.monthCount });
-    bars = bars.filter((bar) => bar.date > startDate);
-  }
-  return { bars, previousClose: history.at(-bars.length - 1)?.close ?? null };
+  const startDate =
+    'monthCount' in length ? addToDate(latestDate, { months: -length.monthCount }) : null;
+  const bars = history.slice(-maxBarCount).filter((bar) => !startDate || bar.date > startDate);
+  const previousBar = history.at(-bars.length - 1);
+  const isAdjacent =
+    previousBar && canCombinePrices([previousBar.date, startDate ?? bars[0]?.date ?? latestDate]);
+  return { bars, previousClose: isAdjacent ? previousBar.close : null };
 }

@@ -7,6 +7,7 @@ import {
 import type { EtfMetric, EtfRanking, RankedEtf, ReturnPeriod } from '@hongpan/core/etfs/etfSchemas';
 import { inferPayoutFrequency } from '@hongpan/core/etfs/payouts';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { getRankingDate } from '@hongpan/core/quotes/priceDates';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 
 export interface QuotedEtf {
@@ -25,7 +26,7 @@ const VALUE_GETTERS: Record<EtfMetric, (etf: QuotedEtf, period: ReturnPeriod) =>
 };
 
 export function rankEtfs(etfs: readonly QuotedEtf[], ranking: EtfRanking): RankedEtf[] {
-  const candidates = ranking.sort_by === 'change' ? selectLatestDay(etfs) : etfs;
+  const candidates = ranking.sort_by === 'change' ? selectRankingDay(etfs) : etfs;
   const direction = ranking.order === 'asc' ? 1 : -1;
 
   return candidates
@@ -36,11 +37,9 @@ export function rankEtfs(etfs: readonly QuotedEtf[], ranking: EtfRanking): Ranke
     .sort((first, second) => direction * (first.value - second.value));
 }
 
-/** Changes of different days do not compare. */
-function selectLatestDay(etfs: readonly QuotedEtf[]): QuotedEtf[] {
-  const dates = etfs.map(({ quote }) => quote.trading_date);
-  const latestDate = dates.sort().at(-1);
-  return etfs.filter(({ quote }) => quote.trading_date === latestDate);
+function selectRankingDay(etfs: readonly QuotedEtf[]): QuotedEtf[] {
+  const rankingDate = getRankingDate(etfs.map(({ quote }) => quote));
+  return etfs.filter(({ quote }) => quote.trading_date === rankingDate);
 }
 
 function createRankedEtf({ instrument, quote, history }: QuotedEtf, value: number): RankedEtf {

@@ -1,5 +1,6 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { BOARD_MARKETS, type Board } from '@hongpan/core/markets/marketSchemas';
+import { getRankingDate } from '@hongpan/core/quotes/priceDates';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { ReloadableCache } from '../marketData/cacheReloader';
 import type { ServerContext } from '../serverContext';
@@ -8,7 +9,7 @@ export interface BoardQuote {
   instrument: Instrument;
   quote: Quote;
   issuedShares: number | null;
-  /** False if at least half of the board has traded on a later day than this security. */
+  /** True if the quote is from the day that the board's rankings describe. */
   isCurrent: boolean;
 }
 
@@ -33,16 +34,13 @@ export class BoardQuotes implements ReloadableCache {
         const quote = this.context.quotes.findQuote(instrument.symbol);
         return quote ? { instrument, quote } : [];
       });
-    // The quotes decide the day, not the clock, so that an imported day has rankings too. Taking the
-    // median keeps a few newer quotes from emptying them.
-    const dates = securities.map(({ quote }) => quote.trading_date).sort();
-    const boardDate = dates[Math.floor(dates.length / 2)] ?? '';
+    const boardDate = getRankingDate(securities.map(({ quote }) => quote));
 
     return securities.map(({ instrument, quote }) => ({
       instrument,
       quote,
       issuedShares: this.issuedSharesBySymbol.get(instrument.symbol) ?? null,
-      isCurrent: quote.trading_date >= boardDate,
+      isCurrent: quote.trading_date === boardDate,
     }));
   }
 

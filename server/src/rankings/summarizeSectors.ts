@@ -8,7 +8,7 @@ export function calculateMarketValue({ quote, issuedShares }: BoardQuote): numbe
   return quote.last * (issuedShares ?? 0);
 }
 
-/** Counts the stocks that traded on the latest day and whose change is known. */
+/** Counts the stocks that traded on the board's day and whose change is known. */
 export function calculateBreadth(stocks: readonly BoardQuote[]): Breadth {
   const changes = stocks
     .filter((stock) => stock.isCurrent)
