@@ -69,6 +69,9 @@ CREATE TABLE daily_bars (
   reference_price numeric,
   -- True if a report flagged the day as an ex-date instead of publishing a change.
   is_ex_date boolean,
+  -- The next trading day's limits as TPEx publishes them: 9999.95 and 0.01 mean none.
+  next_upper_limit numeric,
+  next_lower_limit numeric,
   LIKE precedence_columns,
   PRIMARY KEY (symbol, date)
 );
@@ -206,6 +209,8 @@ CREATE TABLE etf_facts (
   benchmark text,
   -- 0.43 means 0.43% a year.
   expense_ratio numeric,
+  -- The daily price limit, 10 or 20. NULL also if the fund has none.
+  limit_pct integer,
   LIKE precedence_columns
 );
 

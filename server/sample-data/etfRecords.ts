@@ -12,9 +12,13 @@ import { createRandom } from './random';
 const NAV_SESSION_COUNT = 60;
 const TOP_HOLDING_COUNT = 10;
 
+/** Only a fund of Taiwan stocks has daily limits. */
+const DOMESTIC_BASKET = /^(taiwan_|taiex|otc)/;
+
 export function convertToEtfFacts(etf: SampleEtf): EtfFactsRecord {
   const { symbol, issuer, benchmark, expense_ratio } = etf;
-  return { symbol, issuer, benchmark, expense_ratio };
+  const limit_pct = DOMESTIC_BASKET.test(etf.basket) ? 10 * Math.abs(etf.leverage) : null;
+  return { symbol, issuer, benchmark, expense_ratio, limit_pct };
 }
 
 /** The row of a session in progress is the issuer's estimate. */

@@ -26,6 +26,24 @@ test.each([
   expect(prices).toEqual({ reference_price: 30, upper_limit: null, lower_limit: null });
 });
 
+test("applies a fund's own limit", () => {
+  const fund = { symbol: '00999L', market: 'TWSE' };
+
+  const prices = calculateDayPrices(fund, { previousClose: 30, fundLimitPct: 20 });
+
+  expect(prices).toEqual({ reference_price: 30, upper_limit: 36, lower_limit: 24 });
+});
+
+test.each([
+  ['confirm the previous close', { upper_limit: 22, lower_limit: 18 }, 20],
+  ['reveal an ex-date of unknown terms', { upper_limit: 20.9, lower_limit: 17.1 }, null],
+  ['can be none', { upper_limit: null, lower_limit: null }, 20],
+])('announced limits %s', (_, announcedLimits, expectedReference) => {
+  const prices = calculateDayPrices(OTC_STOCK, { previousClose: 20, announcedLimits });
+
+  expect(prices).toEqual({ reference_price: expectedReference, ...announcedLimits });
+});
+
 test('subtracts the dividend on an ex-date whose published change is 0', () => {
   const prices = calculateDayPrices(LISTED_STOCK, {
     previousClose: 15,

@@ -9,7 +9,9 @@ import type { TradingCalendar } from './tradingCalendar';
 const STANDARD_LIMIT_PCT = 10;
 const NEW_LISTING_DAY_COUNT = 5;
 
-export type DayPrices = Pick<Quote, 'reference_price' | 'upper_limit' | 'lower_limit'>;
+export type DailyLimits = Pick<Quote, 'upper_limit' | 'lower_limit'>;
+
+export type DayPrices = Pick<Quote, 'reference_price'> & DailyLimits;
 
 type Listing = Pick<Instrument, 'symbol' | 'market'>;
 
@@ -29,12 +31,16 @@ export interface ExDateTerms {
 export interface TradingDayFacts {
   /** The close of the previous trading day, never that of an earlier day. */
   previousClose?: number | null;
-  /** The corporate action whose ex-date is this day. */
+  /** The corporate action whose ex-date is this day, or a closure just before it. */
   action?: ExDateTerms | null;
   /** The reference price that came with a tick. */
   feedReference?: number | null;
   /** The day's row of daily_bars, once a report has closed the day. */
   bar?: { close: number; reference_price?: number | null; is_ex_date?: boolean | null } | null;
+  /** The limits that the previous trading day's report announced for this day. */
+  announcedLimits?: DailyLimits | null;
+  /** An ETF's or ETN's limit is 10%, 20% or none, and its code does not tell which. */
+  fundLimitPct?: number | null;
   isNewListing?: boolean;
 }
 
@@ -42,8 +48,8 @@ const NO_LIMITS = { upper_limit: null, lower_limit: null };
 
 /** Returns a day's reference price and limits. Each is null if it is unknown or does not apply. */
 export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): DayPrices {
-  const { action, previousClose } = facts;
-  const limitPct = facts.isNewListing ? null : getLimitPct(listing);
+  const { action, previousClose, announcedLimits } = facts;
+  const limitPct = getLimitPct(listing, facts);
 
   let exDatePrices: DayPrices | null = null;
   if (action?.reference_price) {
@@ -54,10 +60,12 @@ export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): Da
     exDatePrices = calculateExDatePrices(listing, terms, limitPct);
   }
 
-  const reference = findReferencePrice(facts, exDatePrices);
-  if (reference === null) return { reference_price: null, ...NO_LIMITS };
+  const reference = findReferencePrice(listing, facts, exDatePrices);
   if (reference === exDatePrices?.reference_price) return exDatePrices;
-  return { reference_price: reference, ...calculateLimits(listing.symbol, [reference], limitPct) };
+
+  const limits =
+    reference === null ? NO_LIMITS : calculateLimits(listing.symbol, [reference], limitPct);
+  return { reference_price: reference, ...(announcedLimits ?? limits) };
 }
 
 /** Applies the exchange's formulas. Returns null if a term that they need is unknown. */
@@ -118,18 +126,32 @@ export function isNewListing(
   return date <= lastDate;
 }
 
-/** An ETF's or ETN's limit is 10%, 20% or none, and its code does not tell which. */
-function getLimitPct({ symbol, market }: Listing): number | null {
+function getLimitPct({ symbol, market }: Listing, facts: TradingDayFacts): number | null {
   const securityType = isTaiwanMarket(market) ? getSecurityType(symbol) : null;
-  const hasKnownLimit = securityType !== null && securityType !== 'etf' && securityType !== 'etn';
-  return hasKnownLimit ? STANDARD_LIMIT_PCT : null;
+  if (securityType === 'etf' || securityType === 'etn') return facts.fundLimitPct ?? null;
+  return securityType === null || facts.isNewListing ? null : STANDARD_LIMIT_PCT;
 }
 
-function findReferencePrice(facts: TradingDayFacts, exDatePrices: DayPrices | null): number | null {
-  const { action, bar, feedReference, previousClose } = facts;
+/** An announced limit that the previous close does not explain reveals an ex-date too. */
+function isExDate(listing: Listing, facts: TradingDayFacts): boolean {
+  const { action, bar, previousClose, announcedLimits } = facts;
+  if (action || bar?.is_ex_date) return true;
+
+  const limitPct = getLimitPct(listing, facts);
+  if (!announcedLimits?.upper_limit || !previousClose || !limitPct) return false;
+  const expectedLimits = calculateLimits(listing.symbol, [previousClose], limitPct);
+  return announcedLimits.upper_limit !== expectedLimits.upper_limit;
+}
+
+function findReferencePrice(
+  listing: Listing,
+  facts: TradingDayFacts,
+  exDatePrices: DayPrices | null,
+): number | null {
+  const { bar, feedReference, previousClose } = facts;
   if (feedReference) return feedReference;
   if (bar?.reference_price && bar.reference_price !== bar.close) return bar.reference_price;
-  if (action || bar?.is_ex_date) return exDatePrices?.reference_price ?? null;
+  if (isExDate(listing, facts)) return exDatePrices?.reference_price ?? null;
   if (!bar?.reference_price) return previousClose ?? null;
 
   // A published change of 0 from a different close is an ex-date that the report did not flag.

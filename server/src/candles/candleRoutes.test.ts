@@ -165,3 +165,17 @@ test.each([
 
   expect((await fetchCandles(server, period, symbol)).error.code).toBe(expectedCode);
 });
+
+test("an ex-date on the typhoon day 2026-07-10 adjusts the next candle's reference price", async () => {
+  const server = await startServerWithBars(
+    [
+      ['2026-07-09', 100],
+      ['2026-07-13', 96],
+    ],
+    [{ ...DIVIDEND, ex_date: '2026-07-10' }],
+  );
+
+  const { items } = await fetchCandles(server, 'day');
+
+  expect(items[1].reference_price).toBe(95);
+});

@@ -49,13 +49,17 @@ export function createDailyCandles(
   const latestDate = bars.at(-1)?.date;
   if (!latestDate) return [];
 
-  const actionsByDate = new Map(actions.map((action) => [action.ex_date, action]));
+  const { market } = instrument;
+  // The exchange keeps an ex-date that falls on a typhoon day, and applies it to the next session.
+  const getEffectiveDate = ({ ex_date }: CorporateAction) =>
+    calendar.isTradingDay(market, ex_date) ? ex_date : calendar.getNextTradingDate(market, ex_date);
+  const actionsByDate = new Map(actions.map((action) => [getEffectiveDate(action), action]));
   const referencesByDate = new Map(publishedReferences.map((row) => [row.date, row]));
 
   return adjustBars(bars, actions, latestDate).map((bar, index) => {
     const previousBar = bars[index - 1];
     const isConsecutive =
-      previousBar && calendar.areConsecutiveSessions(instrument.market, previousBar.date, bar.date);
+      previousBar && calendar.areConsecutiveSessions(market, previousBar.date, bar.date);
     const { reference_price } = calculateDayPrices(instrument, {
       previousClose: isConsecutive ? previousBar.close : null,
       action: actionsByDate.get(bar.date),

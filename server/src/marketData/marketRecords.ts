@@ -26,6 +26,7 @@ export type DailyBarRecord = DailyKey & { close: number } & OptionalColumns<
     'open' | 'high' | 'low' | 'volume' | 'trade_value' | 'reference_price',
     number
   > &
+  OptionalColumns<'next_upper_limit' | 'next_lower_limit', number> &
   OptionalColumns<'is_ex_date', boolean>;
 
 export interface IntradayBarRecord {
@@ -100,7 +101,7 @@ export type MarketEventRecord = DailyKey & {
   OptionalColumns<'subscription_price' | 'offered_shares', number>;
 
 export type EtfFactsRecord = { symbol: string } & OptionalColumns<'issuer' | 'benchmark', string> &
-  OptionalColumns<'expense_ratio', number>;
+  OptionalColumns<'expense_ratio' | 'limit_pct', number>;
 
 export type EtfNavRecord = DailyKey & OptionalColumns<'nav' | 'price' | 'unit_count', number>;
 

@@ -57,6 +57,42 @@ test('finds the previous close once a closure is added', async () => {
   expect(await fetchQuote(server, '2330')).toMatchObject({ change: 2 });
 });
 
+test('an ex-date on a typhoon day adjusts the next trading day', async () => {
+  const server = await startQuoteServer({ time: '2026-09-14T15:00:00+08:00' });
+
+  await seedMarketData(server, {
+    market_closures: [{ market: 'TWSE', date: '2026-09-11' }],
+    corporate_actions: [{ symbol: '2330', ex_date: '2026-09-11', ...DIVIDEND }],
+    daily_bars: [createDailyBar('2330', '2026-09-14', 100)],
+  });
+
+  expect(await fetchQuote(server, '2330')).toMatchObject({ reference_price: 99.5, change: 0.5 });
+});
+
+test("takes the limits that the previous day's report announced", async () => {
+  const server = await startQuoteServer();
+  await server.postTicks({ symbol: '2330', last: 90 });
+  const nextLimits = { next_upper_limit: 99, next_lower_limit: 81 };
+
+  await seedMarketData(server, {
+    daily_bars: [createDailyBar('2330', '2026-09-10', 100, nextLimits)],
+  });
+
+  expect(await fetchQuote(server, '2330')).toMatchObject({ upper_limit: 99, change: null });
+});
+
+test("gives an ETF's quote limits once a report reveals their size", async () => {
+  const server = await startTestServer();
+  await seedMarketData(server, {
+    instruments: [createInstrument('0050', { kind: 'etf' })],
+    daily_bars: [createDailyBar('0050', '2026-09-10', 101, { reference_price: 100 })],
+  });
+
+  await seedMarketData(server, { etf_facts: [{ symbol: '0050', limit_pct: 10 }] });
+
+  expect(await fetchQuote(server, '0050')).toMatchObject({ upper_limit: 110, lower_limit: 90 });
+});
+
 describe('a live quote', () => {
   test("keeps its price and the feed's day prices when an older day is imported", async () => {
     const server = await startQuoteServer();

@@ -14,11 +14,18 @@ export async function selectAffectedSymbols(
   client: pg.PoolClient,
   records: MarketRecords,
 ): Promise<string[]> {
-  const { instruments, daily_bars, intraday_bars, corporate_actions, market_closures } = records;
+  const { instruments, daily_bars, intraday_bars, corporate_actions, etf_facts } = records;
   // A closure can change the previous trading day of any quote.
-  const quotes = market_closures?.length ? await selectAllQuotes(client) : [];
+  const quotes = records.market_closures?.length ? await selectAllQuotes(client) : [];
   const symbols = new Set<string>();
-  for (const rows of [instruments, daily_bars, intraday_bars, corporate_actions, quotes]) {
+  for (const rows of [
+    instruments,
+    daily_bars,
+    intraday_bars,
+    corporate_actions,
+    etf_facts,
+    quotes,
+  ]) {
     for (const { symbol } of rows ?? []) symbols.add(symbol);
   }
   return [...symbols];

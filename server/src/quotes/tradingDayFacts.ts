@@ -1,11 +1,13 @@
 import {
   isNewListing,
+  type DailyLimits,
   type ExDateTerms,
   type TradingDayFacts,
 } from '@hongpan/core/markets/dayPrices';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import { IS_IMPORTED_BAR } from '../bars/barTables';
 import type { Queryable } from '../database/pool';
+import { normalizeLimits } from '../importer/reports/publishedPrices';
 import { selectTradingCalendar } from '../markets/marketStatusCache';
 import { memoizeByMarket } from './memoizeByMarket';
 
@@ -21,6 +23,8 @@ export interface ListingDay extends Listing {
 
 interface FactsRow extends ListingDay {
   previous_close: number | null;
+  announced_limits: DailyLimits;
+  limit_pct: number | null;
   action: ExDateTerms | null;
   bar: TradingDayFacts['bar'];
   is_imported: boolean;
@@ -54,13 +58,20 @@ export async function selectTradingDayFacts(
   const { rows } = await database.query<FactsRow>(
     `SELECT day.symbol, day.market, day.listed_on, day.date,
        to_json(daily_bars) AS bar, ${IS_IMPORTED_BAR} AS is_imported,
-       (SELECT close FROM daily_bars AS previous_bar
-        WHERE symbol = day.symbol AND date = day.previous_date) AS previous_close,
+       previous_close, json_build_object(
+         'upper_limit', previous_bar.next_upper_limit, 'lower_limit', previous_bar.next_lower_limit
+       ) AS announced_limits,
+       (SELECT limit_pct FROM etf_facts WHERE symbol = day.symbol),
        (SELECT to_json(corporate_actions) FROM corporate_actions
-        WHERE symbol = day.symbol AND ex_date = day.date) AS action
+        WHERE symbol = day.symbol AND ex_date > day.previous_date AND ex_date <= day.date
+        ORDER BY ex_date DESC LIMIT 1) AS action
      FROM json_to_recordset($1)
        AS day (symbol text, market text, listed_on date, date date, previous_date date)
-     LEFT JOIN daily_bars USING (symbol, date)`,
+     LEFT JOIN daily_bars USING (symbol, date)
+     LEFT JOIN LATERAL (
+       SELECT close AS previous_close, next_upper_limit, next_lower_limit FROM daily_bars
+       WHERE symbol = day.symbol AND date = day.previous_date LIMIT 1
+     ) AS previous_bar ON true`,
     [JSON.stringify(requestedDays)],
   );
 
@@ -72,6 +83,10 @@ export async function selectTradingDayFacts(
         action: row.action,
         bar: row.is_imported ? row.bar : null,
         feedReference: row.is_imported ? null : row.bar?.reference_price,
+        announcedLimits: row.announced_limits.upper_limit
+          ? normalizeLimits(row.announced_limits)
+          : null,
+        fundLimitPct: row.limit_pct,
         isNewListing: isNewListing(calendar, row, row.date),
       },
     ]),

@@ -81,3 +81,17 @@ test.each([
 
   expect(records.corporate_actions).toMatchObject([{ ex_date: '2027-02-01', ...expectedTerms }]);
 });
+
+test.each([
+  ['00999', '21.45|17.55', [{ symbol: '00999', limit_pct: 10 }]],
+  ['00999L', '23.4|15.6', [{ symbol: '00999L', limit_pct: 20 }]],
+  ['00999B', '9,999.95|0.01', undefined],
+  ['1234', '21.45|17.55', undefined],
+])('a result of %s with the limits %s gives the fund facts %j', (symbol, limits, expectedFacts) => {
+  const records = parseReport(
+    RESULT_HEADER,
+    `115/07/01|${symbol}|20|19.5|0.5|息|${limits}|19.5|19.5`,
+  );
+
+  expect(records.etf_facts).toEqual(expectedFacts);
+});

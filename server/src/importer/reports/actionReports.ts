@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import * as column from './columns';
 import { securityCode } from './exchangeColumns';
-import { inferShareRatio, inferSplit, normalizeLimits } from './publishedPrices';
+import { inferFundLimit, inferShareRatio, inferSplit, normalizeLimits } from './publishedPrices';
 import { defineReport, type Columns, type RowRecords } from './report';
 
 interface PublishedPrices {
@@ -59,7 +59,10 @@ export const twseExDateResults = defineReport({
     const action = createAction(row);
     if (!row.type.includes('權')) {
       const terms = { cash_dividend: row.totalValue, shares_before: 1, shares_after: 1 };
-      return { corporate_actions: [{ ...action, ...terms }] };
+      return {
+        corporate_actions: [{ ...action, ...terms }],
+        etf_facts: inferFundLimit(row.symbol, row),
+      };
     }
     // The report does not divide a combined value into cash and shares; only the notice does.
     if (row.type.includes('息')) return { corporate_actions: [action] };
@@ -132,7 +135,10 @@ export const ACTION_REPORTS = [
     columns: { ...priceColumns, direction: column.text('分割(反分割)') },
     createRecords: (row) => {
       const ratio = inferSplit(row.previous_close, row.adjustedPrice);
-      return { corporate_actions: [{ ...createAction(row), cash_dividend: 0, ...ratio }] };
+      return {
+        corporate_actions: [{ ...createAction(row), cash_dividend: 0, ...ratio }],
+        etf_facts: inferFundLimit(row.symbol, row),
+      };
     },
   }),
   defineReport({

@@ -78,3 +78,12 @@ test.each([
 
   expect([bar.is_ex_date, bar.reference_price]).toEqual([true, undefined]);
 });
+
+test("keeps TPEx's limits for the next day", () => {
+  const header = `${TPEX_HEADER}|次日漲停價 |次日跌停價`;
+
+  expect(parseReport(header, '00999|丙|30|0|30|30|30|30|1|30|9,000|33|27')).toMatchObject({
+    daily_bars: [{ next_upper_limit: 33, next_lower_limit: 27 }],
+    etf_facts: [{ limit_pct: 10 }],
+  });
+});

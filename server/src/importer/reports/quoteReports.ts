@@ -4,6 +4,7 @@ import type { DailyBarRecord } from '../../marketData/marketRecords';
 import { createTaiwanInstrument } from '../inferInstrument';
 import * as column from './columns';
 import { dailyKey, reportDate } from './exchangeColumns';
+import { inferFundLimit } from './publishedPrices';
 import { defineReport, SkippedRow, type Column, type RowRecords } from './report';
 
 /** A report that compares no prices on an ex-date has a flag instead of the change. */
@@ -44,9 +45,11 @@ function getReferenceColumns(close: number, change: Change) {
 
 function createQuoteRecords(market: 'TWSE' | 'TPEX', row: QuoteRow): RowRecords {
   const { name, issued_shares, close, change, ...bar } = row;
+  const { next_upper_limit: upper_limit = null, next_lower_limit: lower_limit = null } = bar;
   return {
     instruments: [{ ...createTaiwanInstrument(row.symbol, name, market), issued_shares }],
     daily_bars: close === null ? [] : [{ ...bar, close, ...getReferenceColumns(close, change) }],
+    etf_facts: inferFundLimit(row.symbol, { upper_limit, lower_limit }),
   };
 }
 
@@ -71,6 +74,8 @@ const otcColumns = {
   volume: column.count('成交股數', 'TradingShares'),
   trade_value: column.amount('成交金額(元)', '成交金額', 'TransactionAmount'),
   issued_shares: column.optional(column.count('發行股數', 'Capitals')),
+  next_upper_limit: column.optional(column.positive('次日漲停價', 'NextLimitUp')),
+  next_lower_limit: column.optional(column.positive('次日跌停價', 'NextLimitDown')),
 };
 
 const taiexSymbol: Column<string> = {

@@ -3,7 +3,7 @@ import { BOARD_INDEX_SYMBOLS } from '@hongpan/core/markets/marketSchemas';
 import { truncateToMinute } from '../../bars/mergeBars';
 import { createTaiwanInstrument } from '../inferInstrument';
 import * as column from './columns';
-import { normalizeLimits } from './publishedPrices';
+import { inferFundLimit, normalizeLimits } from './publishedPrices';
 import { defineReport, SkippedRow, type Column } from './report';
 
 const INDEX_SYMBOLS = new Map([
@@ -49,6 +49,7 @@ export const snapshotReport = defineReport({
     const minute = new Date(truncateToMinute(row.time)).toISOString();
     return {
       instruments: symbol.startsWith('^') ? [] : [createTaiwanInstrument(symbol, row.name, market)],
+      etf_facts: inferFundLimit(symbol, row),
       ticks: [
         { ...dayFigures, ...normalizeLimits(row), last, ts: new Date(row.time).toISOString() },
       ],
