@@ -33,8 +33,12 @@ export function spawnExpo(
 }
 
 /** Bundles `project` into its `dist` directory. */
-export async function exportProject(project: ExpoProject, args: string[]): Promise<void> {
-  const child = spawnExpo(project, ['export', ...args]);
+export async function exportProject(
+  project: ExpoProject,
+  args: string[],
+  environment?: NodeJS.ProcessEnv,
+): Promise<void> {
+  const child = spawnExpo(project, ['export', ...args], environment);
   await once(child, 'exit');
   if (child.exitCode !== 0) throw new Error(`expo export exited with code ${child.exitCode}`);
 }

@@ -5,4 +5,7 @@ import { exportProject } from './expoCli';
 const bytecodeArgs =
   process.platform === 'linux' && process.arch === 'arm64' ? ['--no-bytecode'] : [];
 
-await exportProject('mobile', ['--platform', 'all', '--source-maps', ...bytecodeArgs]);
+// The app config requires an address. A native build embeds it, and a bundle does not.
+const environment = { HONGPAN_API_URL: 'https://api.example.com' };
+
+await exportProject('mobile', ['--platform', 'all', '--source-maps', ...bytecodeArgs], environment);

@@ -14,6 +14,9 @@ import type { PushPermission, PushService } from './pushService';
 
 const ANDROID_CHANNEL_ID = 'price-alerts';
 
+// app.config.ts generates this resource.
+const ANDROID_ICON_NAME = 'notification_icon';
+
 function convertToPermission({ authorizationStatus }: NotificationSettings): PushPermission {
   if (authorizationStatus === AuthorizationStatus.NOT_DETERMINED) return 'undetermined';
   return authorizationStatus === AuthorizationStatus.DENIED ? 'denied' : 'granted';
@@ -36,7 +39,12 @@ async function showNotification(payload: PushPayload, channelName: string): Prom
     title: payload.title,
     body: payload.body,
     data: payload,
-    android: { channelId: ANDROID_CHANNEL_ID, onlyAlertOnce: true, showTimestamp: true },
+    android: {
+      channelId: ANDROID_CHANNEL_ID,
+      smallIcon: ANDROID_ICON_NAME,
+      onlyAlertOnce: true,
+      showTimestamp: true,
+    },
     ios: { sound: 'default' },
   });
   return true;
