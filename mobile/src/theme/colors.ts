@@ -35,7 +35,7 @@ const LIGHT_COLORS: Colors = {
   primary: '#131b29',
   onPrimary: '#ffffff',
   selection: '#4560d8',
-  selectionBackground: '#e7ecfd',
+  selectionBackground: '#ebeffd',
   priceUp: '#cf2450',
   priceDown: '#087a55',
   error: '#cf2450',
