@@ -30,6 +30,14 @@ function parseBody(text: string): unknown {
   }
 }
 
+/** On Android, Expo's `text()` never settles if the connection drops or `signal` aborts. */
+function readText(response: Response, signal: AbortSignal): Promise<string> {
+  return new Promise((resolve, reject) => {
+    signal.addEventListener('abort', () => reject(new Error('The response body is incomplete')));
+    response.text().then(resolve, reject);
+  });
+}
+
 export class ApiClient {
   constructor(
     private readonly apiUrl: string,
@@ -72,7 +80,10 @@ export class ApiClient {
         body: JSON.stringify(body),
         signal: controller.signal,
       });
-      return { status: response.status, body: parseBody(await response.text()) };
+      return {
+        status: response.status,
+        body: parseBody(await readText(response, controller.signal)),
+      };
     } catch (error) {
       const code = controller.signal.aborted ? 'timeout' : 'network';
       throw new ApiError(null, code, `${method} ${path} failed: ${String(error)}`);
