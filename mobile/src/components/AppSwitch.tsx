@@ -13,7 +13,8 @@ export function AppSwitch({ label, isOn, onChange }: AppSwitchProps) {
   const { colors, scheme } = useTheme();
   return (
     <Switch
-      aria-label={label}
+      // The native Switch ignores `aria-label`.
+      accessibilityLabel={label}
       value={isOn}
       onValueChange={onChange}
       hitSlop={SPACING.md}

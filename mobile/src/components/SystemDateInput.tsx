@@ -42,7 +42,7 @@ export function SystemDateInput({ label, date, maxDate, onChange }: DateInputPro
     <DateTimePicker
       {...pickerProps}
       display="compact"
-      aria-label={label}
+      accessibilityLabel={label}
       locale={language}
       themeVariant={scheme}
       accentColor={colors.selection}

@@ -40,6 +40,8 @@ export function startConnection({
 
   return () => {
     appStateSubscription.remove();
+    // Android can destroy the activity in the background and mount the app again in this process.
+    focusManager.setFocused(undefined);
     removeNetworkListener();
     socket.disconnect();
   };

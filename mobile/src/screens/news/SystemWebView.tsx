@@ -12,6 +12,9 @@ export interface WebViewProps {
   onError: () => void;
 }
 
+// iOS also asks before it loads a frame, and embedded video players start from these.
+const INLINE_FRAME_URLS = ['about:blank', 'about:srcdoc'];
+
 const isWebUrl = (url: string) => resolveWebUrl(url) !== null;
 
 /** Shows a page in the system's web view, and follows only its http and https links. */
@@ -21,10 +24,12 @@ export function SystemWebView({ url, title, onProgress, onError }: WebViewProps)
   return (
     <WebView
       source={{ uri }}
-      aria-label={title}
+      accessibilityLabel={title}
       // The library passes a URL outside this list to other apps, so the list must match every URL.
       originWhitelist={['*']}
-      onShouldStartLoadWithRequest={(request) => isWebUrl(request.url)}
+      onShouldStartLoadWithRequest={(request) =>
+        isWebUrl(request.url) || INLINE_FRAME_URLS.includes(request.url)
+      }
       onOpenWindow={({ nativeEvent: { targetUrl } }) => {
         if (isWebUrl(targetUrl)) setUri(targetUrl);
       }}
