@@ -4,7 +4,7 @@ import { systemFileService } from '@hongpan/mobile/src/files/fileService';
 import { SystemWebView } from '@hongpan/mobile/src/screens/news/SystemWebView';
 import type { AppServices } from '@hongpan/mobile/src/services/appServices';
 import Constants from 'expo-constants';
-import { Platform } from 'react-native';
+import { Appearance, Platform } from 'react-native';
 import { browserTokenStore } from './accounts/browserTokenStore';
 import {
   createBillingSandbox,
@@ -48,6 +48,7 @@ export function createDevServices(apiUrl: string): DevServices {
     fileService: isBrowser ? browserFileService : systemFileService,
     DateInput: isBrowser ? BrowserDateInput : SystemDateInput,
     WebView: isBrowser ? BrowserWebView : SystemWebView,
+    setNativeColorScheme: isBrowser ? () => undefined : Appearance.setColorScheme,
     createBillingService: (apiClient) => createFakeBillingService(apiClient, billingSandbox),
     billingSandbox,
     createPushService: (socket) => createFakePushService(socket, pushSandbox),

@@ -13,6 +13,11 @@ export function hasErrorCode(error: unknown, code: string): boolean {
   return error instanceof ApiError && error.code === code;
 }
 
+/** True if the symbol or id in a request's path is unknown or malformed, as a link's can be. */
+export function isUnknownResource(error: unknown): boolean {
+  return hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request');
+}
+
 /** True if repeating the same request can succeed. */
 export function isRetryable(error: unknown): boolean {
   if (!(error instanceof ApiError)) return false;

@@ -1,3 +1,4 @@
+import * as SplashScreen from 'expo-splash-screen';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { Component, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,6 +12,11 @@ export class ErrorBoundary extends Component<PropsWithChildren, { hasError: bool
 
   static getDerivedStateFromError() {
     return { hasError: true };
+  }
+
+  override componentDidCatch() {
+    // After an error during the launch, the splash screen would cover the message.
+    SplashScreen.hide();
   }
 
   override render() {

@@ -1,6 +1,7 @@
 import { getSectorNames } from '@hongpan/core/markets/sectors';
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import * as SplashScreen from 'expo-splash-screen';
 import { useTranslation } from 'react-i18next';
 import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
@@ -44,7 +45,7 @@ export function RootNavigator() {
   const theme = useNavigationTheme();
 
   return (
-    <NavigationContainer theme={theme} linking={LINKING_OPTIONS}>
+    <NavigationContainer theme={theme} linking={LINKING_OPTIONS} onReady={SplashScreen.hide}>
       <Stack.Navigator
         screenOptions={{
           headerBackButtonDisplayMode: 'minimal',
@@ -132,6 +133,10 @@ export function RootNavigator() {
             options={({ route }) => ({
               title: route.params.symbol,
               headerRight: () => <SearchButton />,
+              // iOS 26 would draw its own capsule around the round button.
+              unstable_headerRightItems: () => [
+                { type: 'custom', element: <SearchButton />, hidesSharedBackground: true },
+              ],
               // By default, iOS 26 goes back on a swipe anywhere, which would take a chart's drag.
               fullScreenGestureEnabled: false,
             })}

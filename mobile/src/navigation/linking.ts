@@ -1,10 +1,12 @@
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
-import type { LinkingOptions } from '@react-navigation/native';
+import { getStateFromPath, type LinkingOptions } from '@react-navigation/native';
 import type { StackRoutes } from './routes';
+import { sanitizeLink } from './sanitizeLink';
 
 /** Deep links, such as hongpan://stock/2330. */
 export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
   prefixes: ['hongpan://'],
+  getStateFromPath: (link, config) => getStateFromPath(sanitizeLink(link), config),
   config: {
     initialRouteName: 'Tabs',
     screens: {
@@ -21,7 +23,7 @@ export const LINKING_OPTIONS: LinkingOptions<StackRoutes> = {
       Alerts: 'alerts',
       Article: 'news/:id',
       Calendar: 'calendar',
-      Compare: { path: 'compare', parse: { first: normalizeSymbol, second: normalizeSymbol } },
+      Compare: 'compare',
       Disclaimer: 'disclaimer',
       EtfZone: 'etfs',
       HealthCheck: { path: 'health-check/:symbol', parse: { symbol: normalizeSymbol } },

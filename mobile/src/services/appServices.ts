@@ -1,5 +1,6 @@
 import type { i18n as I18n } from 'i18next';
 import type { ComponentType } from 'react';
+import type { ColorSchemeName } from 'react-native';
 import type { ApiClient } from '../api/apiClient';
 import type { AppSocket } from '../api/createSocket';
 import type { TokenStore } from '../auth/tokenStore';
@@ -17,6 +18,8 @@ export interface AppServices {
   fileService: FileService;
   DateInput: ComponentType<DateInputProps>;
   WebView: ComponentType<WebViewProps>;
+  /** Themes what the system draws: dialogs, header buttons and scroll indicators. */
+  setNativeColorScheme: (scheme: ColorSchemeName) => void;
   createBillingService: (apiClient: ApiClient) => BillingService;
   createPushService: (socket: AppSocket, i18n: I18n) => PushService;
 }

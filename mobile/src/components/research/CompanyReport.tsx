@@ -3,7 +3,7 @@ import { isTaiwanStock } from '@hongpan/core/research/coverage';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/apiError';
+import { isUnknownResource } from '../../api/apiError';
 import { useInstrumentProfile } from '../../api/useInstrumentProfile';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
 import { InstrumentHeader } from '../../screens/stockDetail/InstrumentHeader';
@@ -31,7 +31,7 @@ export function CompanyReport({ symbol, feature, children }: CompanyReportProps)
       hint={t('research.notCovered', { symbol })}
     />
   );
-  if (hasErrorCode(profileQuery.error, 'not_found')) return notCoveredState;
+  if (isUnknownResource(profileQuery.error)) return notCoveredState;
 
   return (
     <QueryContent query={profileQuery}>

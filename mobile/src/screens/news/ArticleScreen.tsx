@@ -1,7 +1,7 @@
 import { resolveWebUrl } from '@hongpan/core/news/webUrls';
 import Newspaper from 'lucide-react-native/icons/newspaper';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/apiError';
+import { isUnknownResource } from '../../api/apiError';
 import { useNewsItem } from '../../api/useNews';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
@@ -22,7 +22,7 @@ export function ArticleScreen({ route, navigation }: ScreenProps<'Article'>) {
       action={{ label: t('common.back'), onPress: () => navigation.goBack() }}
     />
   );
-  if (hasErrorCode(itemQuery.error, 'not_found')) return missingState;
+  if (isUnknownResource(itemQuery.error)) return missingState;
 
   return (
     <QueryContent query={itemQuery}>

@@ -1,7 +1,7 @@
 import { createPairInstrument, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useTranslation } from 'react-i18next';
-import { hasErrorCode } from '../../api/apiError';
+import { isUnknownResource } from '../../api/apiError';
 import { useInstrumentProfile } from '../../api/useInstrumentProfile';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
@@ -24,7 +24,7 @@ export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetai
   // A pair's symbol implies its instrument, so the converter stays while another pair loads.
   const instrument = useInstrument(symbol) ?? profile ?? (pair && createPairInstrument(pair));
 
-  if (hasErrorCode(error, 'not_found') || hasErrorCode(error, 'invalid_request')) {
+  if (isUnknownResource(error)) {
     return (
       <EmptyState
         icon={SearchX}
