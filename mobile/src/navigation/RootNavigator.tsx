@@ -30,6 +30,7 @@ import { ScreenResultsScreen } from '../screens/screener/ScreenResultsScreen';
 import { SearchScreen } from '../screens/search/SearchScreen';
 import { StockDetailScreen } from '../screens/stockDetail/StockDetailScreen';
 import { ValuationScreen } from '../screens/valuation/ValuationScreen';
+import { createHeaderButtonOptions } from './headerButton';
 import { LINKING_OPTIONS } from './linking';
 import type { StackRoutes } from './routes';
 import { renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
@@ -98,7 +99,10 @@ export function RootNavigator() {
           <Stack.Screen
             name="Portfolio"
             component={PortfolioScreen}
-            options={{ title: t('portfolio.title'), headerRight: () => <ImportExportButton /> }}
+            options={{
+              title: t('portfolio.title'),
+              ...createHeaderButtonOptions(<ImportExportButton />),
+            }}
           />
           <Stack.Screen
             name="Rankings"
@@ -132,11 +136,7 @@ export function RootNavigator() {
             component={StockDetailScreen}
             options={({ route }) => ({
               title: route.params.symbol,
-              headerRight: () => <SearchButton />,
-              // iOS 26 would draw its own capsule around the round button.
-              unstable_headerRightItems: () => [
-                { type: 'custom', element: <SearchButton />, hidesSharedBackground: true },
-              ],
+              ...createHeaderButtonOptions(<SearchButton />),
               // By default, iOS 26 goes back on a swipe anywhere, which would take a chart's drag.
               fullScreenGestureEnabled: false,
             })}
