@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { z } from 'zod';
 
 // The dark theme's background. The app starts in that theme.
 const BACKGROUND_COLOR = '#080a0f';
@@ -6,7 +7,7 @@ const BACKGROUND_COLOR = '#080a0f';
 /** Expo evaluates this file in every native build, so a missing address fails the build. */
 function readApiUrl(): string {
   const text = process.env.HONGPAN_API_URL ?? '';
-  const url = URL.canParse(text) ? new URL(text) : null;
+  const url = z.url().safeParse(text).success ? new URL(text) : null;
   if (url?.protocol !== 'https:' || url.href !== `${url.origin}/`) {
     throw new Error(
       `HONGPAN_API_URL must be an HTTPS origin such as https://api.example.com, received "${text}". Set it in mobile/.env.`,
