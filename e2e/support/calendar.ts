@@ -1,5 +1,6 @@
 import { addToDate } from '@hongpan/core/dates/calendarDates';
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
+import { formatDate } from './formatDate';
 
 /** Returns the dev server's events of its current month that match the query string `filter`. */
 export async function fetchMonthEvents(api, filter) {
@@ -11,5 +12,5 @@ export async function fetchMonthEvents(api, filter) {
 }
 
 export function selectDay(page, date) {
-  return page.getByRole('radio', { name: date.replaceAll('-', '/') }).tap();
+  return page.getByRole('radio', { name: formatDate(date) }).tap();
 }

@@ -1,6 +1,7 @@
 import { createAccount } from '@hongpan/dev/test/testAccounts';
 import { fetchMonthEvents, selectDay } from '../support/calendar';
 import { expect, test } from '../support/fixtures';
+import { formatDate } from '../support/formatDate';
 import { openSignedIn } from '../support/signIn';
 
 // This ETF pays monthly, so every month has its ex-date.
@@ -15,9 +16,7 @@ test('a day list opens an event, whose dates are the exchange’s', async ({ pag
 
   await page.getByTestId('event-row').filter({ hasText: SYMBOL }).tap();
 
-  const [lastBuyDate, exDate] = [event.last_buy_date, event.date].map((date) =>
-    date.replaceAll('-', '/'),
-  );
+  const [lastBuyDate, exDate] = [event.last_buy_date, event.date].map(formatDate);
   await expect(
     page.getByText(`Last day to buy${lastBuyDate}Ex-dividend date${exDate}`),
   ).toBeVisible();

@@ -1,11 +1,11 @@
 import { createAddHoldingMutation } from '@hongpan/core/test/watchlistFixtures';
 import { createAccount } from '@hongpan/dev/test/testAccounts';
 import { expect, test } from '../support/fixtures';
+import { formatDate } from '../support/formatDate';
 import { openSignedIn } from '../support/signIn';
 import { getPointIn, startTouch, startTouches } from '../support/touch';
 
 const getChart = (page) => page.getByRole('img', { name: /Candlestick chart/ });
-const formatDate = (date) => date.replaceAll('-', '/');
 
 /** Opens the daily chart of `symbol`, and returns the server's reply for it. */
 async function openDailyChart(page, api, symbol = '2330') {

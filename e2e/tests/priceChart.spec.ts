@@ -1,4 +1,5 @@
 import { expect, test } from '../support/fixtures';
+import { formatDate } from '../support/formatDate';
 import { getPointIn, startTouch } from '../support/touch';
 
 /** Opens the one-month chart of Intel, and drags from its middle to its first bar. */
@@ -13,7 +14,7 @@ async function dragToFirstBar(page, api) {
   await touch.moveTouch(await getPointIn(chart, 0.02));
 
   const [firstBar] = items;
-  const date = firstBar.t.slice(0, 10).replaceAll('-', '/');
+  const date = formatDate(firstBar.t.slice(0, 10));
   return { touch, firstBarText: date + firstBar.c.toFixed(2) };
 }
 

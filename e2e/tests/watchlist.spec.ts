@@ -69,7 +69,7 @@ test('a launch without the server shows cached prices in grey', async ({ page, a
   await expect(page.getByTestId('price-2330')).toHaveCSS('color', GREY);
 });
 
-test('a swipe removes a row for good once Undo has gone', async ({ page }) => {
+test('a swiped row stays removed after the undo timeout', async ({ page }) => {
   await openWatchlistWith(page, ['2330', '2317']);
 
   await swipeRowAway(page, '2330');

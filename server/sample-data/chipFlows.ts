@@ -1,8 +1,8 @@
 import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { clampValue } from '@hongpan/core/numbers/clampValue';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import type { ForeignHoldingRecord, MarginBalanceRecord } from '../src/marketData/marketRecords';
 import { calculateMarketCap, type SampleInstrument } from './instruments/sampleInstruments';
-import { roundToDecimals } from './numbers';
 import type { SampleBar } from './prices/dailyBars';
 import type { PriceHistory } from './prices/priceHistories';
 import { getDailyVolatility } from './prices/validPrices';

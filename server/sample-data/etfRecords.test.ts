@@ -1,7 +1,7 @@
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { expect, test } from 'vitest';
 import { listTopHoldings } from './etfRecords';
 import { TAIWAN_ETFS } from './instruments/sampleInstruments';
-import { sumValues } from './numbers';
 
 test('the top holdings of every ETF weigh more than 0% and at most 100%', () => {
   const totals = TAIWAN_ETFS.map((etf) =>

@@ -1,3 +1,4 @@
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import type {
   EtfFactsRecord,
   EtfHoldingRecord,
@@ -5,7 +6,6 @@ import type {
 } from '../src/marketData/marketRecords';
 import { createEtfBasket } from './instruments/baskets';
 import type { SampleEtf } from './instruments/sampleInstruments';
-import { roundToDecimals } from './numbers';
 import type { PriceHistory } from './prices/priceHistories';
 import { createRandom } from './random';
 

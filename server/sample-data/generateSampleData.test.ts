@@ -3,9 +3,9 @@ import { ADR_TERMS } from '@hongpan/core/instruments/adrs';
 import { calculateDayPrices } from '@hongpan/core/markets/dayPrices';
 import { roundToTick } from '@hongpan/core/markets/tickSizes';
 import { getTradingSession } from '@hongpan/core/markets/tradingHours';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { SAMPLE_INSTRUMENTS, TAIWAN_ETFS, TAIWAN_STOCKS } from './instruments/sampleInstruments';
-import { sumValues } from './numbers';
 import { calculateTrailingAmount, CALENDAR, generateSampleTables } from './test/sampleTables';
 
 // Each date replaces the tables of the one before it, which keeps memory use low.

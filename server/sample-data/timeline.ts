@@ -1,4 +1,4 @@
-import { addToDate } from '@hongpan/core/dates/calendarDates';
+import { addToDate, getYear } from '@hongpan/core/dates/calendarDates';
 import { marketSchema, type Market } from '@hongpan/core/markets/marketSchemas';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
@@ -43,7 +43,7 @@ export function createTimeline(calendar: TradingCalendar, time: number): Timelin
   return {
     time,
     today,
-    year: Number(today.slice(0, 4)),
+    year: getYear(today),
     latestCloseDate: hasClosedToday ? today : calendar.getPreviousTradingDate('TWSE', today),
     dates,
     listTradingDates: (market) => requireEntry(tradingDatesByMarket, market),

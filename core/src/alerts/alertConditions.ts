@@ -19,7 +19,7 @@ export function isPercentType(type: AlertType): boolean {
   return type === 'pct_up' || type === 'pct_down';
 }
 
-export function isUpwardType(type: AlertType): boolean {
+function isUpwardType(type: AlertType): boolean {
   return type === 'above' || type === 'pct_up';
 }
 

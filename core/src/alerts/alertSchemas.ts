@@ -3,16 +3,15 @@ import { createListSchema, timestampSchema } from '../api/commonSchemas';
 import { symbolSchema } from '../instruments/symbols';
 
 export const MAX_ALERT_COUNT = 200;
-export const MIN_ALERT_VALUE = 1e-12;
-export const MAX_ALERT_VALUE = 1e12;
+const MIN_ALERT_VALUE = 1e-12;
+const MAX_ALERT_VALUE = 1e12;
 /** The decimals that show `MIN_ALERT_VALUE`. */
 export const MAX_ALERT_DECIMALS = 12;
 
 export const alertTypeSchema = z.enum(['above', 'below', 'pct_up', 'pct_down']);
 export type AlertType = z.infer<typeof alertTypeSchema>;
 
-export const alertStateSchema = z.enum(['active', 'triggered', 'off']);
-export type AlertState = z.infer<typeof alertStateSchema>;
+const alertStateSchema = z.enum(['active', 'triggered', 'off']);
 
 export const alertRuleShape = {
   symbol: symbolSchema,

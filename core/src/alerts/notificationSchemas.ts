@@ -7,7 +7,7 @@ export const NOTIFICATIONS_PER_PAGE = 200;
 const notificationIdSchema = z.int().positive();
 
 /** One firing of an alert. It keeps the rule of that moment, and outlives the alert. */
-export const notificationSchema = z.object({
+const notificationSchema = z.object({
   id: notificationIdSchema,
   alert_id: z.uuid(),
   ...alertRuleShape,

@@ -10,17 +10,17 @@ const MAX_EMAIL_LENGTH = 254;
 
 export const emailSchema = z.string().trim().toLowerCase().max(MAX_EMAIL_LENGTH).pipe(z.email());
 
-export const signInCodeSchema = z
+const signInCodeSchema = z
   .string()
   .normalize('NFKC')
   .trim()
   .length(SIGN_IN_CODE_LENGTH)
   .regex(/^\d+$/, 'must contain only digits');
 
-export const languageSchema = z.enum(['zh-TW', 'en']);
+const languageSchema = z.enum(['zh-TW', 'en']);
 export type Language = z.infer<typeof languageSchema>;
 
-export const tierSchema = z.enum(['free', 'vip']);
+const tierSchema = z.enum(['free', 'vip']);
 export type Tier = z.infer<typeof tierSchema>;
 
 export const userSchema = z.object({

@@ -6,7 +6,7 @@ const MAX_RECEIPT_LENGTH = 1_000;
 export const planIdSchema = z.enum(['monthly', 'yearly']);
 export type PlanId = z.infer<typeof planIdSchema>;
 
-export const planSchema = z.object({
+const planSchema = z.object({
   id: planIdSchema,
   price: z.number(),
   currency: z.string(),

@@ -25,7 +25,7 @@ const pricedActionSchema = corporateActionSchema.extend({
   previous_close: z.number().nullable(),
   reference_price: z.number().nullable(),
 });
-export type CorporateAction = z.infer<typeof pricedActionSchema>;
+export type PricedAction = z.infer<typeof pricedActionSchema>;
 
 export const candlesReplySchema = createListSchema(candleSchema).extend({
   /** The part of the last candle's volume that a live quote's volume replaces. */

@@ -1,7 +1,6 @@
-import { countDays } from '../dates/calendarDates';
+import { countDaysSinceFirstMonday, getYearMonth } from '../dates/calendarDates';
+import { DAYS_PER_WEEK } from '../dates/durations';
 import type { CandlePeriod } from './candleSchemas';
-
-const FIRST_MONDAY = '1970-01-05';
 
 /** Returns a key that the dates of one candle share. A week runs from Monday to Sunday. */
 export function getPeriodKey(date: string, period: CandlePeriod): string {
@@ -9,8 +8,8 @@ export function getPeriodKey(date: string, period: CandlePeriod): string {
     case 'day':
       return date;
     case 'week':
-      return String(Math.floor(countDays(FIRST_MONDAY, date) / 7));
+      return String(Math.floor(countDaysSinceFirstMonday(date) / DAYS_PER_WEEK));
     case 'month':
-      return date.slice(0, 'YYYY-MM'.length);
+      return getYearMonth(date);
   }
 }

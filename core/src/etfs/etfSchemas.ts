@@ -5,13 +5,7 @@ import { namedQuoteSchema } from '../quotes/quoteSchemas';
 export const returnPeriodSchema = z.enum(['1M', '3M', '6M', 'YTD', '1Y', '3Y', '5Y']);
 export type ReturnPeriod = z.infer<typeof returnPeriodSchema>;
 
-export const payoutFrequencySchema = z.enum([
-  'monthly',
-  'bimonthly',
-  'quarterly',
-  'semiannual',
-  'annual',
-]);
+const payoutFrequencySchema = z.enum(['monthly', 'bimonthly', 'quarterly', 'semiannual', 'annual']);
 export type PayoutFrequency = z.infer<typeof payoutFrequencySchema>;
 
 const etfDividendSchema = z.object({

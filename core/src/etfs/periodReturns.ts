@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { addToDate } from '../dates/calendarDates';
+import { addToDate, getYear } from '../dates/calendarDates';
 import type { DividendAction } from '../indicators/dividends';
 import { calculateTotalReturn, type DatedClose } from '../indicators/totalReturn';
 import { canCombinePrices } from '../quotes/priceDates';
@@ -9,7 +9,7 @@ const PERIOD_MONTH_COUNTS = { '1M': 1, '3M': 3, '6M': 6, '1Y': 12, '3Y': 36, '5Y
 
 /** Returns the date whose close a period that ends on `endDate` starts from. */
 export function getPeriodStartDate(period: ReturnPeriod, endDate: string): string {
-  if (period === 'YTD') return addToDate(`${endDate.slice(0, 4)}-01-01`, { days: -1 });
+  if (period === 'YTD') return `${getYear(endDate) - 1}-12-31`;
   return addToDate(endDate, { months: -PERIOD_MONTH_COUNTS[period] });
 }
 

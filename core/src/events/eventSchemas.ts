@@ -36,7 +36,6 @@ const exDividendSchema = exDateSchema.extend({
   cash_dividend: z.number().nullable(),
   payment_date: dateSchema.nullable(),
 });
-export type ExDividendEvent = z.infer<typeof exDividendSchema>;
 
 const exRightsSchema = exDateSchema.extend({
   type: eventTypeSchema.extract(['ex_rights']),
@@ -64,7 +63,7 @@ const underwritingSchema = baseEventSchema.extend({
 });
 export type UnderwritingEvent = z.infer<typeof underwritingSchema>;
 
-export const marketEventSchema = z.discriminatedUnion('type', [
+const marketEventSchema = z.discriminatedUnion('type', [
   exDividendSchema,
   exRightsSchema,
   meetingSchema,

@@ -5,7 +5,7 @@ import { getActionFactor, type ShareAction } from '../quotes/splitAdjustment';
 
 export type ExDateType = 'ex_dividend' | 'ex_rights';
 
-type CorporateAction = ExDateTerms & ShareAction & { symbol: string };
+type ExDateAction = ExDateTerms & ShareAction & { symbol: string };
 
 /** Returns the free shares for each share held, or null if the share ratio is unknown. */
 export function calculateStockDividendRatio(terms: ExDateTerms): number | null {
@@ -18,7 +18,7 @@ export function calculateStockDividendRatio(terms: ExDateTerms): number | null {
  * Returns the calendar events that a corporate action is. A capital reduction, a reverse split and
  * a fund's split distribute nothing, so they are none.
  */
-export function listExDateTypes(action: CorporateAction): ExDateType[] {
+export function listExDateTypes(action: ExDateAction): ExDateType[] {
   if (getActionFactor(action) > 1) return [];
 
   const cashDividend = action.cash_dividend ?? null;

@@ -1,7 +1,7 @@
 import Big from 'big.js';
 import { parseTypedNumber } from '../numbers/parseTypedNumber';
 
-export const MAX_CONVERTED_AMOUNT = 1e11;
+const MAX_CONVERTED_AMOUNT = 1e11;
 
 /** Returns null unless `text` is a number from 0 to MAX_CONVERTED_AMOUNT. */
 export function parseAmount(text: string): number | null {

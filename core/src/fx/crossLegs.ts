@@ -1,3 +1,4 @@
+import { roundToSignificantDigits } from '../numbers/rounding';
 import { parsePairSymbol } from './currencyPairs';
 
 // Enough to convert an amount of a million to the cent.
@@ -55,5 +56,5 @@ export function calculateCrossRate<Source>(
       isInverted ? product / getRate(source) : product * getRate(source),
     1,
   );
-  return Number(rate.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return roundToSignificantDigits(rate, SIGNIFICANT_DIGIT_COUNT);
 }

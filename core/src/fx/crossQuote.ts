@@ -1,15 +1,12 @@
-import type { PriceChange } from '../quotes/priceChange';
+import type { QuoteRow } from '../quotes/priceChange';
 import { canCombinePrices } from '../quotes/priceDates';
-import type { Quote } from '../quotes/quoteSchemas';
 import { calculateCrossRate, type CrossLeg } from './crossLegs';
-
-type QuotePrices = Omit<Quote, keyof PriceChange>;
 
 /** Returns the quote of a cross as of its newest leg, or null if its other leg is outdated. */
 export function calculateCrossQuote(
   symbol: string,
-  legs: readonly CrossLeg<QuotePrices>[],
-): QuotePrices | null {
+  legs: readonly CrossLeg<QuoteRow>[],
+): QuoteRow | null {
   const { ts, trading_date } = legs
     .map((leg) => leg.source)
     .reduce((newest, quote) => (quote.ts > newest.ts ? quote : newest));
@@ -35,13 +32,13 @@ export function calculateCrossQuote(
 }
 
 /** A leg that has not traded on `date` counts as delayed and unchanged from its last price. */
-function carryForward(quote: QuotePrices, date: string): QuotePrices {
+function carryForward(quote: QuoteRow, date: string): QuoteRow {
   if (quote.trading_date === date) return quote;
   return { ...quote, open: quote.last, reference_price: quote.last, delayed: true };
 }
 
 function calculateOptionalRate(
-  legs: readonly CrossLeg<QuotePrices>[],
+  legs: readonly CrossLeg<QuoteRow>[],
   field: 'open' | 'high' | 'low' | 'reference_price',
 ): number | null {
   if (legs.some(({ source }) => source[field] === null)) return null;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createListSchema } from '../api/commonSchemas';
 
-export const currencySchema = z.object({
+const currencySchema = z.object({
   code: z.string(),
   name: z.string(),
   name_en: z.string(),

@@ -1,3 +1,6 @@
+import { roundToDecimals } from '../numbers/rounding';
+import { sumValues } from '../numbers/sumValues';
+
 // A missing operand, or a denominator that is not positive, gives null.
 
 export type Operand = number | null | undefined;
@@ -7,7 +10,7 @@ export function isKnown(value: Operand): value is number {
 }
 
 export function calculateSum(values: readonly Operand[]): number | null {
-  return values.every(isKnown) ? values.reduce((sum, value) => sum + value, 0) : null;
+  return values.every(isKnown) ? sumValues(values) : null;
 }
 
 export function calculateDifference(value: Operand, subtrahend: Operand): number | null {
@@ -37,5 +40,5 @@ export function calculateGrowthPercent(value: Operand, baseValue: Operand): numb
 
 export function roundValue(value: Operand, decimals = 2): number | null {
   if (!isKnown(value) || !Number.isFinite(value)) return null;
-  return Math.round(value * 10 ** decimals) / 10 ** decimals;
+  return roundToDecimals(value, decimals);
 }

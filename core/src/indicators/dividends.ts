@@ -1,13 +1,12 @@
 import Big from 'big.js';
 import { countDays } from '../dates/calendarDates';
+import { DAYS_PER_YEAR } from '../dates/durations';
 import {
   adjustPrice,
   getActionFactor,
   getAdjustmentFactor,
   type ShareAction,
 } from '../quotes/splitAdjustment';
-
-const DAYS_PER_YEAR = 365;
 
 // Last year's payment keeps counting for this long while this year's is late.
 const MAX_DELAY_DAYS = 60;

@@ -1,7 +1,7 @@
 import { calculateDifference, calculateMean, calculateSum, isKnown } from './arithmetic';
 import type { BalanceField, FlowField, Statement } from './stockHistory';
 
-export const QUARTERS_PER_YEAR = 4;
+const QUARTERS_PER_YEAR = 4;
 
 function getQuarterIndex({ year, quarter }: Statement): number {
   return year * QUARTERS_PER_YEAR + quarter - 1;

@@ -1,20 +1,7 @@
-import { addToDate } from '../dates/calendarDates';
 import { getAdjustmentFactor, type ShareAction } from '../quotes/splitAdjustment';
 import { calculateProduct } from './arithmetic';
+import { getFilingDeadline, getQuarterEnd } from './filingDates';
 import type { Statement, StockHistory } from './stockHistory';
-
-const QUARTER_END_DAYS = ['03-31', '06-30', '09-30', '12-31'];
-const QUARTERLY_FILING_DAYS = 45;
-const ANNUAL_FILING_DAYS = 90;
-
-function getQuarterEnd({ year, quarter }: Statement): string {
-  return `${year}-${QUARTER_END_DAYS[quarter - 1]}`;
-}
-
-export function getFilingDeadline(statement: Statement): string {
-  const days = statement.quarter === 4 ? ANNUAL_FILING_DAYS : QUARTERLY_FILING_DAYS;
-  return addToDate(getQuarterEnd(statement), { days });
-}
 
 /** Returns the actions that are known to change the number of shares. */
 export function listSplits(actions: readonly ShareAction[]): ShareAction[] {

@@ -22,6 +22,8 @@ export const symbolSchema = z
   .overwrite(normalizeSymbol)
   .regex(/^\^?[A-Z0-9][A-Z0-9.=-]{0,19}$/, 'must be a symbol such as 2330, INTC or 0700.HK');
 
+export const symbolParamsSchema = z.object({ symbol: symbolSchema });
+
 /** Parses the comma-separated `symbols` query parameter into distinct canonical symbols. */
 export function createSymbolListSchema(maxSymbolCount = MAX_SYMBOLS_PER_REQUEST) {
   return z

@@ -28,7 +28,7 @@ export const BOARD_MARKETS: Record<Board, Market> = { listed: 'TWSE', otc: 'TPEX
 export const BOARD_INDEX_SYMBOLS: Record<Board, string> = { listed: '^TWII', otc: '^TWOII' };
 
 /** `closed` is after a trading session; `holiday` is a day without one, weekends included. */
-export const marketStateSchema = z.enum(['pre_open', 'open', 'break', 'closed', 'holiday']);
+const marketStateSchema = z.enum(['pre_open', 'open', 'break', 'closed', 'holiday']);
 export type MarketState = z.infer<typeof marketStateSchema>;
 
 export const marketsReplySchema = z.object({

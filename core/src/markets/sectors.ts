@@ -37,6 +37,7 @@ const SECTOR_NAMES: Record<string, [name: string, nameEn: string]> = {
   '91': ['存託憑證', 'Depositary Receipts'],
 };
 
+export const FINANCIAL_SECTOR = '17';
 export const SECTOR_CODES = Object.keys(SECTOR_NAMES).sort();
 
 /** A code that the exchange adds later is named by the code itself. */

@@ -3,6 +3,9 @@ import type { Quote } from './quoteSchemas';
 
 export type PriceChange = Pick<Quote, 'change' | 'change_pct'>;
 
+/** A quote as it is stored, without the change that is derived from it. */
+export type QuoteRow = Omit<Quote, keyof PriceChange>;
+
 /** Returns nulls when `referencePrice` is unknown. The percentage is rounded to 2 decimals. */
 export function calculateChange(price: number, referencePrice: number | null): PriceChange {
   if (!referencePrice) return { change: null, change_pct: null };

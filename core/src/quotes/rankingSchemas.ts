@@ -11,7 +11,7 @@ export const breadthSchema = z.object({
 });
 export type Breadth = z.infer<typeof breadthSchema>;
 
-export const sectorSummarySchema = breadthSchema.extend({
+const sectorSummarySchema = breadthSchema.extend({
   sector: z.string(),
   name: z.string(),
   name_en: z.string(),

@@ -1,3 +1,4 @@
+import { roundToSignificantDigits } from '../numbers/rounding';
 import type { Bar } from './barSchemas';
 
 // Enough for any price, and few enough to drop the noise of binary arithmetic.
@@ -38,7 +39,7 @@ export function getAdjustmentFactor(
 }
 
 export function adjustPrice(price: number, factor: number): number {
-  return Number((price * factor).toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  return roundToSignificantDigits(price * factor, SIGNIFICANT_DIGIT_COUNT);
 }
 
 /** Restates `bars` in the shares of `asOfDate`. A later action changes nothing. */

@@ -5,10 +5,9 @@ import {
 import { GROWTH_INDICATORS, PROFIT_INDICATORS } from '../indicators/catalog/earningsIndicators';
 import type { ClosingIndicatorKey } from '../indicators/indicatorCatalog';
 import type { Instrument } from '../instruments/instrumentSchemas';
+import { FINANCIAL_SECTOR } from '../markets/sectors';
 import { isTaiwanStock } from './coverage';
 import type { DimensionKey } from './healthCheckSchemas';
-
-const FINANCIAL_SECTOR = '17';
 
 export const DIMENSION_METRICS: Record<DimensionKey, ClosingIndicatorKey[]> = {
   profitability: PROFIT_INDICATORS.map(({ key }) => key),

@@ -1,8 +1,9 @@
 import { addToDate } from '../dates/calendarDates';
 import { calculateMean, calculatePercent, calculateRatio } from '../indicators/arithmetic';
 import { calculateTrailingDividend } from '../indicators/dividends';
+import { getFilingDeadline } from '../indicators/filingDates';
 import { FiscalQuarter } from '../indicators/fiscalQuarter';
-import { getFilingDeadline, restateStatements } from '../indicators/restateStatements';
+import { restateStatements } from '../indicators/restateStatements';
 import type { StockHistory } from '../indicators/stockHistory';
 import { adjustBars } from '../quotes/splitAdjustment';
 import type { RatioRange } from './valuationSchemas';
@@ -22,7 +23,7 @@ interface RatioPoint {
  * Averages the lows, means and highs of the five 12-month periods that end on the last point.
  * Returns null unless three of the periods have a positive value.
  */
-export function calculateRatioRange(points: readonly RatioPoint[]): RatioRange | null {
+function calculateRatioRange(points: readonly RatioPoint[]): RatioRange | null {
   const lastDate = points.at(-1)?.date;
   if (!lastDate) return null;
 
@@ -43,7 +44,7 @@ export function calculateRatioRange(points: readonly RatioPoint[]): RatioRange |
 }
 
 /** Divides each close by the EPS or book value of the last statement that was due by then. */
-function computePriceRatios(history: StockHistory, field: 'pe' | 'pb'): RatioPoint[] {
+function calculatePriceRatios(history: StockHistory, field: 'pe' | 'pb'): RatioPoint[] {
   const statements = restateStatements(history);
   const filingsNewestFirst = statements
     .map((statement) => ({
@@ -62,7 +63,8 @@ function computePriceRatios(history: StockHistory, field: 'pe' | 'pb'): RatioPoi
 export function calculatePriceRatioRange(history: StockHistory, field: 'pe' | 'pb') {
   const publishedPoints = history.ratios.map((row) => ({ date: row.date, value: row[field] }));
   return (
-    calculateRatioRange(publishedPoints) ?? calculateRatioRange(computePriceRatios(history, field))
+    calculateRatioRange(publishedPoints) ??
+    calculateRatioRange(calculatePriceRatios(history, field))
   );
 }
 

@@ -3,8 +3,8 @@ import { dateSchema, timestampSchema } from '../api/commonSchemas';
 
 export const MAX_GROUP_NAME_LENGTH = 20;
 export const MAX_COLUMN_COUNT = 20;
-export const MAX_HOLDING_AMOUNT = 1e12;
-export const MIN_TRADE_DATE = '1900-01-01';
+const MAX_HOLDING_AMOUNT = 1e12;
+const MIN_TRADE_DATE = '1900-01-01';
 
 /** Lowercased because PostgreSQL returns UUIDs in lowercase and ids are compared as strings. */
 export const idSchema = z.uuid().toLowerCase();

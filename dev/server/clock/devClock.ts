@@ -1,9 +1,10 @@
+import { HOUR_MS, MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import { getTradingDate, getTradingSession } from '@hongpan/core/markets/tradingHours';
 import type { Clock } from '@hongpan/server/clock';
 
 // A test run that has just started must not meet the end of the session.
-const MIN_REMAINING_SESSION_MS = 3_600_000;
+const MIN_REMAINING_SESSION_MS = HOUR_MS;
 
 function getMidSessionTime(date: string): number {
   const { openTime, closeTime } = getTradingSession('TWSE', date);
@@ -35,7 +36,7 @@ export class DevClock implements Clock {
   }
 
   advanceByMinutes(minutes: number): void {
-    this.moveIntoSession(this.getTime() + minutes * 60_000);
+    this.moveIntoSession(this.getTime() + minutes * MINUTE_MS);
   }
 
   advanceToNextTradingDay(): void {

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { Tick } from '@hongpan/core/quotes/tickSchemas';
 import type { SampleInstrument } from '@hongpan/server/sample-data/instruments/sampleInstruments';
 import {
@@ -9,8 +10,8 @@ import { estimateDailyVolume, roundVolume } from '@hongpan/server/sample-data/pr
 import { createRandom, type Random } from '@hongpan/server/sample-data/random';
 
 // Taiwan's session length scales the moves and the volume of every market.
-const SESSION_MS = 270 * 60_000;
-const MEAN_REVERSION_MS = 40 * 60_000;
+const SESSION_MS = 270 * MINUTE_MS;
+const MEAN_REVERSION_MS = 40 * MINUTE_MS;
 const MIN_STEP_MS = 1_000;
 
 export interface WalkStart {

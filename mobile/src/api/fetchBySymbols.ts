@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
 import { MAX_SYMBOLS_PER_REQUEST } from '@hongpan/core/instruments/symbols';
 import type { z } from 'zod';
 import type { ApiClient } from './apiClient';
@@ -10,8 +11,8 @@ export async function fetchBySymbols<Item>(
   replySchema: z.ZodType<{ items: Item[] }>,
 ): Promise<Item[]> {
   const items: Item[] = [];
-  for (let index = 0; index < symbols.length; index += MAX_SYMBOLS_PER_REQUEST) {
-    const query = { symbols: symbols.slice(index, index + MAX_SYMBOLS_PER_REQUEST).join(',') };
+  for (const requestSymbols of splitIntoChunks(symbols, MAX_SYMBOLS_PER_REQUEST)) {
+    const query = { symbols: requestSymbols.join(',') };
     const reply = await apiClient.sendRequest({ path, query, replySchema });
     items.push(...reply.items);
   }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hongpan/core/dates/durations';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
 import { onlineManager, QueryCache, QueryClient } from '@tanstack/react-query';
@@ -8,7 +9,7 @@ import type { Toast } from '../toasts/toastStore';
 import { getErrorMessageKey, isRetryable } from './apiError';
 
 // Longer than the Lunar New Year closure, so that an offline launch always has the last session.
-const PERSISTED_REPLY_MAX_AGE_MS = 14 * 24 * 60 * 60 * 1_000;
+const PERSISTED_REPLY_MAX_AGE_MS = 14 * DAY_MS;
 
 export function createQueryClient(i18n: I18n, showToast: (toast: Toast) => void): QueryClient {
   const queryClient = new QueryClient({

@@ -3,6 +3,9 @@ import { queryOptions, useQuery, type UseQueryOptions } from '@tanstack/react-qu
 import { useRuntime } from '../runtime/RuntimeContext';
 import type { ApiClient, ApiRequest } from './apiClient';
 
+/** For a reply that is calculated from live quotes. */
+export const LIVE_REFETCH_INTERVAL_MS = 15_000;
+
 export interface ApiQueryOptions<Reply> extends Pick<
   UseQueryOptions<Reply>,
   'enabled' | 'refetchInterval' | 'staleTime' | 'placeholderData'

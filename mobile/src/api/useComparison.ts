@@ -1,9 +1,9 @@
 import { comparisonSchema } from '@hongpan/core/research/indicatorSchemas';
-import { useApiQuery } from './useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useComparison(symbols: readonly string[]) {
   return useApiQuery(
     { path: '/compare', query: { symbols: symbols.join(',') }, replySchema: comparisonSchema },
-    { refetchInterval: 15_000 },
+    { refetchInterval: LIVE_REFETCH_INTERVAL_MS },
   );
 }

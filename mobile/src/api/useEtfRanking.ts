@@ -1,9 +1,9 @@
 import { rankedEtfListSchema, type EtfRanking } from '@hongpan/core/etfs/etfSchemas';
-import { useApiQuery } from './useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useEtfRanking(ranking: EtfRanking) {
   return useApiQuery(
     { path: '/etfs', query: ranking, replySchema: rankedEtfListSchema },
-    { refetchInterval: 15_000 },
+    { refetchInterval: LIVE_REFETCH_INTERVAL_MS },
   );
 }

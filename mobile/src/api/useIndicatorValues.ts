@@ -1,7 +1,7 @@
 import type { IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
 import { indicatorValuesListSchema } from '@hongpan/core/research/indicatorSchemas';
 import { keepPreviousData } from '@tanstack/react-query';
-import { useApiQuery } from './useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useIndicatorValues(symbols: readonly string[], keys: readonly IndicatorKey[]) {
   return useApiQuery(
@@ -10,6 +10,10 @@ export function useIndicatorValues(symbols: readonly string[], keys: readonly In
       query: { symbols: [...symbols].sort().join(','), keys: keys.join(',') },
       replySchema: indicatorValuesListSchema,
     },
-    { enabled: keys.length > 0, refetchInterval: 15_000, placeholderData: keepPreviousData },
+    {
+      enabled: keys.length > 0,
+      refetchInterval: LIVE_REFETCH_INTERVAL_MS,
+      placeholderData: keepPreviousData,
+    },
   );
 }

@@ -1,7 +1,7 @@
 import type { Board } from '@hongpan/core/markets/marketSchemas';
 import { namedQuoteListSchema } from '@hongpan/core/quotes/quoteSchemas';
 import type { RankingOrder } from '@hongpan/core/quotes/rankingSchemas';
-import { useApiQuery } from './useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useRankings(board: Board, order: RankingOrder, limit: number) {
   return useApiQuery(
@@ -10,6 +10,6 @@ export function useRankings(board: Board, order: RankingOrder, limit: number) {
       query: { market: board, sort_by: order, limit },
       replySchema: namedQuoteListSchema,
     },
-    { refetchInterval: 15_000, isPersisted: true },
+    { refetchInterval: LIVE_REFETCH_INTERVAL_MS, isPersisted: true },
   );
 }

@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import {
   screenReplySchema,
   type ScreenRequest,
@@ -16,6 +17,5 @@ export function useMatchCount(rules: ScreenRule[]): number | undefined {
 export function useScreenMatches(request: Pick<ScreenRequest, 'rules' | 'sort_by' | 'order'>) {
   const query = usePagedQuery({ ...SCREEN_REQUEST, body: request });
   // A stock whose live figure moved between two requests can be on both pages.
-  const matchesBySymbol = new Map(query.data?.map((match) => [match.symbol, match]));
-  return { ...query, data: query.data && [...matchesBySymbol.values()] };
+  return { ...query, data: query.data && [...indexBySymbol(query.data).values()] };
 }

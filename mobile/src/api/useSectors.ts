@@ -1,10 +1,10 @@
 import type { Board } from '@hongpan/core/markets/marketSchemas';
 import { sectorListSchema } from '@hongpan/core/quotes/rankingSchemas';
-import { useApiQuery } from './useApiQuery';
+import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useSectors(board: Board) {
   return useApiQuery(
     { path: '/sectors', query: { market: board }, replySchema: sectorListSchema },
-    { refetchInterval: 15_000, isPersisted: true },
+    { refetchInterval: LIVE_REFETCH_INTERVAL_MS, isPersisted: true },
   );
 }

@@ -3,8 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../navigation/routes';
 import { EmptyState } from './EmptyState';
 
-/** Replaces a list that is filtered by the watchlist while no symbol is watched. */
-export function EmptyWatchlistState({ hint }: { hint: string }) {
+interface EmptyWatchlistStateProps {
+  hint: string;
+  /** The group that Search adds to. */
+  groupId?: string;
+}
+
+/** Replaces an empty group, or a list that is filtered by an empty watchlist. */
+export function EmptyWatchlistState({ hint, groupId }: EmptyWatchlistStateProps) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
   return (
@@ -12,7 +18,10 @@ export function EmptyWatchlistState({ hint }: { hint: string }) {
       icon={Star}
       title={t('watchlist.empty.title')}
       hint={hint}
-      action={{ label: t('watchlist.empty.action'), onPress: () => navigation.navigate('Search') }}
+      action={{
+        label: t('watchlist.empty.action'),
+        onPress: () => navigation.navigate('Search', { groupId }),
+      }}
     />
   );
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hongpan/core/dates/durations';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import { getTimeZone } from '@hongpan/core/markets/tradingHours';
 import { DateTime } from 'luxon';
@@ -7,7 +8,7 @@ import { MISSING_VALUE } from './numbers';
 
 export const DEVICE_TIME_ZONE = 'system';
 
-const HALF_YEAR_MS = 183 * 24 * 60 * 60 * 1_000;
+const HALF_YEAR_MS = 183 * DAY_MS;
 
 const CONTINUOUS_MARKETS: Market[] = ['FX', 'COMMODITY', 'CRYPTO'];
 

@@ -1,11 +1,10 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import { marketsReplySchema } from '@hongpan/core/markets/marketSchemas';
 import { useQuery } from '@tanstack/react-query';
 import { useEffect, useMemo, useRef, type PropsWithChildren } from 'react';
 import { createQueryOptions } from '../api/useApiQuery';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { MarketStatusContext } from './useMarketStatus';
-
-const MINUTE_MS = 60_000;
 
 /** Polls the markets' states, and reloads market data when the server's copy is replaced. */
 export function MarketStatusProvider({ children }: PropsWithChildren) {

@@ -11,7 +11,7 @@ import { loadActionHistoryStore } from '../portfolio/actionHistoryStore';
 import { readQuoteCache } from '../quotes/quoteCacheStorage';
 import { createQuoteStore } from '../quotes/quoteStore';
 import { QuoteSubscriptions } from '../quotes/quoteSubscriptions';
-import { loadRecentSearchStore } from '../screens/search/recentSearchStore';
+import { loadRecentSearchStore } from '../search/recentSearchStore';
 import type { AppServices } from '../services/appServices';
 import { loadSettingsStore } from '../settings/settingsStore';
 import { createToastStore } from '../toasts/toastStore';

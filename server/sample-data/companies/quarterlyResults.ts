@@ -1,6 +1,8 @@
+import { getYearMonth } from '@hongpan/core/dates/calendarDates';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { requireEntry, requireItem } from '../collections';
 import type { SampleStock, StockStyle } from '../instruments/sampleInstruments';
-import { roundToDecimals, sumValues } from '../numbers';
 import type { DailyHistory } from '../prices/dailyBars';
 import { createRandom } from '../random';
 import type { Quarter, ReportingPeriods } from './reportingPeriods';
@@ -39,7 +41,7 @@ function getNormalEps({ eps, price }: SampleStock): number {
 }
 
 function createValueLookup(stock: SampleStock, history: DailyHistory): ValueLookup {
-  const lastBarByMonth = new Map(history.bars.map((bar) => [bar.date.slice(0, 7), bar]));
+  const lastBarByMonth = new Map(history.bars.map((bar) => [getYearMonth(bar.date), bar]));
   return (month) => {
     const { date, close } = lastBarByMonth.get(month) ?? requireItem(history.bars, 0);
     return close / calculateShareFactor(history, date) / stock.price;
@@ -66,7 +68,7 @@ function generateRevenue(stock: SampleStock, months: string[], getValue: ValueLo
 function generateEps(stock: SampleStock, quarters: Quarter[], getValue: ValueLookup): number[] {
   const random = createRandom(`earnings ${stock.symbol}`);
   const levels = quarters.map(
-    ({ endDate }) => getValue(endDate.slice(0, 7)) ** 0.7 * random.drawMultiplier(0.09),
+    ({ endDate }) => getValue(getYearMonth(endDate)) ** 0.7 * random.drawMultiplier(0.09),
   );
   const trailingLevel = sumValues(levels.slice(-4));
   const earlierEps = levels.slice(0, -1).map((level, index) => {

@@ -1,6 +1,7 @@
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { RatioRecord } from '../../src/marketData/marketRecords';
 import { requireItem } from '../collections';
-import { roundToDecimals, sumValues } from '../numbers';
 import { getStockPayoutsPerYear } from '../prices/actionSchedule';
 import type { DailyHistory, SampleBar } from '../prices/dailyBars';
 import type { PriceHistory } from '../prices/priceHistories';

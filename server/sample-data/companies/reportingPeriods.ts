@@ -1,4 +1,5 @@
-import { addToDate } from '@hongpan/core/dates/calendarDates';
+import { addToDate, addToYearMonth, getYearMonth } from '@hongpan/core/dates/calendarDates';
+import { getFilingDeadline, getQuarterEnd } from '@hongpan/core/indicators/filingDates';
 import type { Timeline } from '../timeline';
 
 export interface Quarter {
@@ -19,19 +20,15 @@ export interface ReportingPeriods {
 // The PE of five years ago needs the statements of the two calendar years before it.
 const HISTORY_YEAR_COUNT = 7;
 const REVENUE_DEADLINE_DAY = 10;
-const QUARTERLY_FILING_DAYS = 45;
-const ANNUAL_FILING_DAYS = 90;
 
 function createQuarter(year: number, quarter: number): Quarter {
-  const startDate = addToDate(`${year}-01-01`, { months: (quarter - 1) * 3 });
-  const endDate = addToDate(startDate, { months: 3, days: -1 });
-  const filingDays = quarter === 4 ? ANNUAL_FILING_DAYS : QUARTERLY_FILING_DAYS;
+  const endDate = getQuarterEnd({ year, quarter });
   return {
     year,
     quarter,
-    months: [0, 1, 2].map((months) => addToDate(startDate, { months }).slice(0, 7)),
+    months: [-2, -1, 0].map((offset) => addToYearMonth(getYearMonth(endDate), offset)),
     endDate,
-    publishedOn: addToDate(endDate, { days: filingDays }),
+    publishedOn: getFilingDeadline({ year, quarter }),
   };
 }
 

@@ -1,6 +1,7 @@
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { StatementRecord } from '../../src/marketData/marketRecords';
 import type { SampleStock } from '../instruments/sampleInstruments';
-import { roundToDecimals, sumValues } from '../numbers';
 import type { DailyHistory } from '../prices/dailyBars';
 import { createRandom } from '../random';
 import type { QuarterlyResult } from './quarterlyResults';

@@ -1,5 +1,5 @@
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { requireEntry } from '../collections';
-import { sumValues } from '../numbers';
 import { createRandom } from '../random';
 import {
   calculateMarketCap,

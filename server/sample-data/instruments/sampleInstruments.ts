@@ -1,3 +1,4 @@
+import { FINANCIAL_SECTOR } from '@hongpan/core/markets/sectors';
 import type { InstrumentRecord } from '../../src/marketData/marketRecords';
 import { readInstrumentFiles, type EtfRow, type OtherRow, type StockRow } from './instrumentFiles';
 
@@ -17,7 +18,6 @@ export type StockStyle = 'technology' | 'financial' | 'traditional';
 export type SampleStock = SampleInstrument & StockRow & { style: StockStyle };
 export type SampleEtf = SampleInstrument & EtfRow;
 
-const FINANCIAL_SECTOR = '17';
 const ELECTRONICS_SECTORS = ['24', '25', '26', '27', '28', '29', '30', '31'];
 const TELECOM_SYMBOLS = ['2412', '3045', '4904'];
 

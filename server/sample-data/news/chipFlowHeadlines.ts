@@ -1,4 +1,4 @@
-import { sumValues } from '../numbers';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { Headline, HeadlineFacts } from './headlineFacts';
 import { formatDay, formatLots, formatNumber, formatRatio } from './headlineFormats';
 

@@ -1,5 +1,5 @@
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { requireItem } from '../collections';
-import { sumValues } from '../numbers';
 import { roundPrice } from '../prices/validPrices';
 import type { Headline, HeadlineFacts } from './headlineFacts';
 import { describeChange, formatDay, formatNumber, formatRatio } from './headlineFormats';

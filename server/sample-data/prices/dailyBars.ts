@@ -1,8 +1,8 @@
 import { calculateExDatePrices } from '@hongpan/core/markets/dayPrices';
 import { addToDate } from '@hongpan/core/dates/calendarDates';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import { requireItem } from '../collections';
 import type { SampleInstrument } from '../instruments/sampleInstruments';
-import { roundToDecimals } from '../numbers';
 import { createRandom } from '../random';
 import type { Timeline } from '../timeline';
 import type { ScheduledAction } from './actionSchedule';

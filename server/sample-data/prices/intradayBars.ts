@@ -1,7 +1,7 @@
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { IntradayBarRecord } from '../../src/marketData/marketRecords';
 import { requireItem } from '../collections';
 import type { SampleInstrument } from '../instruments/sampleInstruments';
-import { sumValues } from '../numbers';
 import { createRandom } from '../random';
 import { generateCorrelatedPaths, type Path } from './correlatedPaths';
 import { OVERNIGHT_SHARE, type SampleBar } from './dailyBars';

@@ -1,7 +1,6 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import { getTradingSession } from '@hongpan/core/markets/tradingHours';
-
-const MINUTE_MS = 60_000;
 
 /** Returns the start of each trading minute of a session, in epoch milliseconds. */
 export function listSessionMinutes(market: Market, date: string): number[] {

@@ -1,4 +1,5 @@
 import { isWeekend } from '@hongpan/core/dates/calendarDates';
+import { DAYS_PER_YEAR } from '@hongpan/core/dates/durations';
 import { ADR_TERMS } from '@hongpan/core/instruments/adrs';
 import { requireEntry, requireItem } from '../collections';
 import { SAMPLE_INSTRUMENTS } from '../instruments/sampleInstruments';
@@ -29,7 +30,7 @@ const FACTOR_TRENDS: Partial<Record<string, number>> = {
 /** Walks backwards from today, so that the path ends at 0. */
 function generateDailyFactor(factorKey: string, dailyDeviations: number[]): Path {
   const random = createRandom(`daily ${factorKey}`);
-  const dailyTrend = (FACTOR_TRENDS[factorKey] ?? 0) / 365;
+  const dailyTrend = (FACTOR_TRENDS[factorKey] ?? 0) / DAYS_PER_YEAR;
   const path: Path = [];
   let deviation = 0;
   for (const dailyDeviation of dailyDeviations.toReversed()) {

@@ -1,7 +1,7 @@
 import { getTickSize } from '@hongpan/core/markets/tickSizes';
 import { clampValue } from '@hongpan/core/numbers/clampValue';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import type { SampleInstrument } from '../instruments/sampleInstruments';
-import { roundToDecimals } from '../numbers';
 
 const TRADING_DAYS_PER_YEAR = 250;
 

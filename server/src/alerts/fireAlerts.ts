@@ -1,6 +1,6 @@
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type pg from 'pg';
 import type { DataOrigin } from '../marketData/marketDataState';
-import type { QuoteRow } from '../quotes/quoteTable';
 import { addPushJobs } from './delivery/deliveryJobs';
 
 export type FiringTick = Pick<QuoteRow, 'last' | 'reference_price' | 'ts' | 'trading_date'>;

@@ -1,4 +1,5 @@
 import { SIGN_IN_RESEND_INTERVAL_SECONDS } from '@hongpan/core/auth/authSchemas';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { DateTime, DurationLike } from 'luxon';
 import { HttpError } from '../http/httpError';
 
@@ -33,7 +34,7 @@ export function checkRequestLimits(requests: CodeRequest[], now: DateTime): void
 /** Throws a 429 HttpError if one address has entered too many wrong codes across its `requests`. */
 export function checkFailureLimit(requests: CodeRequest[], now: DateTime): void {
   const recentRequests = listRecentRequests(requests, now, FAILURE_WINDOW);
-  const failureCount = recentRequests.reduce((sum, request) => sum + request.failure_count, 0);
+  const failureCount = sumValues(recentRequests.map((request) => request.failure_count));
   if (failureCount >= MAX_FAILURES_PER_DAY) {
     const message = `An address can enter ${MAX_FAILURES_PER_DAY} wrong codes a day.`;
     throw new HttpError(429, 'too_many_failures', message);

@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import type { Bar } from '@hongpan/core/quotes/barSchemas';
 import type { DatedBar, ShareAction } from '@hongpan/core/quotes/splitAdjustment';
 import type { Queryable } from '../database/pool';
@@ -39,7 +40,7 @@ export async function selectLatestBars(
      ) AS bar`,
     [symbols],
   );
-  return new Map(rows.map((bar) => [bar.symbol, bar]));
+  return indexBySymbol(rows);
 }
 
 /** Returns the latest `barCount` bars, oldest first. The close stands in for a missing price. */

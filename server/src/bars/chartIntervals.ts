@@ -1,9 +1,12 @@
+import { countDaysSinceFirstMonday } from '@hongpan/core/dates/calendarDates';
+import { DAYS_PER_WEEK, MINUTE_MS, truncateToMinute } from '@hongpan/core/dates/durations';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { Bar, ChartRange } from '@hongpan/core/quotes/barSchemas';
 import type { DatedBar } from '@hongpan/core/quotes/splitAdjustment';
-import { getCachedSession } from '../quotes/memoizeByMarket';
+import { getCachedSession } from '../markets/memoizeByMarket';
 import type { MinuteBar } from './barTables';
-import { mergeBars, MINUTE_MS, truncateToMinute } from './mergeBars';
+import { mergeBars } from './mergeBars';
 
 // The phone's crosshair lags on a chart with many more points.
 const MAX_BAR_COUNT = 300;
@@ -11,9 +14,6 @@ const MAX_BAR_COUNT = 300;
 // Each divides 30 minutes, so a bar starts at every market's open. Five whole days fit the longest.
 const SHORTER_INTERVALS_MINUTES = [1, 2, 5, 10, 15];
 const LONGEST_INTERVAL_MINUTES = 30;
-
-const DAY_MS = 86_400_000;
-const FIRST_MONDAY_TIME = Date.parse('1970-01-05');
 
 export interface ChartSeries {
   bars: Bar[];
@@ -23,7 +23,7 @@ export interface ChartSeries {
 /** Merges at the shortest interval that fits whole sessions, so that it holds as a day goes on. */
 export function createIntradaySeries(minuteBars: MinuteBar[], market: Market): ChartSeries {
   const dates = [...new Set(minuteBars.map((bar) => bar.date))];
-  const sessionMinutes = dates.reduce((sum, date) => sum + countSessionMinutes(market, date), 0);
+  const sessionMinutes = sumValues(dates.map((date) => countSessionMinutes(market, date)));
 
   for (const intervalMinutes of SHORTER_INTERVALS_MINUTES) {
     if (sessionMinutes / intervalMinutes > MAX_BAR_COUNT) continue;
@@ -40,13 +40,13 @@ export function createDailySeries(
   market: Market,
   range: ChartRange,
 ): ChartSeries {
-  const intervalDays = range === '5Y' ? 7 : Math.ceil(dailyBars.length / MAX_BAR_COUNT);
+  const intervalDays = range === '5Y' ? DAYS_PER_WEEK : Math.ceil(dailyBars.length / MAX_BAR_COUNT);
   const timedBars = dailyBars.map((bar) => ({
     ...bar,
     ts: new Date(getCachedSession(market, bar.date).closeTime).toISOString(),
   }));
   const bars = mergeBars(timedBars, ({ date }) =>
-    Math.floor((Date.parse(date) - FIRST_MONDAY_TIME) / (intervalDays * DAY_MS)),
+    Math.floor(countDaysSinceFirstMonday(date) / intervalDays),
   );
   return { bars, interval_minutes: null };
 }

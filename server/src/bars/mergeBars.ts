@@ -1,12 +1,5 @@
 import type { Bar } from '@hongpan/core/quotes/barSchemas';
 
-export const MINUTE_MS = 60_000;
-
-/** Returns the start of the interval that contains `time`, in epoch milliseconds. */
-export function truncateToMinute(time: number, intervalMinutes = 1): number {
-  return time - (time % (intervalMinutes * MINUTE_MS));
-}
-
 /** Merges bars, oldest first, that share a key. A merged bar has the `ts` of its last bar. */
 export function mergeBars<Source extends Bar>(
   bars: readonly Source[],

@@ -1,10 +1,10 @@
+import { truncateToMinute } from '@hongpan/core/dates/durations';
 import type { Queryable } from '../database/pool';
 import type { IntradayBarRecord } from '../marketData/marketRecords';
 import { selectTradingCalendar } from '../markets/marketStatusCache';
-import { getCachedSession, memoizeByMarket } from '../quotes/memoizeByMarket';
+import { getCachedSession, memoizeByMarket } from '../markets/memoizeByMarket';
 import type { ValidTick } from '../quotes/validateTicks';
 import { IS_IMPORTED_BAR } from './barTables';
-import { truncateToMinute } from './mergeBars';
 
 interface DailyBarUpdate {
   symbol: string;

@@ -1,4 +1,4 @@
-import type { Candle, CorporateAction } from '@hongpan/core/candles/candleSchemas';
+import type { Candle, PricedAction } from '@hongpan/core/candles/candleSchemas';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { calculateDayPrices } from '@hongpan/core/markets/dayPrices';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
@@ -22,7 +22,7 @@ interface PublishedReference {
 interface DailyHistory {
   /** Oldest first. */
   bars: DatedBar[];
-  actions: CorporateAction[];
+  actions: PricedAction[];
   publishedReferences: PublishedReference[];
 }
 
@@ -51,7 +51,7 @@ export function createDailyCandles(
 
   const { market } = instrument;
   // The exchange keeps an ex-date that falls on a typhoon day, and applies it to the next session.
-  const getEffectiveDate = ({ ex_date }: CorporateAction) =>
+  const getEffectiveDate = ({ ex_date }: PricedAction) =>
     calendar.isTradingDay(market, ex_date) ? ex_date : calendar.getNextTradingDate(market, ex_date);
   const actionsByDate = new Map(actions.map((action) => [getEffectiveDate(action), action]));
   const referencesByDate = new Map(publishedReferences.map((row) => [row.date, row]));

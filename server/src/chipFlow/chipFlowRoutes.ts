@@ -1,6 +1,5 @@
 import { chipFlowSchema } from '@hongpan/core/chipFlow/chipFlowSchemas';
-import { symbolSchema } from '@hongpan/core/instruments/symbols';
-import { z } from 'zod';
+import { symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import type { ServerContext } from '../serverContext';
 import { loadChipFlow } from './loadChipFlow';
 
@@ -9,7 +8,7 @@ export function registerChipFlowRoutes(context: ServerContext): void {
 
   http.get(
     '/chip-flow/:symbol',
-    { schema: { params: z.object({ symbol: symbolSchema }), response: { 200: chipFlowSchema } } },
+    { schema: { params: symbolParamsSchema, response: { 200: chipFlowSchema } } },
     ({ params }) =>
       loadChipFlow(pool, marketStatus.calendar, instruments.requireInstrument(params.symbol)),
   );

@@ -3,7 +3,7 @@ import {
   etfRankingSchema,
   rankedEtfListSchema,
 } from '@hongpan/core/etfs/etfSchemas';
-import { symbolSchema } from '@hongpan/core/instruments/symbols';
+import { symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
@@ -42,7 +42,7 @@ export function registerEtfRoutes(context: ServerContext): void {
 
   http.get(
     '/etf/:symbol',
-    { schema: { params: z.object({ symbol: symbolSchema }), response: { 200: etfInfoSchema } } },
+    { schema: { params: symbolParamsSchema, response: { 200: etfInfoSchema } } },
     ({ params: { symbol } }) => {
       const instrument = instruments.findInstrument(symbol);
       if (instrument?.kind !== 'etf') {

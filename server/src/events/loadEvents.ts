@@ -3,7 +3,7 @@ import { calculateStockDividendRatio, listExDateTypes } from '@hongpan/core/even
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import { inferInstrument } from '../importer/inferInstrument';
 import type { InstrumentRecord } from '../marketData/marketRecords';
-import { memoizeByMarket } from '../quotes/memoizeByMarket';
+import { memoizeByMarket } from '../markets/memoizeByMarket';
 import type { ServerContext } from '../serverContext';
 import {
   selectActions,

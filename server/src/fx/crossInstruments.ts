@@ -1,7 +1,9 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import { addLegSymbols, findCrossLegs } from '@hongpan/core/fx/crossLegs';
 import { createPairInstrument, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Queryable } from '../database/pool';
+import { INSTRUMENT_COLUMNS } from '../instruments/instrumentTable';
 
 /** Returns undefined unless `symbol` is a cross of two currencies of `storedInstruments`. */
 export function findCrossInstrument(
@@ -19,14 +21,13 @@ export async function loadInstruments(
   symbols: readonly string[],
 ): Promise<Map<string, Instrument>> {
   const { rows } = await database.query<Instrument>(
-    `SELECT symbol, name, name_en, kind, market, currency, sector
-     FROM instruments WHERE symbol = ANY($1)`,
+    `SELECT ${INSTRUMENT_COLUMNS} FROM instruments WHERE symbol = ANY($1)`,
     [addLegSymbols(symbols)],
   );
-  const storedInstruments = new Map(rows.map((instrument) => [instrument.symbol, instrument]));
+  const storedInstruments = indexBySymbol(rows);
   const instruments = symbols.flatMap(
     (symbol) =>
       storedInstruments.get(symbol) ?? findCrossInstrument(symbol, storedInstruments) ?? [],
   );
-  return new Map(instruments.map((instrument) => [instrument.symbol, instrument]));
+  return indexBySymbol(instruments);
 }

@@ -1,8 +1,10 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import { addLegSymbols, findCrossLegs } from '@hongpan/core/fx/crossLegs';
 import { calculateCrossQuote } from '@hongpan/core/fx/crossQuote';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { Queryable } from '../database/pool';
-import { convertToQuote, selectQuoteRows, type QuoteRow } from '../quotes/quoteTable';
+import { convertToQuote, selectQuoteRows } from '../quotes/quoteTable';
 
 /** Returns null unless `symbol` is a cross whose legs are among `storedQuotes`. */
 export function deriveQuoteRow(
@@ -22,7 +24,7 @@ export async function loadQuoteRows(
   const quotes = symbols.flatMap(
     (symbol) => storedQuotes.get(symbol) ?? deriveQuoteRow(symbol, storedQuotes) ?? [],
   );
-  return new Map(quotes.map((quote) => [quote.symbol, quote]));
+  return indexBySymbol(quotes);
 }
 
 /** Returns the same Quote object for a cross until a leg changes, as QuoteCache's readers expect. */

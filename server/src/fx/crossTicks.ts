@@ -1,6 +1,7 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import { getLegCurrency, listKnownCurrencies } from '@hongpan/core/fx/currencyPairs';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { Queryable } from '../database/pool';
-import type { QuoteRow } from '../quotes/quoteTable';
 import type { AcceptedTick } from '../quotes/tickObserver';
 import { deriveQuoteRow } from './crossQuotes';
 
@@ -41,7 +42,7 @@ function rewindQuotes(
   ticks: AcceptedTick[],
   startTs: string,
 ): Map<string, QuoteRow> {
-  const quotes = new Map(storedQuotes.map((quote) => [quote.symbol, quote]));
+  const quotes = indexBySymbol(storedQuotes);
   for (const tick of [...ticks].reverse()) {
     if (tick.previous_last === null) quotes.delete(tick.symbol);
     else quotes.set(tick.symbol, { ...tick, last: tick.previous_last, ts: startTs });

@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import { getCurrency } from '@hongpan/core/fx/currencies';
 import { getLegCurrency, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
@@ -11,9 +12,7 @@ export function addTwdRates(instruments: readonly SearchableInstrument[]): Searc
 
 /** Each cross goes before its USD leg, and shares that leg's aliases. */
 function insertTwdCrosses(instruments: readonly SearchableInstrument[]): SearchableInstrument[] {
-  const instrumentsBySymbol = new Map<string, Instrument>(
-    instruments.map((instrument) => [instrument.symbol, instrument]),
-  );
+  const instrumentsBySymbol = indexBySymbol<Instrument>(instruments);
   return instruments.flatMap((instrument) => {
     const code = getLegCurrency(instrument.symbol);
     const cross = code && findCrossInstrument(`${code}TWD`, instrumentsBySymbol);

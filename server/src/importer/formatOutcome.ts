@@ -1,3 +1,4 @@
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { listTables, type MarketRecords } from '../marketData/marketRecords';
 import type { ImportError } from './importError';
 import type { ParsedFile } from './parseFile';
@@ -22,7 +23,7 @@ function formatPeriod(records: MarketRecords): string | undefined {
 /** Returns the line that ends a file's import: report, date, rows taken, rows skipped and why. */
 export function formatSummary(fileName: string, file: ParsedFile): string {
   const skips = [...file.skippedRowCounts];
-  const skippedCount = skips.reduce((sum, [, count]) => sum + count, 0);
+  const skippedCount = sumValues([...file.skippedRowCounts.values()]);
   const reasons = skips.map(([reason, count]) => `${reason}: ${formatCount(count)}`).join(', ');
   const parts = [
     file.reportNames.join(' and ') || 'Reply for a closed day',

@@ -1,8 +1,10 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Queryable } from '../database/pool';
 import { findCrossInstrument } from '../fx/crossInstruments';
 import { HttpError } from '../http/httpError';
 import type { ReloadableCache } from '../marketData/cacheReloader';
+import { INSTRUMENT_COLUMNS } from './instrumentTable';
 
 /** Every instrument, in memory. */
 export class InstrumentCatalog implements ReloadableCache {
@@ -12,9 +14,9 @@ export class InstrumentCatalog implements ReloadableCache {
 
   async reload(): Promise<void> {
     const { rows } = await this.database.query<Instrument>(
-      'SELECT symbol, name, name_en, kind, market, currency, sector FROM instruments ORDER BY symbol',
+      `SELECT ${INSTRUMENT_COLUMNS} FROM instruments ORDER BY symbol`,
     );
-    this.instrumentsBySymbol = new Map(rows.map((instrument) => [instrument.symbol, instrument]));
+    this.instrumentsBySymbol = indexBySymbol(rows);
   }
 
   /** Leaves out the currency crosses, which only `findInstrument` derives. */

@@ -3,7 +3,7 @@ import {
   instrumentProfileSchema,
   type InstrumentProfile,
 } from '@hongpan/core/instruments/instrumentSchemas';
-import { createSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
+import { createSymbolListSchema, symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import { z } from 'zod';
 import { loadDailyRange } from '../bars/dailyRange';
 import type { ServerContext } from '../serverContext';
@@ -28,7 +28,7 @@ export function registerInstrumentRoutes({ http, pool, instruments }: ServerCont
     '/instruments/:symbol',
     {
       schema: {
-        params: z.object({ symbol: symbolSchema }),
+        params: symbolParamsSchema,
         response: { 200: instrumentProfileSchema },
       },
     },

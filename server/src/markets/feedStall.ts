@@ -1,8 +1,8 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
-import { MINUTE_MS } from '../bars/mergeBars';
-import { getCachedSession } from '../quotes/memoizeByMarket';
+import { getCachedSession } from './memoizeByMarket';
 
 /** The latest time at which the feed sent a current tick of an open market. */
 export interface FeedActivity {

@@ -1,5 +1,5 @@
 import { calculateDayPrices, type TradingDayFacts } from '@hongpan/core/markets/dayPrices';
-import type { QuoteRow } from './quoteTable';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { ValidTick } from './validateTicks';
 
 /** True if `tick` starts a trading day, or brings another reference price than `quote` has. */

@@ -1,10 +1,11 @@
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { IngestResult } from '@hongpan/core/quotes/tickSchemas';
 import type pg from 'pg';
 import { upsertTickBars } from '../bars/upsertTickBars';
 import { applyTick, changesDayPrices } from './applyTick';
 import { lockMarketData } from '../marketData/lockMarketData';
 import { publishQuotes } from './quoteCache';
-import { convertToQuote, selectQuoteRows, upsertQuoteRows, type QuoteRow } from './quoteTable';
+import { convertToQuote, selectQuoteRows, upsertQuoteRows } from './quoteTable';
 import { notifyObservers, type AcceptedTick, type QuoteWriteOptions } from './tickObserver';
 import { selectTradingDayFacts } from './tradingDayFacts';
 import { validateTicks, type ValidTick } from './validateTicks';

@@ -1,7 +1,7 @@
 import type { Market } from '@hongpan/core/markets/marketSchemas';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { LatestBar } from '../bars/barTables';
-import { getCachedSession } from './memoizeByMarket';
-import type { QuoteRow } from './quoteTable';
+import { getCachedSession } from '../markets/memoizeByMarket';
 
 /**
  * Returns `quote` itself if `bar` adds nothing to it. Otherwise returns a new quote, whose reference

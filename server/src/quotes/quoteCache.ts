@@ -1,3 +1,5 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { ChannelListener } from '../database/channelListener';
 import type { Queryable } from '../database/pool';
@@ -12,10 +14,9 @@ const QUOTES_PER_PAYLOAD = 16;
 
 /** Sends `quotes` to the cache of every server when the transaction commits. */
 export async function publishQuotes(database: Queryable, quotes: Quote[]): Promise<void> {
-  const payloads: string[] = [];
-  for (let index = 0; index < quotes.length; index += QUOTES_PER_PAYLOAD) {
-    payloads.push(JSON.stringify(quotes.slice(index, index + QUOTES_PER_PAYLOAD)));
-  }
+  const payloads = splitIntoChunks(quotes, QUOTES_PER_PAYLOAD).map((chunk) =>
+    JSON.stringify(chunk),
+  );
   await database.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload', [
     QUOTE_CHANNEL,
     payloads,
@@ -48,7 +49,7 @@ export class QuoteCache implements ReloadableCache {
       const storedQuotes = await selectAllQuotes(this.database);
       // A quote that arrived during the query can be newer than its snapshot, so it is applied last.
       const quotes = [...storedQuotes, ...receivedQuotes];
-      this.quotesBySymbol = new Map(quotes.map((quote) => [quote.symbol, quote]));
+      this.quotesBySymbol = indexBySymbol(quotes);
       this.version++;
     } finally {
       this.quotesReceivedDuringReload = null;

@@ -1,9 +1,7 @@
-import { calculateChange, type PriceChange } from '@hongpan/core/quotes/priceChange';
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
+import { calculateChange, type QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { Queryable } from '../database/pool';
-
-/** A row of the `quotes` table. The change is derived, so it is not stored. */
-export type QuoteRow = Omit<Quote, keyof PriceChange>;
 
 export function convertToQuote(row: QuoteRow): Quote {
   return { ...row, ...calculateChange(row.last, row.reference_price) };
@@ -21,7 +19,7 @@ export async function selectQuoteRows(
   const { rows } = await database.query<QuoteRow>('SELECT * FROM quotes WHERE symbol = ANY($1)', [
     symbols,
   ]);
-  return new Map(rows.map((row) => [row.symbol, row]));
+  return indexBySymbol(rows);
 }
 
 export async function upsertQuoteRows(database: Queryable, rows: QuoteRow[]): Promise<void> {

@@ -1,11 +1,12 @@
 import { calculateDayPrices } from '@hongpan/core/markets/dayPrices';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type pg from 'pg';
 import { selectLatestBars } from '../bars/barTables';
 import type { MarketRecords } from '../marketData/marketRecords';
 import { selectTradingCalendar } from '../markets/marketStatusCache';
-import { memoizeByMarket } from './memoizeByMarket';
+import { memoizeByMarket } from '../markets/memoizeByMarket';
 import { mergeLatestBar } from './mergeLatestBar';
-import { selectAllQuotes, selectQuoteRows, upsertQuoteRows, type QuoteRow } from './quoteTable';
+import { selectAllQuotes, selectQuoteRows, upsertQuoteRows } from './quoteTable';
 import { notifyObservers, type AcceptedTick, type QuoteWriteOptions } from './tickObserver';
 import { selectListings, selectTradingDayFacts } from './tradingDayFacts';
 

@@ -1,9 +1,9 @@
 import type { Market } from '@hongpan/core/markets/marketSchemas';
+import type { QuoteRow } from '@hongpan/core/quotes/priceChange';
 import type pg from 'pg';
 import type { Clock } from '../clock';
 import { deriveCrossTicks } from '../fx/crossTicks';
 import type { MarketFeed } from './marketFeed';
-import type { QuoteRow } from './quoteTable';
 
 /** The quote as one tick, or one imported close, left it. */
 export interface AcceptedTick extends QuoteRow {

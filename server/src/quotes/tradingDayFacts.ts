@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import {
   isNewListing,
   type DailyLimits,
@@ -9,7 +10,7 @@ import { IS_IMPORTED_BAR } from '../bars/barTables';
 import type { Queryable } from '../database/pool';
 import { normalizeLimits } from '../importer/reports/publishedPrices';
 import { selectTradingCalendar } from '../markets/marketStatusCache';
-import { memoizeByMarket } from './memoizeByMarket';
+import { memoizeByMarket } from '../markets/memoizeByMarket';
 
 export interface Listing {
   symbol: string;
@@ -39,7 +40,7 @@ export async function selectListings(
     'SELECT symbol, market, listed_on FROM instruments WHERE symbol = ANY($1)',
     [[...new Set(symbols)]],
   );
-  return new Map(rows.map((listing) => [listing.symbol, listing]));
+  return indexBySymbol(rows);
 }
 
 /** Returns the input of `calculateDayPrices` by symbol. `days` holds one date for each symbol. */

@@ -1,9 +1,9 @@
+import { MINUTE_MS, truncateToMinute } from '@hongpan/core/dates/durations';
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
 import { tickSchema, type IngestResult, type Tick } from '@hongpan/core/quotes/tickSchemas';
 import type { z } from 'zod';
-import { MINUTE_MS, truncateToMinute } from '../bars/mergeBars';
 import type { Queryable } from '../database/pool';
-import { memoizeByMarket } from './memoizeByMarket';
+import { memoizeByMarket } from '../markets/memoizeByMarket';
 import { selectListings, type Listing } from './tradingDayFacts';
 
 export interface ValidTick extends Tick {

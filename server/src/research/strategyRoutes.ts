@@ -12,7 +12,7 @@ import { runInTransaction } from '../database/pool';
 import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
 
-const params = strategySchema.pick({ id: true });
+const paramsSchema = strategySchema.pick({ id: true });
 
 function insertStrategy(
   { pool, clock }: ServerContext,
@@ -38,12 +38,11 @@ function insertStrategy(
 }
 
 export function registerStrategyRoutes(context: ServerContext): void {
-  const { http, pool } = context;
-  const onRequest = context.guards.requireVip;
+  const { http, pool, guards } = context;
 
   http.get(
     '/strategies',
-    { onRequest, schema: { response: { 200: strategyListSchema } } },
+    { onRequest: guards.requireVip, schema: { response: { 200: strategyListSchema } } },
     async (request) => {
       const { rows } = await pool.query<Strategy>(
         'SELECT id, name, rules FROM screen_strategies WHERE user_id = $1 ORDER BY creation_index',
@@ -55,15 +54,22 @@ export function registerStrategyRoutes(context: ServerContext): void {
 
   http.post(
     '/strategies',
-    { onRequest, schema: { body: strategyFieldsSchema, response: { 200: strategySchema } } },
+    {
+      onRequest: guards.requireVip,
+      schema: { body: strategyFieldsSchema, response: { 200: strategySchema } },
+    },
     (request) => insertStrategy(context, getSession(request).user.id, request.body),
   );
 
   http.patch(
     '/strategies/:id',
     {
-      onRequest,
-      schema: { params, body: strategyFieldsSchema.partial(), response: { 200: strategySchema } },
+      onRequest: guards.requireVip,
+      schema: {
+        params: paramsSchema,
+        body: strategyFieldsSchema.partial(),
+        response: { 200: strategySchema },
+      },
     },
     async (request) => {
       const { id } = request.params;
@@ -78,11 +84,15 @@ export function registerStrategyRoutes(context: ServerContext): void {
     },
   );
 
-  http.delete('/strategies/:id', { onRequest, schema: { params } }, async (request) => {
-    await pool.query('DELETE FROM screen_strategies WHERE user_id = $1 AND id = $2', [
-      getSession(request).user.id,
-      request.params.id,
-    ]);
-    return {};
-  });
+  http.delete(
+    '/strategies/:id',
+    { onRequest: guards.requireVip, schema: { params: paramsSchema } },
+    async (request) => {
+      await pool.query('DELETE FROM screen_strategies WHERE user_id = $1 AND id = $2', [
+        getSession(request).user.id,
+        request.params.id,
+      ]);
+      return {};
+    },
+  );
 }

@@ -1,5 +1,6 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
+import { normalizeCharacters } from '../text/normalizeText';
 
 export const MAX_RESULT_COUNT = 30;
 
@@ -20,7 +21,7 @@ interface IndexEntry {
 }
 
 function normalizeText(text: string): string {
-  return text.normalize('NFKC').toUpperCase().replaceAll('臺', '台').replace(/\s+/g, ' ').trim();
+  return normalizeCharacters(text).toUpperCase().replace(/\s+/g, ' ').trim();
 }
 
 /** With the delimiters, each kind of match is a substring of an entry's text. The best is first. */

@@ -1,14 +1,10 @@
-import { addToDate } from '../../dates/calendarDates';
+import { addToDate, getYear } from '../../dates/calendarDates';
 import { getAdjustmentFactor } from '../../quotes/splitAdjustment';
 import { calculateMean, calculatePercent, calculateProduct } from '../arithmetic';
 import { calculateTrailingDividend } from '../dividends';
 import type { StockHistory } from '../stockHistory';
 
 const AVERAGE_YIELD_YEARS = 5;
-
-function getYear(date: string): number {
-  return Number(date.slice(0, 4));
-}
 
 /** Counts calendar years back from this one, or from the last if this one has no dividend yet. */
 function countDividendYears({ actions, date }: StockHistory): number {

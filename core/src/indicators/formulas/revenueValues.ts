@@ -1,10 +1,11 @@
+import { getYear } from '../../dates/calendarDates';
 import { calculateGrowthPercent, calculateSum } from '../arithmetic';
 import type { MonthlyRevenue } from '../stockHistory';
 
 const MONTHS_PER_YEAR = 12;
 
 function getMonthIndex(month: string): number {
-  return Number(month.slice(0, 4)) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1;
+  return getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1;
 }
 
 /** Returns the revenue growth of `month`, by default the last of `revenues`. */

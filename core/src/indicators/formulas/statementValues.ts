@@ -1,3 +1,4 @@
+import { DAYS_PER_YEAR } from '../../dates/durations';
 import {
   calculateDifference,
   calculateGrowthPercent,
@@ -9,7 +10,6 @@ import {
 import type { FiscalQuarter } from '../fiscalQuarter';
 import type { FlowField } from '../stockHistory';
 
-const DAYS_PER_YEAR = 365;
 const PROFIT_HISTORY_QUARTERS = 20;
 const REVENUE_GROWTH_YEARS = 3;
 

@@ -1,6 +1,7 @@
 import { createChartCandles } from '@hongpan/core/test/candleFixtures';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { stubReplies } from '../../../test/interceptRequests';
 import { renderApp } from '../../../test/renderApp';
 import { PricePane } from './PricePane';
 
@@ -13,10 +14,7 @@ const REPLY = {
 /** Opens the daily chart of a stock whose requests for candles get `replies` in turn, then the last. */
 async function openDailyChart(...replies) {
   const takeReply = () => (replies.length > 1 ? replies.shift() : replies[0]);
-  globalThis.fetch = (url, options) =>
-    url.includes('/candles')
-      ? Promise.resolve(Response.json(takeReply()))
-      : globalThis.nodeFetch(url, options);
+  stubReplies('/candles', takeReply);
   renderApp({ path: 'stock/2317' });
   fireEvent.press(await screen.findByRole('tab', { name: 'Daily' }));
 }
@@ -32,10 +30,6 @@ async function renderFiveCandles() {
 function dragCrosshair(x) {
   act(() => getByGestureTestId('crosshair-drag').handlers.onUpdate({ x }));
 }
-
-afterEach(() => {
-  globalThis.fetch = globalThis.nodeFetch;
-});
 
 test('the readout gives the candle under the crosshair', async () => {
   await renderFiveCandles();

@@ -1,4 +1,5 @@
 import type { Candle } from '@hongpan/core/candles/candleSchemas';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import { getDirectionColor, type ColorName } from '../../theme/colors';
 
 // The body of a candle that closed at its open is still drawn.
@@ -18,7 +19,7 @@ export function getCandleColor({ open, close, reference_price }: Candle): ColorN
 }
 
 function roundCoordinate(coordinate: number): number {
-  return Math.round(coordinate * 10) / 10;
+  return roundToDecimals(coordinate, 1);
 }
 
 /** Returns one SVG path for each color of `bars`. The stroke's width is the bars' width. */

@@ -1,8 +1,4 @@
-import type {
-  CandlePeriod,
-  CandlesReply,
-  CorporateAction,
-} from '@hongpan/core/candles/candleSchemas';
+import type { CandlePeriod, CandlesReply, PricedAction } from '@hongpan/core/candles/candleSchemas';
 import { getPeriodKey } from '@hongpan/core/candles/periodKeys';
 import { listExDateTypes, type ExDateType } from '@hongpan/core/events/exDateTypes';
 import { getActionFactor } from '@hongpan/core/quotes/splitAdjustment';
@@ -15,7 +11,7 @@ export interface ExDate {
   amount: number | null;
 }
 
-function listActionTypes(action: CorporateAction): ExDate['type'][] {
+function listActionTypes(action: PricedAction): ExDate['type'][] {
   const distributionTypes = listExDateTypes(action);
   const factor = getActionFactor(action);
   if (distributionTypes.length > 0 || factor === 1) return distributionTypes;

@@ -1,9 +1,5 @@
 import { addIndicators, type ChartCandle } from '@hongpan/core/candles/candleIndicators';
-import type {
-  CandlePeriod,
-  CandlesReply,
-  CorporateAction,
-} from '@hongpan/core/candles/candleSchemas';
+import type { CandlePeriod, CandlesReply, PricedAction } from '@hongpan/core/candles/candleSchemas';
 import { updateLastCandle } from '@hongpan/core/candles/liveCandle';
 import { useDeferredValue, useMemo } from 'react';
 import type { PricedInstrument } from '../../format/prices';
@@ -15,7 +11,7 @@ export interface CandleSeries {
   period: CandlePeriod;
   candles: ChartCandle[];
   lastCandle: ChartCandle;
-  actions: CorporateAction[];
+  actions: PricedAction[];
   exDates: ExDate[];
 }
 

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import fastCheck from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createTimeScale, DEFAULT_VIEWPORT, panViewport, zoomViewport } from './viewport';
 
@@ -75,16 +75,16 @@ describe('createTimeScale', () => {
   });
 
   test('any x selects an existing candle after any zoom and pan', () => {
-    const coordinate = fc.double({ min: -9999, max: 9999, noNaN: true });
-    const inputs = fc.record({
-      candleCount: fc.integer({ min: 1, max: 1250 }),
-      factor: fc.double({ min: 0.01, max: 100, noNaN: true }),
+    const coordinate = fastCheck.double({ min: -9999, max: 9999, noNaN: true });
+    const inputs = fastCheck.record({
+      candleCount: fastCheck.integer({ min: 1, max: 1250 }),
+      factor: fastCheck.double({ min: 0.01, max: 100, noNaN: true }),
       deltaX: coordinate,
       x: coordinate,
     });
 
-    fc.assert(
-      fc.property(inputs, ({ candleCount, factor, deltaX, x }) => {
+    fastCheck.assert(
+      fastCheck.property(inputs, ({ candleCount, factor, deltaX, x }) => {
         const extent = { width: 300, candleCount };
         const viewport = panViewport(
           zoomViewport(DEFAULT_VIEWPORT, extent, factor, x),

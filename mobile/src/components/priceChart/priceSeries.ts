@@ -1,9 +1,11 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import {
   getTradingDate,
   getTradingSession,
   type TradingSession,
 } from '@hongpan/core/markets/tradingHours';
+import { clampValue } from '@hongpan/core/numbers/clampValue';
 import type { BarsReply, ChartRange } from '@hongpan/core/quotes/barSchemas';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 
@@ -28,7 +30,7 @@ export interface PriceSeries {
 /** Returns the number of whole intervals of trading before `time`. A lunch break takes none. */
 function getSessionSlot(time: number, session: TradingSession, intervalMs: number): number {
   const { openTime, closeTime, lunchBreak } = session;
-  const sessionTime = Math.min(Math.max(time, openTime), closeTime);
+  const sessionTime = clampValue(time, openTime, closeTime);
   const breakMs = lunchBreak
     ? Math.max(0, Math.min(sessionTime, lunchBreak.endTime) - lunchBreak.startTime)
     : 0;
@@ -41,7 +43,7 @@ export function createPriceSeries(
   market: Market,
   range: ChartRange,
 ): PriceSeries {
-  const intervalMs = reply.interval_minutes === null ? null : reply.interval_minutes * 60_000;
+  const intervalMs = reply.interval_minutes === null ? null : reply.interval_minutes * MINUTE_MS;
   const points = reply.items.map((bar, index) => ({
     time: Date.parse(bar.t),
     price: bar.c,

@@ -14,7 +14,7 @@ import { Icon } from '../Icon';
 import { SearchInput } from '../SearchInput';
 import { Section } from '../Section';
 import { Touchable } from '../Touchable';
-import { groupByIndicator, searchIndicators } from './indicatorLists';
+import { listIndicatorSections, searchIndicators } from './indicatorLists';
 
 interface IndicatorPickerProps {
   selectedKeys: readonly IndicatorKey[];
@@ -29,7 +29,7 @@ export function IndicatorPicker({ selectedKeys, isFull, onPress }: IndicatorPick
   const language = useLanguage();
   const { height } = useWindowDimensions();
   const [text, setText] = useState('');
-  const sections = groupByIndicator(searchIndicators(text));
+  const sections = listIndicatorSections(searchIndicators(text));
 
   function renderRow({ key }: { key: IndicatorKey }) {
     const isSelected = selectedKeys.includes(key);

@@ -6,7 +6,7 @@ import {
 } from '@hongpan/core/indicators/indicatorCatalog';
 
 /** Divides `items` by the catalog's groups, leaving out the empty ones. */
-export function groupByIndicator<Item extends { key: IndicatorKey }>(items: readonly Item[]) {
+export function listIndicatorSections<Item extends { key: IndicatorKey }>(items: readonly Item[]) {
   return indicatorGroupSchema.options
     .map((group) => ({
       group,

@@ -2,7 +2,6 @@ import type { Alert } from '@hongpan/core/alerts/alertSchemas';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessageKey } from '../../api/apiError';
 import { useEditAlerts } from '../../api/useAlerts';
 import { AppSwitch } from '../../components/AppSwitch';
 import { AppText } from '../../components/AppText';
@@ -10,7 +9,7 @@ import { Card } from '../../components/Card';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { SPACING } from '../../theme/layout';
-import { useShowToast } from '../../toasts/useShowToast';
+import { useShowErrorToast } from '../../toasts/useShowErrorToast';
 import { AlertProgress } from './AlertProgress';
 import { formatRule } from './formatAlerts';
 import { SymbolTitle } from './SymbolTitle';
@@ -51,14 +50,14 @@ export const AlertCard = memo(function AlertCard({ alert, onEdit }: AlertCardPro
 
 function AlertSwitch({ alert }: { alert: Alert }) {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
   const { mutate: editAlerts, isPending, variables: edit } = useEditAlerts();
   const state = isPending && edit.method === 'PATCH' ? edit.body.state : alert.state;
 
   function setIsOn(isOn: boolean) {
     editAlerts(
       { method: 'PATCH', id: alert.id, body: { state: isOn ? 'active' : 'off' } },
-      { onError: (error) => showToast({ message: t(getErrorMessageKey(error)) }) },
+      { onError: showErrorToast },
     );
   }
 

@@ -1,7 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessageKey } from '../../api/apiError';
 import { useNotificationSettings, useUpdateNotificationSettings } from '../../api/useNotifications';
 import { useUser } from '../../auth/useUser';
 import { AppSwitch } from '../../components/AppSwitch';
@@ -13,7 +12,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { SkeletonRows } from '../../components/Skeleton';
 import { usePushPermission, usePushPermissionActions } from '../../push/usePushPermission';
 import { SPACING } from '../../theme/layout';
-import { useShowToast } from '../../toasts/useShowToast';
+import { useShowErrorToast } from '../../toasts/useShowErrorToast';
 
 /** Account's card with the system's permission and, for a signed-in user, the email switch. */
 export function NotificationSettingsCard() {
@@ -38,15 +37,12 @@ export function NotificationSettingsCard() {
 
 function EmailSwitchRow() {
   const { t } = useTranslation();
-  const showToast = useShowToast();
+  const showErrorToast = useShowErrorToast();
   const settingsQuery = useNotificationSettings();
   const update = useUpdateNotificationSettings();
 
   function setIsEnabled(is_email_enabled: boolean) {
-    update.mutate(
-      { is_email_enabled },
-      { onError: (error) => showToast({ message: t(getErrorMessageKey(error)) }) },
-    );
+    update.mutate({ is_email_enabled }, { onError: showErrorToast });
   }
 
   return (

@@ -4,6 +4,7 @@ import {
   type AlertCondition,
 } from '@hongpan/core/alerts/alertConditions';
 import { MAX_ALERT_DECIMALS } from '@hongpan/core/alerts/alertSchemas';
+import { roundToSignificantDigits } from '@hongpan/core/numbers/rounding';
 import { calculateChange } from '@hongpan/core/quotes/priceChange';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { TFunction } from 'i18next';
@@ -23,7 +24,7 @@ export function formatRule({ type, value }: AlertCondition, t: TFunction): strin
 
 /** Formats a price that need not be a tradable one, such as the target of a percentage. */
 export function formatDerivedPrice(price: OptionalNumber): string {
-  const roundedPrice = price && Number(price.toPrecision(DERIVED_PRICE_DIGITS));
+  const roundedPrice = price && roundToSignificantDigits(price, DERIVED_PRICE_DIGITS);
   return formatNumber(roundedPrice, 0, MAX_ALERT_DECIMALS);
 }
 

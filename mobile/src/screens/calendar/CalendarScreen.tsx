@@ -14,6 +14,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { ScreenList } from '../../components/ScreenList';
 import { Toolbar } from '../../components/Toolbar';
 import { formatDate } from '../../format/times';
+import { useTaipeiDate } from '../../quotes/useTaipeiDate';
 import { SPACING } from '../../theme/layout';
 import { useWatchedSymbols } from '../../watchlists/useWatchlists';
 import { EventRow } from './EventRow';
@@ -21,7 +22,6 @@ import { groupEventsByDate, TYPE_FILTERS, type TypeFilter } from './groupEvents'
 import { getMonth } from './monthDates';
 import { MonthGrid } from './MonthGrid';
 import { MonthHeader } from './MonthHeader';
-import { useTaipeiDate } from './useTaipeiDate';
 
 interface Selection {
   /** Counts from the current month. */

@@ -9,7 +9,7 @@ import { formatDate } from '../../format/times';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useStackNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/layout';
-import { summarizeEvent } from './eventWording';
+import { summarizeEvent } from './formatEvents';
 
 interface EventRowProps {
   event: MarketEvent;

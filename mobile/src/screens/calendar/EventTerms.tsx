@@ -7,7 +7,7 @@ import {
   formatNewShares,
   scaleToThousandShares,
   translateDetail,
-} from './eventWording';
+} from './formatEvents';
 
 /** The amounts of an event, or the subject and venue of a meeting. */
 export function EventTerms({ event }: { event: MarketEvent }) {

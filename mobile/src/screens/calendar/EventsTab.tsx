@@ -9,8 +9,8 @@ import { DividedRows } from '../../components/DividedRows';
 import { EmptyState } from '../../components/EmptyState';
 import { QueryContent } from '../../components/QueryContent';
 import { Section } from '../../components/Section';
+import { useTaipeiDate } from '../../quotes/useTaipeiDate';
 import { EventRow } from './EventRow';
-import { useTaipeiDate } from './useTaipeiDate';
 
 /** The events tab of Stock detail. */
 export function EventsTab({ instrument }: { instrument: Instrument }) {

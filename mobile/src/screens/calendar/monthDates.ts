@@ -1,8 +1,7 @@
 import { formatIsoDate } from '@hongpan/core/dates/calendarDates';
+import { DAYS_PER_WEEK } from '@hongpan/core/dates/durations';
 import { DateTime } from 'luxon';
 import type { Language } from '../../i18n/defineMessages';
-
-const DAYS_PER_WEEK = 7;
 
 const MONTH_PATTERNS: Record<Language, string> = { en: 'MMM yyyy', 'zh-TW': 'yyyy年M月' };
 

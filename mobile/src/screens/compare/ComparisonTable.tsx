@@ -5,7 +5,7 @@ import { Card } from '../../components/Card';
 import { DividedRows } from '../../components/DividedRows';
 import { QueryContent } from '../../components/QueryContent';
 import { DataDatesNote } from '../../components/research/DataDatesNote';
-import { groupByIndicator } from '../../components/research/indicatorLists';
+import { listIndicatorSections } from '../../components/research/indicatorLists';
 import { formatIndicatorValue, getIndicatorColor, getIndicatorName } from '../../format/indicators';
 import { useLanguage } from '../../i18n/useLanguage';
 import { ComparisonRow } from './ComparisonRow';
@@ -54,7 +54,7 @@ function ComparisonFields({ instruments, items }: Comparison) {
           isBetter: count > Math.min(...leadCounts),
         }))}
       />
-      {groupByIndicator(items).map((section) => (
+      {listIndicatorSections(items).map((section) => (
         <FieldGroup
           key={section.group}
           title={t(`research.groups.${section.group}`)}

@@ -1,5 +1,6 @@
 import type { EtfHolding } from '@hongpan/core/etfs/etfSchemas';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import ChartPie from 'lucide-react-native/icons/chart-pie';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -38,7 +39,7 @@ function TopHoldings({ holdings }: { holdings: EtfHolding[] }) {
   }
 
   const weights = holdings.map((holding) => holding.weight);
-  const totalWeight = weights.reduce((sum, weight) => sum + weight);
+  const totalWeight = sumValues(weights);
   return (
     <Section
       title={t('etf.holdings.top')}

@@ -3,9 +3,9 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { NextPage } from '../../api/usePagedQuery';
 import { PagedList } from '../../components/PagedList';
+import { NoQuotesState } from '../../components/quotes/NoQuotesState';
 import { TableHeader } from '../../components/TableHeader';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
-import { NoQuotesState } from '../market/NoQuotesState';
 import { GlobalQuoteRow } from './GlobalQuoteRow';
 import { createListRows, getBlockIndex, listSymbolsAroundBlock } from './globalRows';
 

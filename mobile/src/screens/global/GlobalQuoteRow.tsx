@@ -5,7 +5,7 @@ import { ADR_TERMS, type AdrTerms } from '@hongpan/core/instruments/adrs';
 import { useTranslation } from 'react-i18next';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { formatSignedPercent } from '../../format/numbers';
-import { formatPriceUnit } from './formatPriceUnit';
+import { formatPriceUnit } from '../../format/priceUnits';
 import { useAdrComparison } from './useAdrComparison';
 
 export function GlobalQuoteRow({ item }: { item: GlobalItem }) {

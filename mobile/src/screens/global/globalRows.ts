@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import type { GlobalGroup, GlobalItem } from '@hongpan/core/globalMarkets/globalSchemas';
 
 export type ListRow = GlobalGroup | GlobalItem;
@@ -7,7 +8,7 @@ const ROWS_PER_BLOCK = 25;
 
 /** Puts a heading before each group. An item that moved to the next page while paging is listed once. */
 export function createListRows(items: readonly GlobalItem[]): ListRow[] {
-  const distinctItems = [...new Map(items.map((item) => [item.symbol, item])).values()];
+  const distinctItems = [...indexBySymbol(items).values()];
   return distinctItems.flatMap((item, index) =>
     item.group && item.group !== distinctItems[index - 1]?.group ? [item.group, item] : item,
   );

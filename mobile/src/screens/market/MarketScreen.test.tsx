@@ -1,19 +1,6 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { failRequests, restoreRequests } from '../../../test/interceptRequests';
 import { api, renderApp } from '../../../test/renderApp';
-
-function failRequests(path) {
-  return jest
-    .spyOn(globalThis, 'fetch')
-    .mockImplementation((url, options) =>
-      url.includes(path)
-        ? Promise.reject(new TypeError('fetch failed'))
-        : globalThis.nodeFetch(url, options),
-    );
-}
-
-afterEach(() => {
-  globalThis.fetch = globalThis.nodeFetch;
-});
 
 test('shows a tick of the main index', async () => {
   renderApp();
@@ -47,10 +34,10 @@ test('the other sections render when the rankings fail', async () => {
 });
 
 test('Retry on the toast loads a section that failed', async () => {
-  const fetchSpy = failRequests('/sectors');
+  failRequests('/sectors');
   renderApp();
   const toast = await screen.findByTestId('toast');
-  fetchSpy.mockRestore();
+  restoreRequests();
 
   fireEvent.press(within(toast).getByText('Retry'));
 

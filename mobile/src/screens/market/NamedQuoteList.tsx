@@ -1,8 +1,8 @@
 import type { NamedQuote } from '@hongpan/core/quotes/quoteSchemas';
+import { NoQuotesState } from '../../components/quotes/NoQuotesState';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { ScreenList } from '../../components/ScreenList';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
-import { NoQuotesState } from './NoQuotesState';
 
 export function NamedQuoteList({ items }: { items: NamedQuote[] }) {
   useQuoteSubscription(items.map((item) => item.symbol));

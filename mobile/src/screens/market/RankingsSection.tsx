@@ -7,6 +7,7 @@ import { Card } from '../../components/Card';
 import { DividedRows } from '../../components/DividedRows';
 import { Divider } from '../../components/Divider';
 import { QueryContent } from '../../components/QueryContent';
+import { NoQuotesState } from '../../components/quotes/NoQuotesState';
 import { QuoteRow } from '../../components/quotes/QuoteRow';
 import { Section } from '../../components/Section';
 import { SkeletonRows } from '../../components/Skeleton';
@@ -14,7 +15,6 @@ import { TextButton } from '../../components/TextButton';
 import { useStackNavigation } from '../../navigation/routes';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
 import { BoardChips } from './BoardChips';
-import { NoQuotesState } from './NoQuotesState';
 import { RankingOrderTabs } from './RankingOrderTabs';
 
 const ROW_COUNT = 10;

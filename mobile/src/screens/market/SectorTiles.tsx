@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { useSectors } from '../../api/useSectors';
 import { AppText } from '../../components/AppText';
 import { QueryContent } from '../../components/QueryContent';
+import { NoQuotesState } from '../../components/quotes/NoQuotesState';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { getDisplayName } from '../../format/names';
@@ -13,7 +14,6 @@ import { useStackNavigation } from '../../navigation/routes';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { getHeatColor } from './heatColor';
-import { NoQuotesState } from './NoQuotesState';
 
 /** Heat tiles in two columns, the largest sector first. */
 export function SectorTiles({ board, maxTileCount }: { board: Board; maxTileCount?: number }) {

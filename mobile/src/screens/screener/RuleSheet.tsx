@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
-import { Button } from '../../components/Button';
+import { FormSheet } from '../../components/FormSheet';
 import { IndicatorPicker } from '../../components/research/IndicatorPicker';
 import { Sheet } from '../../components/Sheet';
 import { TextField } from '../../components/TextField';
@@ -53,10 +53,11 @@ export function RuleSheet({ rules, initialKey, onApply, onClose }: RuleSheetProp
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={getIndicatorName(key, language)}
       hasUnsavedChanges={isDirty}
-      footer={<Button label={t('screener.rules.apply')} onPress={submitForm} />}
+      submitLabel={t('screener.rules.apply')}
+      onSubmit={submitForm}
       onClose={onClose}
     >
       <AppText color="textSecondary">{getIndicatorDescription(key, language)}</AppText>
@@ -80,7 +81,7 @@ export function RuleSheet({ rules, initialKey, onApply, onClose }: RuleSheetProp
           </View>
         ))}
       </View>
-    </Sheet>
+    </FormSheet>
   );
 }
 

@@ -50,7 +50,7 @@ export function createRuleFormSchema(indicator: IndicatorKey, language: Language
     .pipe(screenRuleSchema);
 }
 
-/** Returns `≥ 5%`, `≤ 15×` or `10 – 20%`, or null for a rule without bounds. */
+/** Returns `≥ 5%`, `≤ 15x` or `10 – 20%`, or null for a rule without bounds. */
 export function formatRuleRange({ indicator, min, max }: ScreenRule, language: Language) {
   const { size, suffix } = getInputUnit(indicator, language);
   const [minText, maxText] = [min, max].map(

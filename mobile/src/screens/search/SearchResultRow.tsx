@@ -3,8 +3,8 @@ import { useRoute } from '@react-navigation/native';
 import { InstrumentRow } from '../../components/InstrumentRow';
 import type { ScreenProps } from '../../navigation/routes';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
+import { useRecentSearches } from '../../search/useRecentSearches';
 import { WatchButton } from '../../watchlists/WatchButton';
-import { useRecentSearches } from './useRecentSearches';
 
 export function SearchResultRow({ instrument }: { instrument: Instrument }) {
   const { params } = useRoute<ScreenProps<'Search'>['route']>();

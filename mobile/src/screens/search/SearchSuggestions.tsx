@@ -11,9 +11,9 @@ import { TextButton } from '../../components/TextButton';
 import { getDisplayName } from '../../format/names';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
+import { useRecentSearches } from '../../search/useRecentSearches';
 import { SPACING } from '../../theme/layout';
 import { SearchResultRow } from './SearchResultRow';
-import { useRecentSearches } from './useRecentSearches';
 
 /** What Search shows before anything is typed. */
 export function SearchSuggestions() {

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { formatLargeAmount } from '../../format/numbers';
 import { formatPrice } from '../../format/prices';
+import { formatPriceUnit } from '../../format/priceUnits';
 import { formatDate } from '../../format/times';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useQuote } from '../../quotes/quoteHooks';
-import { formatPriceUnit } from '../global/formatPriceUnit';
 
 export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
   const { t } = useTranslation();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { stubReplies } from '../../../test/interceptRequests';
 import { api, renderApp } from '../../../test/renderApp';
 
 const DAILY_BARS = [100, 101, 102, 103, 104].map((close, index) => ({
@@ -10,10 +11,7 @@ const DAILY_BARS = [100, 101, 102, 103, 104].map((close, index) => ({
 /** Renders a chart of `DAILY_BARS` whose first and last points are 200 px apart, from x = 5. */
 async function renderFiveBarChart() {
   const barsReply = { items: DAILY_BARS, reference_price: 100, interval_minutes: null };
-  globalThis.fetch = (url, options) =>
-    url.includes('/bars')
-      ? Promise.resolve(Response.json(barsReply))
-      : globalThis.nodeFetch(url, options);
+  stubReplies('/bars', () => barsReply);
   renderApp({ path: 'stock/2317' });
   const layout = { width: 210 };
   fireEvent(await screen.findByTestId('price-chart'), 'layout', { nativeEvent: { layout } });
@@ -24,10 +22,6 @@ function touchChart(chart, locationX) {
   const [responder] = chart.findAll((node) => node.props.onMoveShouldSetResponder);
   act(() => responder.props.onResponderGrant({ nativeEvent: { locationX } }));
 }
-
-afterEach(() => {
-  globalThis.fetch = globalThis.nodeFetch;
-});
 
 test('the crosshair at 150 px of 200 reads the fourth of five bars', async () => {
   const chart = await renderFiveBarChart();

@@ -1,3 +1,4 @@
+import { clampValue } from '@hongpan/core/numbers/clampValue';
 import type { PriceZone } from '@hongpan/core/research/priceBands';
 import type { PriceBand } from '@hongpan/core/research/valuationSchemas';
 import type { ColorName } from '../../theme/colors';
@@ -20,5 +21,5 @@ export const ZONE_SEGMENTS: Record<
 export function getMarkerPosition(price: number, { cheap, fair, expensive }: PriceBand): number {
   if (price === fair) return 0.5;
   const zoneRange = price < fair ? fair - cheap : expensive - fair;
-  return Math.min(1, Math.max(0, 0.5 + (price - fair) / zoneRange / 3));
+  return clampValue(0.5 + (price - fair) / zoneRange / 3, 0, 1);
 }

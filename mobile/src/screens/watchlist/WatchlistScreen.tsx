@@ -1,8 +1,6 @@
-import Star from 'lucide-react-native/icons/star';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components/EmptyState';
+import { EmptyWatchlistState } from '../../components/EmptyWatchlistState';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { useStackNavigation } from '../../navigation/routes';
 import { useSelectedGroup, useWatchlistStore } from '../../watchlists/useWatchlists';
 import { FirstSyncState } from './FirstSyncState';
 import { GroupBar } from './GroupBar';
@@ -31,18 +29,9 @@ export function WatchlistScreen() {
 
 function EmptyGroupState({ groupId }: { groupId: string | undefined }) {
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   return (
     <ScreenScrollView>
-      <EmptyState
-        icon={Star}
-        title={t('watchlist.empty.title')}
-        hint={t('watchlist.empty.hint')}
-        action={{
-          label: t('watchlist.empty.action'),
-          onPress: () => navigation.navigate('Search', { groupId }),
-        }}
-      />
+      <EmptyWatchlistState hint={t('watchlist.empty.hint')} groupId={groupId} />
     </ScreenScrollView>
   );
 }

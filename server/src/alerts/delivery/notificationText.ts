@@ -38,7 +38,7 @@ function translateNotification(delivery: Delivery, { symbol, name, name_en, mark
       price: `${delivery.is_sample ? '範例價格' : '成交價'} ${price}`,
       timestamp: `報價時間 ${timestamp}`,
       footer:
-        '紅盤 App 沒有收到這則到價提醒，因此改寄電子郵件給您；您可以在 App 的「帳戶」頁關閉這類郵件。報價來自第三方，可能延遲或有誤，僅供參考。',
+        '紅盤 App 沒有收到這則到價提醒，因此改寄電子郵件給你；你可以在 App 的「帳戶」頁關閉這類郵件。報價來自第三方，可能延遲或有誤，僅供參考。',
     },
     en: {
       instrument: `${name_en ?? name} (${symbol})`,

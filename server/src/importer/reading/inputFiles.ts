@@ -2,7 +2,7 @@ import { readdir, readFile, stat } from 'node:fs/promises';
 import path from 'node:path';
 import { ImportError } from '../importError';
 
-export const MAX_FILE_MEGABYTES = 256;
+const MAX_FILE_MEGABYTES = 256;
 
 export const ENCODINGS = ['utf-8', 'big5', 'utf-16'] as const;
 export type Encoding = (typeof ENCODINGS)[number];

@@ -8,6 +8,7 @@ import {
 import { symbolSchema } from '@hongpan/core/instruments/symbols';
 import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
 import { LRUCache } from 'lru-cache';
+import { collapseWhitespace } from '../../text/normalizeText';
 import { SkippedRow, type Column } from './report';
 
 // Column types, which read like zod's: `column.optional(column.positive('開盤價'))`.
@@ -56,7 +57,7 @@ function parseSymbol(cell: string): string | SkippedRow | undefined {
   return isTaiwanCode && getSecurityType(code) === null ? UNSUPPORTED_SECURITY : code;
 }
 
-export const text = defineNullableType('text', (cell) => cell.replace(/[\s\p{Cc}]+/gu, ' ').trim());
+export const text = defineNullableType('text', collapseWhitespace);
 
 export const number = defineNumberType('a number', (value) => value);
 export const integer = defineNumberType('a number', Math.round);

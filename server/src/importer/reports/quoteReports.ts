@@ -10,7 +10,7 @@ import { defineReport, SkippedRow, type Column, type RowRecords } from './report
 /** A report that compares no prices on an ex-date has a flag instead of the change. */
 type Change = number | 'ex_date' | null;
 
-type QuoteRow = Omit<DailyBarRecord, 'close'> & {
+type ClosingQuoteRow = Omit<DailyBarRecord, 'close'> & {
   name: string;
   close: number | null;
   change: Change;
@@ -43,7 +43,7 @@ function getReferenceColumns(close: number, change: Change) {
   return { reference_price: change === null ? null : new Big(close).minus(change).toNumber() };
 }
 
-function createQuoteRecords(market: 'TWSE' | 'TPEX', row: QuoteRow): RowRecords {
+function createQuoteRecords(market: 'TWSE' | 'TPEX', row: ClosingQuoteRow): RowRecords {
   const { name, issued_shares, close, change, ...bar } = row;
   const { next_upper_limit: upper_limit = null, next_lower_limit: lower_limit = null } = bar;
   return {

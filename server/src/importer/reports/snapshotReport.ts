@@ -1,6 +1,6 @@
+import { truncateToMinute } from '@hongpan/core/dates/durations';
 import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { BOARD_INDEX_SYMBOLS } from '@hongpan/core/markets/marketSchemas';
-import { truncateToMinute } from '../../bars/mergeBars';
 import { createTaiwanInstrument } from '../inferInstrument';
 import * as column from './columns';
 import { inferFundLimit, normalizeLimits } from './publishedPrices';

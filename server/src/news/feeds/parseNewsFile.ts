@@ -1,6 +1,7 @@
 import type { NewsItem } from '@hongpan/core/news/newsSchemas';
 import { resolveWebUrl } from '@hongpan/core/news/webUrls';
 import { SkippedRow } from '../../importer/reports/report';
+import { collapseWhitespace } from '../../text/normalizeText';
 import { createNewsId } from '../newsRecords';
 import { parseFeedTime } from './parseFeedTime';
 import { readFeed, type FeedEntry } from './readFeed';
@@ -62,9 +63,4 @@ function convertEntry(
     video: entry.isVideo,
     summary: summary.slice(0, MAX_SUMMARY_LENGTH),
   };
-}
-
-/** Control characters count as whitespace. PostgreSQL cannot store U+0000. */
-function collapseWhitespace(text = ''): string {
-  return text.replace(/[\s\p{Cc}]+/gu, ' ').trim();
 }

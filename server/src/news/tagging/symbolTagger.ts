@@ -1,5 +1,6 @@
 import type { Queryable } from '../../database/pool';
 import type { InstrumentRecord } from '../../marketData/marketRecords';
+import { normalizeCharacters } from '../../text/normalizeText';
 import { EVERYDAY_WORDS, UNRELATED_NAMES } from './everydayWords';
 import { COMPANY_TOPIC, findCodes } from './findCodes';
 
@@ -26,7 +27,7 @@ const wordSegmenter = new Intl.Segmenter('zh-TW', { granularity: 'word' });
 const MARKET_TERM = /外資|[買賣]超|法說|月?營收|股價/g;
 
 function normalizeText(text: string): string {
-  return text.normalize('NFKC').replaceAll('臺', '台').replace(MARKET_TERM, ' $& ');
+  return normalizeCharacters(text).replace(MARKET_TERM, ' $& ');
 }
 
 /** Finds the instruments that a text mentions, by name or by code. */

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { loadPersistentStore } from '../../storage/persistentStore';
+import { loadPersistentStore } from '../storage/persistentStore';
 
 const MAX_RECENT_SEARCHES = 10;
 

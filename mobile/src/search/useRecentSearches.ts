@@ -1,5 +1,5 @@
 import { useStore } from 'zustand';
-import { useRuntime } from '../../runtime/RuntimeContext';
+import { useRuntime } from '../runtime/RuntimeContext';
 import { addRecentSearch, type RecentSearch } from './recentSearchStore';
 
 export function useRecentSearches() {

@@ -1,5 +1,5 @@
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
-import { useServerClock } from '../../quotes/useMarketStatus';
+import { useServerClock } from './useMarketStatus';
 
 /** Returns today's date at the exchange, wherever the phone is. */
 export function useTaipeiDate(): string {

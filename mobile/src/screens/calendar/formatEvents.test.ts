@@ -1,7 +1,7 @@
 import { createInstance } from 'i18next';
 import { expect, test } from 'vitest';
 import { RESOURCES } from '../../i18n/resources';
-import { summarizeEvent } from './eventWording';
+import { summarizeEvent } from './formatEvents';
 
 async function summarizeInBothLanguages(event) {
   const i18n = createInstance();
