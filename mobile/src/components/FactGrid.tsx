@@ -9,12 +9,12 @@ export interface Fact {
   color?: ColorName;
 }
 
-/** Labelled figures, three to a row. A figure that is too wide for its column takes more. */
-export function FactGrid({ facts }: { facts: Fact[] }) {
+/** Labelled figures, in columns. A figure that is too wide for its column takes more. */
+export function FactGrid({ facts, columnCount = 3 }: { facts: Fact[]; columnCount?: 2 | 3 }) {
   return (
     <View style={styles.grid}>
       {facts.map(({ label, value, color }) => (
-        <View key={label} accessible style={styles.fact}>
+        <View key={label} accessible style={[styles.fact, columnCount === 2 && styles.wideFact]}>
           <AppText variant="caption" color="textHint">
             {label}
           </AppText>
@@ -30,4 +30,5 @@ export function FactGrid({ facts }: { facts: Fact[] }) {
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.md },
   fact: { minWidth: '33.3%', gap: 2, paddingRight: SPACING.xs },
+  wideFact: { minWidth: '50%' },
 });

@@ -41,7 +41,7 @@ export const holdingsMessages = defineMessages({
     trade: '{{shares}} × {{price}}',
     soldOut: 'All sold',
     remainingShares: '{{shares}} sh left',
-    adjustedShares: 'Now {{shares}} sh, after a split, stock dividend or capital reduction',
+    adjustedShares: '{{shares}} sh held, adjusted for a split, stock dividend or capital reduction',
     oversold:
       'This is {{shares}} sh more than you held that day. The excess is not counted until you correct this sale or add the missing purchase.',
     unknownRatio:
@@ -93,7 +93,7 @@ export const holdingsMessages = defineMessages({
     trade: '{{shares}}股 × {{price}}',
     soldOut: '已全數賣出',
     remainingShares: '剩餘 {{shares}} 股',
-    adjustedShares: '經分割、配股或減資，現為 {{shares}} 股',
+    adjustedShares: '已依分割、配股或減資調整，目前持有 {{shares}} 股',
     oversold:
       '比當天的庫存多出 {{shares}} 股，超出的部分未計入損益。請修正這筆賣出，或補上漏記的買進。',
     unknownRatio: '{{date}} 的除權或減資可能改變了股數，但比例不明，因此未調整。請與券商庫存核對。',

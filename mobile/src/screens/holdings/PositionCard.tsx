@@ -72,6 +72,7 @@ function PositionFacts({ position }: { position: Position }) {
 
   return (
     <FactGrid
+      columnCount={2}
       facts={[
         {
           label: t('holdings.lastPrice'),

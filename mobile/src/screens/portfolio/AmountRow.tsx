@@ -9,7 +9,7 @@ import { useSymbolName } from '../../watchlists/useSymbolName';
 
 interface AmountRowProps {
   symbol: string;
-  tag?: string;
+  tag?: { label: string; color: ColorName };
   amount: string;
   color?: ColorName;
   /** Shown under the name. */
@@ -27,7 +27,7 @@ export function AmountRow({ symbol, tag, amount, color, details }: AmountRowProp
         <AppText variant="subheading" numberOfLines={1} style={styles.name}>
           {name}
         </AppText>
-        {tag !== undefined && <Tag label={tag} color="selection" />}
+        {tag && <Tag {...tag} />}
         <AppText variant="figure" color={color} style={styles.amount}>
           {amount}
         </AppText>
@@ -54,5 +54,10 @@ const styles = StyleSheet.create({
   headline: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   name: { flexShrink: 1 },
   amount: { marginLeft: 'auto' },
-  details: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+  details: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.md,
+  },
 });

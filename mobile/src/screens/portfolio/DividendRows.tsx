@@ -40,7 +40,9 @@ export function PaymentRow(payment: DividendPayment) {
   return (
     <AmountRow
       symbol={symbol}
-      tag={isUpcoming ? t('portfolio.dividends.upcoming') : undefined}
+      tag={
+        isUpcoming ? { label: t('portfolio.dividends.upcoming'), color: 'selection' } : undefined
+      }
       amount={formatMoney(homeAmount)}
       details={details}
     />

@@ -135,6 +135,6 @@ const styles = StyleSheet.create({
   nameCell: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   priceCell: { alignItems: 'flex-end', gap: 2 },
-  profitCell: { alignItems: 'flex-end', gap: 2, minWidth: '28%' },
+  profitCell: { alignItems: 'flex-end', gap: 2, minWidth: '30%' },
   figureTitle: { textAlign: 'right' },
 });

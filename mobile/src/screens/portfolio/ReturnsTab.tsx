@@ -60,7 +60,7 @@ function SaleRow({ symbol, sale, profit, cost, excessShares }: SaleRowProps) {
   return (
     <AmountRow
       symbol={symbol}
-      tag={excessShares.gt(0) ? t('portfolio.check') : undefined}
+      tag={excessShares.gt(0) ? { label: t('portfolio.check'), color: 'warning' } : undefined}
       amount={formatProfit(rate === undefined ? null : profit.times(rate))}
       color={getDirectionColor(profit.toNumber())}
       details={[formatDate(sale.date), formatTrade(sale, t), formatProfitPercent(profit, cost)]}
