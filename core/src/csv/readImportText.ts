@@ -43,10 +43,11 @@ function readTable(text: string, header: Header, options: RowOptions): ReadResul
   if (errors.some(({ type }) => type === 'Quotes')) return { fileProblem: 'unclosed_quote' };
 
   const { columns } = header;
+  const headerText = header.cells.join();
   const rows = data.flatMap((rawCells, rowIndex): ImportRow | [] => {
     const rowNumber = rowIndex + 1;
     const cells = rawCells.map(cleanCell);
-    const isHeader = rowIndex <= header.rowIndex || rawCells.join() === header.cells.join();
+    const isHeader = rowIndex <= header.rowIndex || rawCells.join() === headerText;
     if (isHeader || cells.every((cell) => cell === '')) return [];
 
     // An unquoted thousands separator shifts the cells after it into other columns.
