@@ -9,7 +9,7 @@ export const importExportMessages = defineMessages({
     pickFileHint: 'From a broker, a spreadsheet or Hongpan',
     openFailed: 'The file could not be opened.',
     paste: 'Or paste a table or a list of codes',
-    pasteExample: 'Symbol,Date,Shares,Price\n0050,2025/1/2,1000,194.05',
+    pasteExample: 'Symbol,Date,Shares,Price\n0050,2025/1/2,1000,194',
     formatHint:
       'A table needs the titles Symbol, Shares (or Lots) and Price. Date, Side and Group are optional, and Chinese titles work too. Codes alone, such as 2330 0050 AAPL, fill a watchlist.',
     preview: 'Preview',
@@ -69,7 +69,7 @@ export const importExportMessages = defineMessages({
     pickFileHint: '券商、試算表或紅盤匯出的檔案',
     openFailed: '無法開啟這個檔案。',
     paste: '或貼上表格、股票代號',
-    pasteExample: '代號,日期,股數,價格\n0050,114/1/2,1000,194.05',
+    pasteExample: '代號,日期,股數,價格\n0050,114/1/2,1000,194',
     formatHint:
       '表格需有「代號」、「股數」（或「張數」）與「價格」欄，「日期」、「買賣別」與「群組」可省略。只貼代號（如 2330 0050 AAPL）則會加入自選股。',
     preview: '預覽',

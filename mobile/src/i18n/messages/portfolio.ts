@@ -110,7 +110,7 @@ export const portfolioMessages = defineMessages({
     charges: '預估手續費與證交稅',
     netReturn: '預估淨報酬',
     sales: '賣出紀錄與已實現損益（台幣）',
-    noSales: '還沒有賣出紀錄。點選一檔庫存，再按「記錄賣出」即可。',
+    noSales: '還沒有賣出紀錄。點選庫存即可記錄賣出。',
     returnsNote: '賣出採先進先出。手續費與證交稅為估算值，僅含台股，並假設庫存以現價賣出。',
     discount: {
       title: '手續費折扣',

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { FactGrid } from '../../components/FactGrid';
+import { QuoteTimestamp } from '../../components/quotes/QuoteTimestamp';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { Touchable } from '../../components/Touchable';
 import { WarningText } from '../../components/WarningText';
@@ -71,24 +72,27 @@ function PositionFacts({ position }: { position: Position }) {
   const currency = instrument?.currency;
 
   return (
-    <FactGrid
-      columnCount={2}
-      facts={[
-        {
-          label: t('holdings.lastPrice'),
-          value: instrument ? formatPrice(quote?.last, instrument) : MISSING_VALUE,
-          color: priceColor,
-        },
-        { label: t('holdings.averageCost'), value: formatAverageCost(position.averageCost) },
-        {
-          label: t('holdings.marketValue', { currency: currency ?? '' }),
-          value: formatMoney(marketValue, currency),
-        },
-        { label: t('holdings.cost'), value: formatMoney(position.cost, currency) },
-        { label: t('holdings.realized'), value: formatProfit(position.realizedProfit, currency) },
-        { label: t('holdings.dividends'), value: formatMoney(position.dividendIncome, currency) },
-      ]}
-    />
+    <>
+      <FactGrid
+        columnCount={2}
+        facts={[
+          {
+            label: t('holdings.lastPrice'),
+            value: instrument ? formatPrice(quote?.last, instrument) : MISSING_VALUE,
+            color: priceColor,
+          },
+          { label: t('holdings.averageCost'), value: formatAverageCost(position.averageCost) },
+          {
+            label: t('holdings.marketValue', { currency: currency ?? '' }),
+            value: formatMoney(marketValue, currency),
+          },
+          { label: t('holdings.cost'), value: formatMoney(position.cost, currency) },
+          { label: t('holdings.realized'), value: formatProfit(position.realizedProfit, currency) },
+          { label: t('holdings.dividends'), value: formatMoney(position.dividendIncome, currency) },
+        ]}
+      />
+      {instrument && <QuoteTimestamp market={instrument.market} quote={quote} isDetailed />}
+    </>
   );
 }
 

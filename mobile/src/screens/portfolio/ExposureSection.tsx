@@ -71,12 +71,14 @@ function ExposureRows({
             maxPercent={rows[0]?.percent ?? 100}
             onPress={() => openInstrument(row.symbol)}
           />
-          <AppText variant="caption" color="textHint">
-            {t('portfolio.allocation.sources', {
-              direct: formatMoney(row.directValue),
-              etf: formatMoney(row.etfValue),
-            })}
-          </AppText>
+          {row.etfValue.gt(0) && (
+            <AppText variant="caption" color="textHint">
+              {t('portfolio.allocation.sources', {
+                direct: formatMoney(row.directValue),
+                etf: formatMoney(row.etfValue),
+              })}
+            </AppText>
+          )}
         </View>
       ))}
       {exposures.length > rowCount && (

@@ -4,6 +4,8 @@ import { needsReview } from '@hongpan/core/portfolio/position';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { LivePrice } from '../../components/quotes/LivePrice';
+import { QuoteTimestamp } from '../../components/quotes/QuoteTimestamp';
 import { TableHeader } from '../../components/TableHeader';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
@@ -13,8 +15,7 @@ import {
   formatProfit,
   formatProfitPercent,
 } from '../../format/money';
-import { formatPercent, MISSING_VALUE } from '../../format/numbers';
-import { formatPrice } from '../../format/prices';
+import { formatPercent } from '../../format/numbers';
 import { useStackNavigation } from '../../navigation/routes';
 import { useInstrument, useLiveColor, useQuote } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
@@ -68,6 +69,7 @@ export function PositionRow({ portfolio, symbol }: PositionRowProps) {
             <Tag label={t('portfolio.check')} color="warning" />
           )}
         </View>
+        <PriceTime symbol={symbol} />
       </View>
       <View style={styles.priceCell}>
         <LastPrice symbol={symbol} />
@@ -99,12 +101,13 @@ function Weight({ portfolio, symbol }: PositionRowProps) {
 function LastPrice({ symbol }: { symbol: string }) {
   const instrument = useInstrument(symbol);
   const quote = useQuote(symbol);
-  const color = useLiveColor(quote?.change);
-  return (
-    <AppText variant="figure" color={color}>
-      {instrument ? formatPrice(quote?.last, instrument) : MISSING_VALUE}
-    </AppText>
-  );
+  return instrument && <LivePrice instrument={instrument} quote={quote} variant="figure" />;
+}
+
+function PriceTime({ symbol }: { symbol: string }) {
+  const instrument = useInstrument(symbol);
+  const quote = useQuote(symbol);
+  return instrument && <QuoteTimestamp market={instrument.market} quote={quote} />;
 }
 
 function ProfitCell({ portfolio, symbol }: PositionRowProps) {
