@@ -1,3 +1,4 @@
+import { createPairInstrument, parsePairSymbol } from '@hongpan/core/fx/currencyPairs';
 import { getSecurityType, isFundCode, isTwdSecurity } from '@hongpan/core/markets/taiwanCodes';
 import type { InstrumentRecord } from '../marketData/marketRecords';
 
@@ -23,9 +24,8 @@ const SYMBOL_PATTERNS: [RegExp, Listing][] = [
 /** Returns what the symbol alone implies. A Taiwan code counts as listed until a report says OTC. */
 export function inferInstrument(symbol: string): InstrumentRecord {
   if (getSecurityType(symbol)) return createTaiwanInstrument(symbol, symbol, 'TWSE');
-  if (/^[A-Z]{6}$/.test(symbol)) {
-    return { symbol, name: symbol, kind: 'fx', market: 'FX', currency: symbol.slice(3) };
-  }
+  const pair = parsePairSymbol(symbol);
+  if (pair) return createPairInstrument(pair);
   const listing = SYMBOL_PATTERNS.find(([pattern]) => pattern.test(symbol))?.[1] ?? US_STOCK;
   return { symbol, name: symbol, ...listing };
 }
