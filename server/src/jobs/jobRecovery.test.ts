@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { drainJobQueue, startAlertServer } from '../../test/alertFixtures';
 import { createDailyBar } from '../../test/seedMarketData';
 import { startServerProcess } from '../../test/serverProcess';
-import { createTestDatabase } from '../../test/testDatabase';
+import { countBlockedQueries, createTestDatabase } from '../../test/testDatabase';
 import { startTestServer } from '../../test/testServer';
 import { writeMarketRecords } from '../marketData/writeMarketRecords';
 import { unlockOrphanedJobs } from './jobRecovery';
@@ -60,4 +60,24 @@ test('the job of a running server stays locked', async () => {
   await drainJobQueue(server);
 
   expect(lockedJobCounts).toEqual([1]);
+});
+
+test('an email job that is unlocked while it runs sends one email', async () => {
+  const { server, device } = await startAlertServer();
+  const sentMessages = [];
+  server.mailer.sendMail = async (message) => {
+    sentMessages.push(message);
+    await server.pool.query(
+      `SELECT graphile_worker.force_unlock_workers(array_agg(locked_by))
+       FROM graphile_worker.jobs WHERE task_identifier = 'email_notifications'`,
+    );
+    await vi.waitUntil(() => countBlockedQueries(server.pool), { timeout: 20_000 });
+  };
+  await device.createAlert('above', 101);
+
+  await server.postTicks({ symbol: '2330', last: 102 });
+  await drainJobQueue(server);
+  await server.http.close();
+
+  expect(sentMessages).toHaveLength(1);
 });

@@ -1,3 +1,4 @@
+import type { Task } from 'graphile-worker';
 import type pg from 'pg';
 
 // graphile-worker keeps the jobs of a killed process locked for four hours. To recover them sooner,
@@ -19,4 +20,21 @@ export async function unlockOrphanedJobs(pool: pg.Pool): Promise<void> {
        OR pg_try_advisory_xact_lock(hashtextextended(locked_by, 0))`,
     [JOB_TIMEOUT],
   );
+}
+
+/**
+ * A live pool also loses its lock until it reconnects after an outage, so a job that it is running
+ * can be started again. With this, the second run waits for the first, and can see its result.
+ */
+export function preventConcurrentRuns(task: Task): Task {
+  return (payload, helpers) =>
+    helpers.withPgClient(async (client) => {
+      const lockName = `job:${helpers.job.id}`;
+      await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+      try {
+        await task(payload, helpers);
+      } finally {
+        await client.query('SELECT pg_advisory_unlock(hashtextextended($1, 0))', [lockName]);
+      }
+    });
 }

@@ -1,4 +1,5 @@
 import type { Task, TaskList } from 'graphile-worker';
+import { preventConcurrentRuns } from '../../jobs/jobRecovery';
 import type { ServerContext } from '../../serverContext';
 import { addEmailJobs, EMAIL_TASK, PUSH_TASK, type DeliveryJobPayload } from './deliveryJobs';
 import { createAlertEmail, createPushPayload } from './notificationText';
@@ -44,6 +45,6 @@ function createEmailTask({ pool, clock, instruments, mailer }: ServerContext): T
 export function createDeliveryTasks(context: ServerContext, notifier: Notifier): TaskList {
   return {
     [PUSH_TASK]: createPushTask(context, notifier),
-    [EMAIL_TASK]: createEmailTask(context),
+    [EMAIL_TASK]: preventConcurrentRuns(createEmailTask(context)),
   };
 }
