@@ -47,7 +47,7 @@ test('a stalled feed shows its prices in grey, as stale, with a notice', async (
 
   await openLiveQuote(page, api);
 
-  await expect(page.getByRole('status').filter({ hasText: 'feed interrupted' })).toBeVisible();
+  await expect(page.getByRole('status').filter({ hasText: 'Feed interrupted' })).toBeVisible();
   await expect(page.getByText(/^Stale /)).toBeVisible();
   await expect(page.getByTestId('price-AAPL')).toHaveCSS('color', 'rgb(127, 139, 157)');
 });

@@ -23,6 +23,7 @@ const CANDIDATE_CELLS = [
   'agm',
   '息',
 ];
+const CELLS_BY_HEADER = { tlong: '1789005600000', 指數: '發行量加權股價指數', 取消公開抽籤: '' };
 const BAR_HEADER = 'symbol|date|open|high|low|close|volume';
 const BAR_ROW = '2330|2026-09-10|100|102|99|101|5000';
 const ATOM_TEXT = `<feed xmlns="http://www.w3.org/2005/Atom"><title>News</title><entry>
@@ -43,9 +44,11 @@ function listCrashes(parse, texts) {
   });
 }
 
-function findValidCell({ parseCell }) {
+function findValidCell({ headers, parseCell }) {
   const isValid = (value) => value !== undefined && !(value instanceof SkippedRow);
-  return CANDIDATE_CELLS.find((cell) => isValid(parseCell(cell))) ?? '';
+  return (
+    CELLS_BY_HEADER[headers[0]] ?? CANDIDATE_CELLS.find((cell) => isValid(parseCell(cell))) ?? ''
+  );
 }
 
 test.each(REPORTS)('$name with a malformed cell is read or rejected', (report) => {
@@ -57,6 +60,7 @@ test.each(REPORTS)('$name with a malformed cell is read or rejected', (report) =
     MALFORMED_VALUES.map((value) => validRow.with(index, formatAsText(value))),
   );
 
+  expect(parseText(createText(validRow)).takenRowCount).toBe(1);
   expect(listCrashes(parseText, rows.map(createText))).toEqual([]);
 });
 

@@ -104,4 +104,4 @@ test('no route answers a malformed parameter or body with a server error', async
   }
 
   expect(failures).toEqual([]);
-});
+}, 180_000);

@@ -16,7 +16,7 @@ export const quoteMessages = defineMessages({
     offline: 'Offline',
     reconnecting: 'Reconnecting',
     lastUpdated: 'Last updated {{time}}',
-    feedStalled: 'Price feed interrupted · Grey prices are not updating',
+    feedStalled: 'Feed interrupted · Grey prices are stale',
     sampleData: 'Sample data, not real prices',
     kinds: {
       stock: 'Stock',
