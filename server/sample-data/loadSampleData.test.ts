@@ -1,7 +1,8 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
 import { createDailyBar, createInstrument } from '../test/seedMarketData';
 import { createTestDatabase } from '../test/testDatabase';
 import { createManualClock } from '../test/testServer';
+import { connectPool } from '../src/database/pool';
 import { selectMarketDataState } from '../src/marketData/marketDataState';
 import { writeMarketRecords } from '../src/marketData/writeMarketRecords';
 import { loadSampleData } from './loadSampleData';
@@ -9,9 +10,11 @@ import { loadSampleData } from './loadSampleData';
 const clock = createManualClock();
 
 test('fills an empty database once when two servers start together', async () => {
-  const { pool } = await createTestDatabase();
+  const { pool, databaseUrl } = await createTestDatabase();
+  const secondPool = await connectPool(databaseUrl);
+  onTestFinished(() => secondPool.end());
 
-  await Promise.all([loadSampleData(pool, clock), loadSampleData(pool, clock)]);
+  await Promise.all([loadSampleData(pool, clock), loadSampleData(secondPool, clock)]);
 
   expect(await selectMarketDataState(pool)).toEqual({ origin: 'sample', version: 1 });
 });
