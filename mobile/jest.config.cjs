@@ -8,7 +8,6 @@ const UNTRANSPILED_PACKAGES = [
   'standard-navigation',
   '@shopify/flash-list',
   'lucide-react-native',
-  'trading-signals',
 ];
 
 function createProject(platform) {

@@ -1,9 +1,10 @@
-import { EMA, MACD, RSI, SMA } from 'trading-signals';
 import type { Bar } from '../quotes/barSchemas';
+import { calculateMean } from './arithmetic';
 
 // Every series aligns with its input by index, and is null until it has enough bars.
 
 const KD_PERIOD = 9;
+const MACD_PERIODS = { fast: 12, slow: 26, signal: 9 };
 const OSCILLATOR_MIDPOINT = 50;
 
 export type PriceRange = Pick<Bar, 'high' | 'low' | 'close'>;
@@ -21,18 +22,37 @@ export interface MacdPoint {
 }
 
 export function calculateMovingAverage(prices: readonly number[], period: number) {
-  const average = new SMA(period);
-  return prices.map((price) => average.add(price));
+  return prices.map((_, index) =>
+    index < period - 1 ? null : calculateMean(prices.slice(index + 1 - period, index + 1)),
+  );
+}
+
+/** Returns a function that adds a value and returns the average, which starts at the first value. */
+function createExponentialAverage(period: number): (value: number) => number {
+  const weight = 2 / (period + 1);
+  let average: number | undefined;
+  return (value) => {
+    average = value * weight + (average ?? value) * (1 - weight);
+    return average;
+  };
 }
 
 /** Returns RSI with Wilder smoothing. It is 50 until the price has moved. */
 export function calculateRsi(prices: readonly number[], period = 14): (number | null)[] {
-  const rsi = new RSI(period);
-  let hasMoved = false;
-  return prices.map((price) => {
-    hasMoved ||= price !== prices[0];
-    const value = rsi.add(price);
-    return value === null || hasMoved ? value : OSCILLATOR_MIDPOINT;
+  let averageGain = 0;
+  let averageLoss = 0;
+  return prices.map((price, index) => {
+    const previousPrice = prices[index - 1];
+    if (previousPrice === undefined) return null;
+
+    // Over the first `period` changes, this gives their simple mean.
+    const changeCount = Math.min(index, period);
+    averageGain += (Math.max(price - previousPrice, 0) - averageGain) / changeCount;
+    averageLoss += (Math.max(previousPrice - price, 0) - averageLoss) / changeCount;
+    if (index < period) return null;
+
+    const averageMove = averageGain + averageLoss;
+    return averageMove === 0 ? OSCILLATOR_MIDPOINT : 100 * (averageGain / averageMove);
   });
 }
 
@@ -55,6 +75,15 @@ export function calculateKd(bars: readonly PriceRange[]): (KdPoint | null)[] {
 
 /** Returns MACD(12,26,9) of the weighted close, (high + low + 2 × close) ÷ 4, as in Taiwan. */
 export function calculateMacd(bars: readonly PriceRange[]): (MacdPoint | null)[] {
-  const macd = new MACD(new EMA(12), new EMA(26), new EMA(9));
-  return bars.map(({ high, low, close }) => macd.add((high + low + 2 * close) / 4));
+  const addToFastAverage = createExponentialAverage(MACD_PERIODS.fast);
+  const addToSlowAverage = createExponentialAverage(MACD_PERIODS.slow);
+  const addToSignalAverage = createExponentialAverage(MACD_PERIODS.signal);
+  return bars.map(({ high, low, close }, index) => {
+    const weightedClose = (high + low + 2 * close) / 4;
+    const macd = addToFastAverage(weightedClose) - addToSlowAverage(weightedClose);
+    if (index < MACD_PERIODS.slow - 1) return null;
+
+    const signal = addToSignalAverage(macd);
+    return { macd, signal, histogram: macd - signal };
+  });
 }
