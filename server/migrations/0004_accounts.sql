@@ -49,3 +49,20 @@ CREATE TABLE purchases (
   redeemed_at timestamptz NOT NULL
 );
 CREATE INDEX ON purchases (user_id);
+
+-- Each server caches the tokens of VIPs, and drops those that these triggers announce.
+CREATE FUNCTION announce_deleted_session() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('session_changes', OLD.token_hash);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER announce_deleted_session AFTER DELETE ON sessions
+  FOR EACH ROW EXECUTE FUNCTION announce_deleted_session();
+
+CREATE FUNCTION announce_user_sessions() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM pg_notify('session_changes', token_hash) FROM sessions WHERE user_id = NEW.id;
+  RETURN NULL;
+END $$;
+CREATE TRIGGER announce_user_sessions AFTER UPDATE OF vip_expires_at ON users
+  FOR EACH ROW EXECUTE FUNCTION announce_user_sessions();

@@ -83,7 +83,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
     clock,
     mailer: createMailer(dependencies.smtpUrl, dependencies.mailFrom),
     authSecret: dependencies.authSecret,
-    guards: createGuards({ pool, clock }),
+    guards: createGuards({ pool, clock, listener }),
     listener,
     cacheReloader,
     marketStatus,

@@ -20,7 +20,7 @@ import { upsertUser } from './users';
 const CODE_REQUESTS_PER_MINUTE = 3_000;
 
 export function registerAuthRoutes(context: ServerContext): void {
-  const { http, pool, guards } = context;
+  const { http, pool, guards, listener } = context;
 
   http.post(
     '/auth/request',
@@ -50,6 +50,8 @@ export function registerAuthRoutes(context: ServerContext): void {
       await client.query('DELETE FROM sessions WHERE id = $1', [session.id]);
       await disconnectRoom(client, getSessionRoom(session.id));
     });
+    // This server's VipTokenCache drops the token before the reply.
+    await listener.waitForPendingMessages();
     return {};
   });
 
@@ -81,6 +83,7 @@ export function registerAuthRoutes(context: ServerContext): void {
       await client.query('DELETE FROM users WHERE id = $1', [user.id]);
       await disconnectRoom(client, getUserRoom(user.id));
     });
+    await listener.waitForPendingMessages();
     return {};
   });
 }

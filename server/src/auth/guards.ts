@@ -1,6 +1,8 @@
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/httpError';
-import { resumeSession, type Session, type SessionContext } from './sessions';
+import type { ServerContext } from '../serverContext';
+import { resumeSession, type Session } from './sessions';
+import { VipTokenCache } from './vipTokenCache';
 
 type Guard = (request: FastifyRequest) => Promise<void>;
 
@@ -12,6 +14,8 @@ export interface Guards {
   requireUser: Guard;
   /** As `requireUser`, and answers 403 `vip_required` unless the user is a VIP. */
   requireVip: Guard;
+  /** As `requireVip`, but mostly without a query. For a route that reads no session. */
+  requireCachedVip: Guard;
 }
 
 const sessionsByRequest = new WeakMap<FastifyRequest, Session>();
@@ -32,10 +36,17 @@ export function getSession(request: FastifyRequest): Session {
   return session;
 }
 
-export function createGuards(context: SessionContext): Guards {
+function requireToken(request: FastifyRequest): string {
+  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  if (!token) throw createUnauthorizedError();
+  return token;
+}
+
+export function createGuards(context: Pick<ServerContext, 'pool' | 'clock' | 'listener'>): Guards {
+  const vipTokens = new VipTokenCache(context);
+
   const requireUser: Guard = async (request) => {
-    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
-    const session = token ? await resumeSession(context, token) : null;
+    const session = await resumeSession(context, requireToken(request));
     if (!session) throw createUnauthorizedError();
     sessionsByRequest.set(request, session);
   };
@@ -51,5 +62,12 @@ export function createGuards(context: SessionContext): Guards {
     }
   };
 
-  return { allowGuest, requireUser, requireVip };
+  const requireCachedVip: Guard = async (request) => {
+    await vipTokens.verifyToken(requireToken(request), async () => {
+      await requireVip(request);
+      return getSession(request).user;
+    });
+  };
+
+  return { allowGuest, requireUser, requireVip, requireCachedVip };
 }

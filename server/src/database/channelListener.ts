@@ -23,6 +23,8 @@ export async function publishMessage(
 
 /** The server's one LISTEN connection, which reconnects when it is lost or stops answering. */
 export class ChannelListener {
+  /** False while the connection is known to be down. */
+  isListening = false;
   private readonly subscribers = new Map<string, ChannelSubscriber>();
   private client: pg.Client | null = null;
   private reconnectTimer: NodeJS.Timeout | undefined;
@@ -54,6 +56,7 @@ export class ChannelListener {
 
     await client.connect();
     await this.listenToChannels(client);
+    this.isListening = true;
   }
 
   /** Resolves once the subscribers have every message committed so far, if the connection is up. */
@@ -88,6 +91,7 @@ export class ChannelListener {
   }
 
   private scheduleReconnect(): void {
+    this.isListening = false;
     clearTimeout(this.heartbeatTimer);
     if (this.isClosed) return;
     this.reconnectTimer = setTimeout(() => {

@@ -8,9 +8,9 @@ import {
   indicatorValuesListSchema,
 } from '@hongpan/core/research/indicatorSchemas';
 import { screenReplySchema, screenRequestSchema } from '@hongpan/core/research/screenerSchemas';
-import type { FastifyReply } from 'fastify';
 import { z } from 'zod';
 import { findSession } from '../auth/guards';
+import { sendJson } from '../marketData/sendJson';
 import type { ServerContext } from '../serverContext';
 import type { IndicatorCache } from './indicatorCache';
 
@@ -29,11 +29,6 @@ const valuesQuerySchema = z.object({
     .pipe(z.array(indicatorKeySchema)),
 });
 
-/** Sends text that is already JSON, which a reply typed by its schema would not accept. */
-function sendJson(reply: FastifyReply, json: string): FastifyReply {
-  return reply.type('application/json; charset=utf-8').send(Buffer.from(json));
-}
-
 /** The routes that read the catalog across instruments. */
 export function registerIndicatorRoutes(context: ServerContext, indicators: IndicatorCache): void {
   const { http, guards, instruments } = context;
@@ -47,7 +42,7 @@ export function registerIndicatorRoutes(context: ServerContext, indicators: Indi
   http.post(
     '/screen',
     {
-      onRequest: guards.requireVip,
+      onRequest: guards.requireCachedVip,
       schema: { body: screenRequestSchema, response: { 200: screenReplySchema } },
     },
     async ({ body }, reply) => {
@@ -59,7 +54,7 @@ export function registerIndicatorRoutes(context: ServerContext, indicators: Indi
   http.get(
     '/indicators/values',
     {
-      onRequest: guards.requireVip,
+      onRequest: guards.requireCachedVip,
       schema: { querystring: valuesQuerySchema, response: { 200: indicatorValuesListSchema } },
     },
     async ({ query: { symbols, keys } }) => {

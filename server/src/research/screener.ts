@@ -5,6 +5,11 @@ import { DEFAULT_SORT_KEY, type ScreenRequest } from '@hongpan/core/research/scr
 import type { QuoteCache } from '../quotes/quoteCache';
 import { ScreenerColumn } from './screenerColumn';
 
+/** Returns one character for each UTF-8 byte. Such text is joined and sent twice as fast as Chinese. */
+function convertToByteString(text: string): string {
+  return Buffer.from(text).toString('latin1');
+}
+
 /** Filters and sorts stocks in memory. A column is built on first use and kept until it changes. */
 export class Screener {
   private readonly closingColumns = new Map<IndicatorKey, ScreenerColumn>();
@@ -17,11 +22,13 @@ export class Screener {
     private readonly stocks: readonly InstrumentFigures[],
     private readonly quotes: Pick<QuoteCache, 'findQuote' | 'version'>,
   ) {
-    this.instrumentFields = stocks.map(({ instrument }) => JSON.stringify(instrument).slice(1, -1));
+    this.instrumentFields = stocks.map(({ instrument }) =>
+      convertToByteString(JSON.stringify(instrument).slice(1, -1)),
+    );
   }
 
   /** Returns a ScreenReply as JSON. */
-  screenStocks({ rules, sort_by, order, limit, cursor }: ScreenRequest): string {
+  screenStocks({ rules, sort_by, order, limit, cursor }: ScreenRequest): Buffer {
     const matchFlags = new Uint8Array(this.stocks.length).fill(1);
     let total = this.stocks.length;
     for (const { indicator, min, max } of rules) {
@@ -39,7 +46,8 @@ export class Screener {
     const keys = new Set(rules.map((rule) => rule.indicator).concat(sort_by ?? []));
     const items = this.serializeMatches(matchIndexes.slice(pageStart), [...keys]);
     const nextCursor = pageEnd < total ? `"${pageEnd}"` : null;
-    return `{"items":[${items}],"total":${total},"next_cursor":${nextCursor}}`;
+    const byteString = `{"items":[${items}],"total":${total},"next_cursor":${nextCursor}}`;
+    return Buffer.from(byteString, 'latin1');
   }
 
   private serializeMatches(stockIndexes: number[], keys: IndicatorKey[]): string {
