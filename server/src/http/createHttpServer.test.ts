@@ -12,6 +12,18 @@ test('answers an unknown route with a 404 in the error format', async () => {
   });
 });
 
+test('sends the security headers, also with an error', async () => {
+  const { http } = await createHttpServer({ logLevel: 'silent' });
+
+  const response = await http.inject('/unknown');
+
+  expect(response.headers).toMatchObject({
+    'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+    'strict-transport-security': 'max-age=31536000',
+    'x-content-type-options': 'nosniff',
+  });
+});
+
 test('names the parameter that fails validation', async () => {
   const { http } = await createHttpServer({ logLevel: 'silent' });
   http.get('/items', { schema: { querystring: z.object({ limit: z.coerce.number() }) } }, () => []);

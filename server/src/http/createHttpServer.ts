@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
@@ -25,6 +24,13 @@ export type HttpServer = ReturnType<typeof createFastify>;
 const MAX_BODY_BYTES = 1024 * 1024;
 /** The time that a client has to send a whole request. */
 const REQUEST_TIMEOUT_MS = 60_000;
+
+/** A browser may not run or frame a reply. A route that serves a page sets its own policy. */
+const SECURITY_HEADERS = {
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'strict-transport-security': 'max-age=31536000',
+  'x-content-type-options': 'nosniff',
+};
 
 function convertToHttpError(error: FastifyError | HttpError): HttpError {
   if (error instanceof HttpError) return error;
@@ -71,7 +77,10 @@ export async function createHttpServer(options: HttpOptions): Promise<{ http: Ht
     done();
   });
 
-  await http.register(helmet);
+  http.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   // The plugin's global mode counts a request only after its route's guard has queried the session.
   await http.register(rateLimit, { global: false });
   const { requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE } = options;

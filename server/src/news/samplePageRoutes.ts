@@ -8,7 +8,7 @@ import { getSamplePagePath, renderSamplePage, SAMPLE_ASSET_PREFIX } from './samp
 
 const ASSET_DIRECTORY = fileURLToPath(new URL('../../sample-data/news/public', import.meta.url));
 
-// Helmet's own policy would upgrade the video's URL to https, which a server on a LAN lacks.
+// The API's policy would block the page's style sheet and video.
 const CONTENT_SECURITY_POLICY = "default-src 'self'; script-src 'none'";
 
 /** Serves the pages that sample headlines open, with their style sheet and video. */
