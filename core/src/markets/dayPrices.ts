@@ -48,24 +48,19 @@ const NO_LIMITS = { upper_limit: null, lower_limit: null };
 
 /** Returns a day's reference price and limits. Each is null if it is unknown or does not apply. */
 export function calculateDayPrices(listing: Listing, facts: TradingDayFacts): DayPrices {
-  const { action, previousClose, announcedLimits } = facts;
-  const limitPct = getLimitPct(listing, facts);
-
-  let exDatePrices: DayPrices | null = null;
-  if (action?.reference_price) {
-    const { reference_price, upper_limit = null, lower_limit = null } = action;
-    exDatePrices = { reference_price, upper_limit, lower_limit };
-  } else if (action) {
-    const terms = { ...action, previous_close: action.previous_close ?? previousClose };
-    exDatePrices = calculateExDatePrices(listing, terms, limitPct);
-  }
-
+  const exDatePrices = findExDatePrices(listing, facts);
   const reference = findReferencePrice(listing, facts, exDatePrices);
   if (reference === exDatePrices?.reference_price) return exDatePrices;
 
+  const limitPct = getLimitPct(listing, facts);
   const limits =
     reference === null ? NO_LIMITS : calculateLimits(listing.symbol, [reference], limitPct);
-  return { reference_price: reference, ...(announcedLimits ?? limits) };
+  return { reference_price: reference, ...(facts.announcedLimits ?? limits) };
+}
+
+/** As `calculateDayPrices` without the limits, which take most of its time. */
+export function calculateReferencePrice(listing: Listing, facts: TradingDayFacts): number | null {
+  return findReferencePrice(listing, facts, findExDatePrices(listing, facts));
 }
 
 /** Applies the exchange's formulas. Returns null if a term that they need is unknown. */
@@ -141,6 +136,17 @@ function isExDate(listing: Listing, facts: TradingDayFacts): boolean {
   if (!announcedLimits?.upper_limit || !previousClose || !limitPct) return false;
   const expectedLimits = calculateLimits(listing.symbol, [previousClose], limitPct);
   return announcedLimits.upper_limit !== expectedLimits.upper_limit;
+}
+
+function findExDatePrices(listing: Listing, facts: TradingDayFacts): DayPrices | null {
+  const { action, previousClose } = facts;
+  if (!action) return null;
+
+  const { reference_price, upper_limit = null, lower_limit = null } = action;
+  if (reference_price) return { reference_price, upper_limit, lower_limit };
+
+  const terms = { ...action, previous_close: action.previous_close ?? previousClose };
+  return calculateExDatePrices(listing, terms, getLimitPct(listing, facts));
 }
 
 function findReferencePrice(

@@ -1,6 +1,6 @@
 import type { Candle, PricedAction } from '@hongpan/core/candles/candleSchemas';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
-import { calculateDayPrices } from '@hongpan/core/markets/dayPrices';
+import { calculateReferencePrice } from '@hongpan/core/markets/dayPrices';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import {
   adjustBars,
@@ -60,12 +60,12 @@ export function createDailyCandles(
     const previousBar = bars[index - 1];
     const isConsecutive =
       previousBar && calendar.areConsecutiveSessions(market, previousBar.date, bar.date);
-    const { reference_price } = calculateDayPrices(instrument, {
+    const reference = calculateReferencePrice(instrument, {
       previousClose: isConsecutive ? previousBar.close : null,
       action: actionsByDate.get(bar.date),
       bar: referencesByDate.get(bar.date),
     });
     const factor = getAdjustmentFactor(actions, bar.date, latestDate);
-    return { ...bar, reference_price: reference_price && adjustPrice(reference_price, factor) };
+    return { ...bar, reference_price: reference && adjustPrice(reference, factor) };
   });
 }

@@ -7,6 +7,7 @@ import { symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
 import { z } from 'zod';
 import { HttpError } from '../http/httpError';
+import { ReplyCache } from '../marketData/replyCache';
 import type { ServerContext } from '../serverContext';
 import { EtfHistoryCache } from './etfHistoryCache';
 import { loadEtfInfo } from './loadEtfInfo';
@@ -28,16 +29,18 @@ function listQuotedEtfs({ instruments, quotes }: ServerContext) {
 }
 
 export function registerEtfRoutes(context: ServerContext): void {
-  const { http, pool, cacheReloader, instruments } = context;
+  const { http, pool, cacheReloader, instruments, quotes } = context;
   const historyCache = cacheReloader.addCache(new EtfHistoryCache(pool));
+  const replies = cacheReloader.addCache(new ReplyCache());
 
   http.get(
     '/etfs',
     { schema: { querystring: rankingQuerySchema, response: { 200: rankedEtfListSchema } } },
-    async ({ query }) => {
-      const etfs = await historyCache.attachHistories(listQuotedEtfs(context));
-      return { items: rankEtfs(etfs, query).slice(0, query.limit) };
-    },
+    ({ query }, reply) =>
+      replies.sendReply(reply, quotes.version, async () => {
+        const etfs = await historyCache.attachHistories(listQuotedEtfs(context));
+        return { items: rankEtfs(etfs, query).slice(0, query.limit) };
+      }),
   );
 
   http.get(

@@ -1,12 +1,9 @@
 import { createSymbolListSchema } from '@hongpan/core/instruments/symbols';
-import { quoteListSchema, type Quote } from '@hongpan/core/quotes/quoteSchemas';
+import { quoteListSchema } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
+import { sendJson } from '../marketData/sendJson';
 import type { ServerContext } from '../serverContext';
-import { serializeQuotes } from './serializeQuotes';
-
-function serializeQuoteList({ items }: { items: Quote[] }): string {
-  return `{"items":[${serializeQuotes(items)}]}`;
-}
+import { encodeQuoteList } from './serializeQuotes';
 
 export function registerQuoteRoutes({ http, quotes }: ServerContext): void {
   http.get(
@@ -16,12 +13,12 @@ export function registerQuoteRoutes({ http, quotes }: ServerContext): void {
         querystring: z.object({ symbols: createSymbolListSchema() }),
         response: { 200: quoteListSchema },
       },
-      serializerCompiler: () => serializeQuoteList,
     },
-    ({ query }) => ({
-      items: query.symbols
+    ({ query }, reply) => {
+      const items = query.symbols
         .map((symbol) => quotes.findQuote(symbol))
-        .filter((quote) => quote !== undefined),
-    }),
+        .filter((quote) => quote !== undefined);
+      sendJson(reply, encodeQuoteList(items));
+    },
   );
 }

@@ -1,17 +1,33 @@
+// Each quote is serialized once, however many sockets and requests receive it.
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 
-const jsonByQuote = new WeakMap<Quote, string>();
+const LIST_START = Buffer.from('{"items":[');
+const LIST_END = Buffer.from(']}');
 
-function serializeQuote(quote: Quote): string {
-  let json = jsonByQuote.get(quote);
-  if (json === undefined) {
-    json = JSON.stringify(quote);
-    jsonByQuote.set(quote, json);
-  }
-  return json;
+function memoizeByQuote<Result>(calculate: (quote: Quote) => Result): (quote: Quote) => Result {
+  const resultsByQuote = new WeakMap<Quote, Result>();
+  return (quote) => {
+    let result = resultsByQuote.get(quote);
+    if (result === undefined) {
+      result = calculate(quote);
+      resultsByQuote.set(quote, result);
+    }
+    return result;
+  };
 }
 
-/** Returns comma-separated JSON. Each quote is serialized once, however many clients receive it. */
+const serializeQuote = memoizeByQuote((quote) => JSON.stringify(quote));
+const encodeAfterComma = memoizeByQuote((quote) => Buffer.from(`,${serializeQuote(quote)}`));
+
+/** Returns comma-separated JSON. */
 export function serializeQuotes(quotes: Quote[]): string {
   return quotes.map(serializeQuote).join(',');
+}
+
+/** Returns the JSON of `{ items: quotes }`. Joining bytes is cheaper than encoding joined text. */
+export function encodeQuoteList(quotes: Quote[]): Buffer {
+  const items = quotes.map(encodeAfterComma);
+  // The first item needs no comma.
+  if (items[0]) items[0] = items[0].subarray(1);
+  return Buffer.concat([LIST_START, ...items, LIST_END]);
 }

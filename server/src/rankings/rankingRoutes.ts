@@ -6,6 +6,7 @@ import {
   sectorListSchema,
 } from '@hongpan/core/quotes/rankingSchemas';
 import { z } from 'zod';
+import { ReplyCache } from '../marketData/replyCache';
 import type { ServerContext } from '../serverContext';
 import { BoardQuotes, type BoardQuote } from './boardQuotes';
 import { rankQuotes } from './rankQuotes';
@@ -23,29 +24,37 @@ function convertToNamedQuote({ instrument, quote }: BoardQuote): NamedQuote {
 }
 
 export function registerRankingRoutes(context: ServerContext): void {
-  const { http, cacheReloader } = context;
+  const { http, cacheReloader, quotes } = context;
   const boardQuotes = cacheReloader.addCache(new BoardQuotes(context));
+  const replies = cacheReloader.addCache(new ReplyCache());
 
   http.get(
     '/rankings',
     { schema: { querystring: rankingQuerySchema, response: { 200: namedQuoteListSchema } } },
-    ({ query }) => ({
-      items: rankQuotes(boardQuotes.listSecurities(query.market), query.sort_by)
-        .slice(0, query.limit)
-        .map(convertToNamedQuote),
-    }),
+    ({ query }, reply) =>
+      replies.sendReply(reply, quotes.version, () => ({
+        items: rankQuotes(boardQuotes.listSecurities(query.market), query.sort_by)
+          .slice(0, query.limit)
+          .map(convertToNamedQuote),
+      })),
   );
 
   http.get(
     '/breadth',
     { schema: { querystring: boardQuerySchema, response: { 200: breadthSchema } } },
-    ({ query }) => calculateBreadth(boardQuotes.listStocks(query.market)),
+    ({ query }, reply) =>
+      replies.sendReply(reply, quotes.version, () =>
+        calculateBreadth(boardQuotes.listStocks(query.market)),
+      ),
   );
 
   http.get(
     '/sectors',
     { schema: { querystring: boardQuerySchema, response: { 200: sectorListSchema } } },
-    ({ query }) => ({ items: summarizeSectors(boardQuotes.listStocks(query.market)) }),
+    ({ query }, reply) =>
+      replies.sendReply(reply, quotes.version, () => ({
+        items: summarizeSectors(boardQuotes.listStocks(query.market)),
+      })),
   );
 
   http.get(

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createTrackerGetter } from '../quotes/quoteTracker';
 import { QuoteSubscription } from './quoteSubscription';
 
 /** Returns a subscription to 2330 and 2317, whose socket records its events. */
@@ -11,11 +12,13 @@ function createSubscription({ batch = true } = {}) {
     emit: (...event) => events.push(event),
   };
   const quotes = new Map();
-  const subscription = new QuoteSubscription(socket, { findQuote: (symbol) => quotes.get(symbol) });
+  const cache = { version: 0, findQuote: (symbol) => quotes.get(symbol) };
+  const subscription = new QuoteSubscription(socket, createTrackerGetter(cache));
   subscription.addSymbols(['2330.tw', '2317']);
 
   function flushPrices(pricesBySymbol) {
     for (const [symbol, last] of Object.entries(pricesBySymbol)) quotes.set(symbol, { last });
+    cache.version++;
     subscription.flushChanges();
   }
   return { subscription, transport, events, flushPrices };

@@ -3,39 +3,46 @@ import { MAX_QUOTES_PER_EVENT, MAX_SYMBOLS_PER_SOCKET } from '@hongpan/core/api/
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
-import type { QuoteCache } from '../quotes/quoteCache';
+import type { QuoteTracker, TrackerGetter } from '../quotes/quoteTracker';
 import type { ClientSocket } from './createSocketServer';
 
 const MAX_SYMBOL_LENGTH = 32;
 
 const symbolsSchema = z.array(z.string().max(MAX_SYMBOL_LENGTH).overwrite(normalizeSymbol));
 
+interface SymbolState {
+  tracker: QuoteTracker;
+  sentRevision: number;
+}
+
 /**
- * The symbols of one socket, each with the quote last sent. Nothing is queued: a flush sends what
- * differs from the cache, so a slow client skips to the latest prices and its memory is bounded.
+ * The symbols of one socket. Nothing is queued: a flush sends the quotes that changed since the
+ * last one, so a slow client skips to the latest prices and its memory is bounded.
  */
 export class QuoteSubscription {
-  private readonly sentQuotes = new Map<string, Quote | null>();
+  private readonly statesBySymbol = new Map<string, SymbolState>();
   private pendingError: ErrorReply['error'] | null = null;
 
   constructor(
     private readonly socket: ClientSocket,
-    private readonly quotes: QuoteCache,
+    private readonly getTracker: TrackerGetter,
   ) {}
 
   addSymbols(payload: unknown): void {
     const symbols = this.parseSymbols(payload);
-    const newSymbols = new Set(symbols.filter((symbol) => !this.sentQuotes.has(symbol)));
-    if (this.sentQuotes.size + newSymbols.size > MAX_SYMBOLS_PER_SOCKET) {
+    const newSymbols = new Set(symbols.filter((symbol) => !this.statesBySymbol.has(symbol)));
+    if (this.statesBySymbol.size + newSymbols.size > MAX_SYMBOLS_PER_SOCKET) {
       const message = `A socket can subscribe to at most ${MAX_SYMBOLS_PER_SOCKET} symbols.`;
       this.pendingError = { code: 'symbol_limit', message };
       return;
     }
-    for (const symbol of symbols) this.sentQuotes.set(symbol, null);
+    for (const symbol of symbols) {
+      this.statesBySymbol.set(symbol, { tracker: this.getTracker(symbol), sentRevision: 0 });
+    }
   }
 
   removeSymbols(payload: unknown): void {
-    for (const symbol of this.parseSymbols(payload)) this.sentQuotes.delete(symbol);
+    for (const symbol of this.parseSymbols(payload)) this.statesBySymbol.delete(symbol);
   }
 
   /** Sends nothing while the previous frame is still being written. */
@@ -54,12 +61,12 @@ export class QuoteSubscription {
 
   private takeChangedQuotes(): Quote[] {
     const changedQuotes: Quote[] = [];
-    this.sentQuotes.forEach((sentQuote, symbol) => {
-      const quote = this.quotes.findQuote(symbol);
-      if (!quote || quote === sentQuote) return;
-      changedQuotes.push(quote);
-      this.sentQuotes.set(symbol, quote);
-    });
+    for (const state of this.statesBySymbol.values()) {
+      state.tracker.refreshQuote();
+      const { quote, revision } = state.tracker;
+      if (quote && revision !== state.sentRevision) changedQuotes.push(quote);
+      state.sentRevision = revision;
+    }
     return changedQuotes;
   }
 
