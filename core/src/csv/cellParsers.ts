@@ -1,4 +1,5 @@
 import { DateTime } from 'luxon';
+import { getYear, getYearMonth } from '../dates/calendarDates';
 
 // Each parser returns undefined for text that it cannot read without guessing.
 
@@ -56,12 +57,13 @@ export function parseDate(text: string): string | undefined {
 /** Converts `11508`, `115/8`, `2026-08` or a date in the month to `YYYY-MM`. */
 export function parseMonth(text: string): string | undefined {
   const match = /^(\d{3,4})[-/.年](\d{1,2})月?$/.exec(text) ?? /^(\d{3,4})(\d{2})$/.exec(text);
-  return parseDate(match ? `${match[1]}-${match[2]}-01` : text)?.slice(0, 7);
+  const date = parseDate(match ? `${match[1]}-${match[2]}-01` : text);
+  return date && getYearMonth(date);
 }
 
 export function parseYear(text: string): number | undefined {
   const date = parseDate(`${parseNumber(text)}-01-01`);
-  return date ? Number(date.slice(0, 4)) : undefined;
+  return date ? getYear(date) : undefined;
 }
 
 /** Returns the first date in a title such as `115年09月11日 三大法人買賣超日報`. */

@@ -1,3 +1,4 @@
+import { indexBySymbol } from '../collections/indexBySymbol';
 import type { Instrument } from '../instruments/instrumentSchemas';
 import type { ActionHistory } from '../portfolio/portfolioSchemas';
 import { calculatePosition } from '../portfolio/position';
@@ -85,9 +86,7 @@ export function planImport(
   groups: WatchGroup[],
   context: PlanContext,
 ): ImportPlan {
-  const instrumentsBySymbol = new Map(
-    instruments.map((instrument) => [instrument.symbol, instrument]),
-  );
+  const instrumentsBySymbol = indexBySymbol(instruments);
   const planner = new ImportPlanner(groups, context);
   const plannedRows = rows.map((row) => planRow(row, instrumentsBySymbol, planner));
 

@@ -1,9 +1,9 @@
 import Big from 'big.js';
+import { groupBy } from '../collections/groupBy';
 import { ADR_TERMS } from '../instruments/adrs';
 import type { Instrument } from '../instruments/instrumentSchemas';
 import { isTaiwanMarket } from '../markets/marketSchemas';
 import { sumBy } from './amounts';
-import { groupBy } from './groupBy';
 import type { Constituent } from './portfolioSchemas';
 import type { PositionValue } from './positionValue';
 

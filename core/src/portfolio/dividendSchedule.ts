@@ -1,8 +1,8 @@
 import Big from 'big.js';
-import { addToDate } from '../dates/calendarDates';
+import { groupBy } from '../collections/groupBy';
+import { addToDate, getYearMonth } from '../dates/calendarDates';
 import { isBondEtfCode, isTwdSecurity } from '../markets/taiwanCodes';
 import { sumBy } from './amounts';
-import { groupBy } from './groupBy';
 import type { Dividend, Position } from './position';
 import { findPremiumRate } from './statutoryRates';
 
@@ -77,6 +77,6 @@ export function summarizePayments(payments: readonly DividendPayment[], today: s
 }
 
 export function groupPaymentsByMonth(payments: readonly DividendPayment[]): DividendMonth[] {
-  const paymentsByMonth = groupBy(payments, ({ date }) => date.slice(0, 7));
+  const paymentsByMonth = groupBy(payments, ({ date }) => getYearMonth(date));
   return [...paymentsByMonth].map(([month, monthPayments]) => ({ month, payments: monthPayments }));
 }

@@ -238,6 +238,15 @@ describe('dividends', () => {
     expect(listAmounts(position)).toEqual(['1200']);
   });
 
+  test('in Taiwan are rounded down to whole dollars', () => {
+    const position = createPosition('2884', [
+      createPurchase('2025-01-02', 15, 27),
+      createDividend('2025-07-25', 1.25),
+    ]);
+
+    expect(listAmounts(position)).toEqual(['18']);
+  });
+
   test('that follow an announced split are paid on the split shares', () => {
     const position = createPosition('0050', [
       createPurchase('2026-12-01', 1000, 90),

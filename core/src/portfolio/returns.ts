@@ -1,11 +1,12 @@
 import type Big from 'big.js';
+import { DAY_MS } from '../dates/durations';
 import type { Amounts, PositionValue } from './positionValue';
 import { calculateXirr, type CashFlow } from './xirr';
 
 /** A shorter period compounds to an annual rate that means nothing. */
 export const MIN_ANNUALIZED_DAY_COUNT = 30;
 
-const MIN_ANNUALIZED_PERIOD_MS = MIN_ANNUALIZED_DAY_COUNT * 86_400_000;
+const MIN_ANNUALIZED_PERIOD_MS = MIN_ANNUALIZED_DAY_COUNT * DAY_MS;
 
 /** Returns unrealized and realized profit plus dividends, before fees and tax. */
 export function calculateTotalProfit(amounts: Amounts): Big {

@@ -4,6 +4,7 @@ import { estimateSaleCharges, parseBrokerDiscount } from './tradingCosts';
 
 test.each([
   ['a stock', '2317', '2026-12-31', 1000, 100_000, 142 + 300],
+  ['a stock whose fee and tax round down', '2317', '2026-12-31', 1000, 100_300, 142 + 300],
   ['an ETF', '0050', '2026-12-31', 1000, 100_000, 142 + 100],
   ['a bond ETF on the last day of its exemption', '00679B', '2026-12-31', 1000, 100_000, 142],
   ['a bond ETF after its exemption', '00679B', '2027-01-01', 1000, 100_000, 142 + 100],

@@ -1,4 +1,6 @@
-const YEAR_MS = 365 * 86_400_000;
+import { DAY_MS, DAYS_PER_YEAR } from '../dates/durations';
+
+const YEAR_MS = DAYS_PER_YEAR * DAY_MS;
 
 // The search covers annual growth factors from e^-20 to e^20, down to a width of 4e-11.
 const MAX_LOG_GROWTH = 20;

@@ -91,8 +91,8 @@ test("leaves out a quarterly payer's yields until a whole year of payments is st
   expect(inputs.dividend.range.low).toBe(4);
 });
 
-test('the PE band does not apply to an EPS of −1', () => {
-  const valuation = calculateValuation(createStock({ ratios, statements: createStatements(-1) }));
+test.each([-1, 0])('the PE band does not apply to an EPS of %d', (eps) => {
+  const valuation = calculateValuation(createStock({ ratios, statements: createStatements(eps) }));
 
   expect(valuation).toMatchObject({ pe: null, inputs: { pe: { reason: 'not_positive' } } });
 });

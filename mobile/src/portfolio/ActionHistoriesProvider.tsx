@@ -1,4 +1,3 @@
-import { getTradingDate } from '@hongpan/core/markets/tradingHours';
 import { areHistoriesCurrent } from '@hongpan/core/portfolio/corporateActions';
 import { actionHistoriesSchema } from '@hongpan/core/portfolio/portfolioSchemas';
 import { listPurchasedSymbols } from '@hongpan/core/watchlists/watchlistQueries';
@@ -7,7 +6,8 @@ import { use, useCallback, useMemo, type PropsWithChildren } from 'react';
 import { useStore } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 import { useQuoteStore } from '../quotes/quoteHooks';
-import { MarketStatusContext, useServerClock } from '../quotes/useMarketStatus';
+import { MarketStatusContext } from '../quotes/useMarketStatus';
+import { useTaipeiDate } from '../quotes/useTaipeiDate';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { useWatchlistStore } from '../watchlists/useWatchlists';
 import { ActionHistoriesContext } from './useActionHistories';
@@ -21,7 +21,7 @@ const PATH = '/corporate-actions';
 export function ActionHistoriesProvider({ children }: PropsWithChildren) {
   const { apiClient, actionHistoryStore } = useRuntime();
   const { dataVersion } = use(MarketStatusContext);
-  const today = getTradingDate('TWSE', useServerClock().getTime());
+  const today = useTaipeiDate();
   const histories = useStore(actionHistoryStore);
   const symbols = useWatchlistStore(useShallow((state) => listPurchasedSymbols(state.groups)));
   const latestQuoteDate = useQuoteStore(({ quotes }) =>

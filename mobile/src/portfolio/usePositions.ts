@@ -1,4 +1,4 @@
-import { groupBy } from '@hongpan/core/portfolio/groupBy';
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { calculatePosition, type Position } from '@hongpan/core/portfolio/position';
 import { hasTrades } from '@hongpan/core/watchlists/trades';
 import type { WatchItem } from '@hongpan/core/watchlists/watchlistSchemas';

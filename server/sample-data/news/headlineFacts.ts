@@ -1,3 +1,4 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { adjustBars } from '@hongpan/core/quotes/splitAdjustment';
 import type { MarketRecords } from '../../src/marketData/marketRecords';
 import { requireEntry, requireItem } from '../collections';
@@ -20,24 +21,22 @@ export interface HeadlineFacts {
 /** Null where the instrument lacks the figure, so that a topic has the same index on every day. */
 export type Headline = string | null;
 
-/** Returns a lookup of one symbol's rows. */
-function indexBySymbol<Row extends { symbol: string }>(rows: Row[] = []) {
-  const rowsBySymbol: Record<string, Row[]> = {};
-  for (const row of rows) (rowsBySymbol[row.symbol] ??= []).push(row);
-  return (symbol: string) => rowsBySymbol[symbol] ?? [];
+function createRowLookup<Row extends { symbol: string }>(rows: Row[] = []) {
+  const rowsBySymbol = groupBy(rows, (row) => row.symbol);
+  return (symbol: string): Row[] => rowsBySymbol.get(symbol) ?? [];
 }
 
 export function createFactsLookup(
   records: MarketRecords,
   historiesBySymbol: Map<string, PriceHistory>,
 ): (instrument: SampleInstrument, date: string) => HeadlineFacts {
-  const getTrades = indexBySymbol(records.institutional_trades);
-  const getMarginBalances = indexBySymbol(records.margin_balances);
-  const getForeignHoldings = indexBySymbol(records.foreign_holdings);
-  const getRatios = indexBySymbol(records.ratios);
-  const getRevenue = indexBySymbol(records.monthly_revenue);
-  const getStatements = indexBySymbol(records.statements);
-  const getEvents = indexBySymbol(records.market_events);
+  const getTrades = createRowLookup(records.institutional_trades);
+  const getMarginBalances = createRowLookup(records.margin_balances);
+  const getForeignHoldings = createRowLookup(records.foreign_holdings);
+  const getRatios = createRowLookup(records.ratios);
+  const getRevenue = createRowLookup(records.monthly_revenue);
+  const getStatements = createRowLookup(records.statements);
+  const getEvents = createRowLookup(records.market_events);
 
   return (instrument, date) => {
     const { symbol } = instrument;

@@ -1,3 +1,4 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import { generateSampleData } from '../generateSampleData';
 
@@ -11,9 +12,7 @@ export const CALENDAR = new TradingCalendar([
 ]);
 
 function groupBySymbol(rows) {
-  const rowsBySymbol = {};
-  for (const row of rows) (rowsBySymbol[row.etf_symbol ?? row.symbol] ??= []).push(row);
-  return rowsBySymbol;
+  return Object.fromEntries(groupBy(rows, (row) => row.etf_symbol ?? row.symbol));
 }
 
 /** Returns the sample data at `timestamp`, as `all.table` and as `bySymbol.table[symbol]`. */

@@ -46,6 +46,15 @@ describe('within a trading day', () => {
     ]);
   });
 
+  test('an alert stays triggered after a later tick', async () => {
+    const { server, device } = await startAlertServer();
+    await device.createAlert('above', 101);
+
+    await postPrices(server, 101, 99);
+
+    expect(await device.listAlerts()).toMatchObject([{ state: 'triggered' }]);
+  });
+
   test('an alert fires once across a server restart', async () => {
     const { server, device } = await startAlertServer();
     await device.createAlert('above', 100);

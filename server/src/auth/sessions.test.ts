@@ -1,3 +1,4 @@
+import { DAY_MS } from '@hongpan/core/dates/durations';
 import {
   createAddHoldingMutation,
   createGroupMutations,
@@ -6,8 +7,6 @@ import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { startTestServer } from '../../test/testServer';
 import { signInTestUser } from '../../test/testUsers';
-
-const DAY_MS = 86_400_000;
 
 async function getProfileStatus(server, token) {
   return (await server.sendRequest('GET', '/me', { token })).status;

@@ -1,9 +1,9 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import { describe, expect, test } from 'vitest';
 import { startTestServer } from '../../test/testServer';
 import { signInTestUser } from '../../test/testUsers';
 
 const EMAIL = 'mei@example.test';
-const MINUTE_MS = 60_000;
 
 function requestCode(server, body = { email: EMAIL }) {
   return server.sendRequest('POST', '/auth/request', { body });

@@ -1,21 +1,14 @@
 import { createGroupMutations } from '@hongpan/core/test/watchlistFixtures';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { openSocket } from '../../test/openSocket';
 import { startTestServer } from '../../test/testServer';
 import { signInTestUser } from '../../test/testUsers';
 import { getUserRoom } from './socketSessions';
 
-function openSocket(server, token) {
-  const socket = io(server.url, {
-    auth: { token },
-    transports: ['websocket'],
-    forceNew: true,
-    reconnectionDelay: 10,
-  });
-  onTestFinished(() => socket.close());
-  return socket;
+function openSessionSocket(server, token) {
+  return openSocket(server, { auth: { token }, transports: ['websocket'], reconnectionDelay: 10 });
 }
 
 /** Signs a user in on one server, and connects that user's socket to another. */
@@ -23,13 +16,13 @@ async function connectToSecondServer() {
   const server = await startTestServer();
   const session = await signInTestUser(server);
   const secondServer = await startTestServer({ databaseUrl: server.databaseUrl });
-  const socket = openSocket(secondServer, session.token);
+  const socket = openSessionSocket(secondServer, session.token);
   await once(socket, 'connect');
   return { server, secondServer, socket, ...session };
 }
 
 test.each(['unknown', { length: 1 }])('rejects a handshake with the token %o', async (token) => {
-  const socket = openSocket(await startTestServer(), token);
+  const socket = openSessionSocket(await startTestServer(), token);
 
   const [error] = await once(socket, 'connect_error');
 
@@ -40,7 +33,7 @@ test("keeps other users' sockets out of a user's room", async () => {
   const { secondServer, socket, user } = await connectToSecondServer();
   const otherUser = await signInTestUser(secondServer);
 
-  await once(openSocket(secondServer, otherUser.token), 'connect');
+  await once(openSessionSocket(secondServer, otherUser.token), 'connect');
 
   const roomSockets = await secondServer.io.local.in(getUserRoom(user.id)).fetchSockets();
   expect(roomSockets.map(({ id }) => id)).toEqual([socket.id]);

@@ -1,3 +1,4 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { listKnownCurrencies } from '@hongpan/core/fx/currencyPairs';
 import { COMMODITY_TERMS } from '@hongpan/core/globalMarkets/commodities';
 import {
@@ -70,19 +71,12 @@ export function createGlobalLists(
     `${code}TWD`,
     `USD${code}`,
   ]);
-  const lists = new Map<GlobalCategory, ListEntry[]>();
-
-  for (const symbol of new Set([...LEADING_SYMBOLS, ...rateSymbols, ...storedSymbols])) {
+  const symbols = new Set([...LEADING_SYMBOLS, ...rateSymbols, ...storedSymbols]);
+  const entries = [...symbols].flatMap((symbol) => {
     const instrument = catalog.findInstrument(symbol);
     const category = instrument && getCategory(instrument);
-    if (!category) continue;
-
-    const entries = lists.get(category) ?? [];
-    entries.push({ instrument, group: getGroup(instrument) });
-    lists.set(category, entries);
-  }
-  for (const entries of lists.values()) {
-    entries.sort((first, second) => getGroupIndex(first) - getGroupIndex(second));
-  }
-  return lists;
+    return category ? { instrument, category, group: getGroup(instrument) } : [];
+  });
+  entries.sort((first, second) => getGroupIndex(first) - getGroupIndex(second));
+  return groupBy(entries, (entry) => entry.category);
 }

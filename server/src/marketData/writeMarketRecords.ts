@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
 import type { Tick } from '@hongpan/core/quotes/tickSchemas';
 import type pg from 'pg';
 import type { Clock } from '../clock';
@@ -109,8 +110,7 @@ async function upsertRecords(
   reportRows?: (rowCount: number) => void,
 ): Promise<void> {
   for (const [tableName, rows] of listTables(records)) {
-    for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_BATCH) {
-      const batch = rows.slice(startIndex, startIndex + ROWS_PER_BATCH);
+    for (const batch of splitIntoChunks(rows, ROWS_PER_BATCH)) {
       await upsertRows(client, tableName, batch, precedence);
       reportRows?.(batch.length);
     }

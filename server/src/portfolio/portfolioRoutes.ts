@@ -9,13 +9,18 @@ import { selectMarketDataState } from '../marketData/marketDataState';
 import type { ServerContext } from '../serverContext';
 import { selectActionHistories, selectConstituents } from './portfolioTables';
 
-const querystring = z.object({ symbols: createSymbolListSchema().pipe(z.array(symbolSchema)) });
+const symbolsQuerySchema = z.object({
+  symbols: createSymbolListSchema().pipe(z.array(symbolSchema)),
+});
 
 /** Serves the public data from which a phone calculates its portfolio, for guests too. */
 export function registerPortfolioRoutes({ http, pool, clock }: ServerContext): void {
   http.get(
     '/corporate-actions',
-    { schema: { querystring, response: { 200: actionHistoriesSchema } }, compress: {} },
+    {
+      schema: { querystring: symbolsQuerySchema, response: { 200: actionHistoriesSchema } },
+      compress: {},
+    },
     async ({ query }) => {
       // The version is read first, so that it is never newer than the actions.
       const { version } = await selectMarketDataState(pool);
@@ -29,7 +34,10 @@ export function registerPortfolioRoutes({ http, pool, clock }: ServerContext): v
 
   http.get(
     '/etfs/constituents',
-    { schema: { querystring, response: { 200: constituentListSchema } }, compress: {} },
+    {
+      schema: { querystring: symbolsQuerySchema, response: { 200: constituentListSchema } },
+      compress: {},
+    },
     async ({ query }) => ({ items: await selectConstituents(pool, query.symbols) }),
   );
 }

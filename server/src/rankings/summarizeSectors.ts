@@ -1,4 +1,6 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { getSectorNames } from '@hongpan/core/markets/sectors';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import { calculateChange } from '@hongpan/core/quotes/priceChange';
 import type { Breadth, SectorSummary } from '@hongpan/core/quotes/rankingSchemas';
 import type { BoardQuote } from './boardQuotes';
@@ -22,18 +24,13 @@ export function calculateBreadth(stocks: readonly BoardQuote[]): Breadth {
 
 /** Returns the largest sector by market value first. */
 export function summarizeSectors(stocks: readonly BoardQuote[]): SectorSummary[] {
-  const sectors = new Map<string, { members: BoardQuote[]; marketValue: number }>();
-  for (const stock of stocks) {
-    if (stock.instrument.sector === null) continue;
-    const sector = sectors.get(stock.instrument.sector) ?? { members: [], marketValue: 0 };
-    sector.members.push(stock);
-    sector.marketValue += calculateMarketValue(stock);
-    sectors.set(stock.instrument.sector, sector);
-  }
-
-  return [...sectors]
-    .sort(([, first], [, second]) => second.marketValue - first.marketValue)
-    .map(([sector, { members }]) => ({
+  return [...groupBy(stocks, (stock) => stock.instrument.sector)]
+    .flatMap(([sector, members]) => {
+      const marketValue = sumValues(members.map(calculateMarketValue));
+      return sector === null ? [] : { sector, members, marketValue };
+    })
+    .sort((first, second) => second.marketValue - first.marketValue)
+    .map(({ sector, members }) => ({
       sector,
       ...getSectorNames(sector),
       change_pct: calculateWeightedChangePct(members),

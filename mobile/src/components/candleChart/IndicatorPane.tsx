@@ -2,12 +2,12 @@ import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { formatNumber } from '../../format/numbers';
 import { getDirectionColor } from '../../theme/colors';
+import { createValueScale } from '../charts/valueScale';
 import { ChartLabel } from './ChartLabel';
 import type { ChartLayout } from './chartLayout';
 import type { IndicatorPaneName } from './chartPreferenceStore';
 import { INDICATOR_PANES } from './indicatorStyles';
 import { Bars, GridLines, IndicatorLines } from './PlotShapes';
-import { createValueScale } from './valueScale';
 
 export const INDICATOR_PANE_HEIGHT = 72;
 

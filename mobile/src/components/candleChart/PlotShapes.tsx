@@ -1,9 +1,9 @@
 import { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
+import type { ValueScale } from '../charts/valueScale';
 import type { VisibleCandle } from './chartLayout';
 import { createBarPaths, createLinePath, type VerticalBar } from './chartPaths';
 import type { IndicatorLine } from './indicatorStyles';
-import type { ValueScale } from './valueScale';
 
 // Each of these draws a fixed number of SVG paths, however many candles are visible.
 

@@ -2,8 +2,8 @@ import type { Candle } from '@hongpan/core/candles/candleSchemas';
 import { calculateChange } from '@hongpan/core/quotes/priceChange';
 import { formatPrice, type PricedInstrument } from '../../format/prices';
 import { useLiveColor } from '../../quotes/quoteHooks';
+import { listGridValues, type ValueScale } from '../charts/valueScale';
 import { ChartLabel, LABEL_HEIGHT } from './ChartLabel';
-import { listGridValues, type ValueScale } from './valueScale';
 
 interface PriceAxisProps {
   instrument: PricedInstrument;

@@ -1,9 +1,9 @@
 import Svg from 'react-native-svg';
+import { createValueScale, listGridValues } from '../charts/valueScale';
 import { PRICE_PANE_HEIGHT, VOLUME_TOP_Y, type ChartLayout } from './chartLayout';
 import { getCandleColor } from './chartPaths';
 import { AVERAGE_LINES } from './indicatorStyles';
 import { Bars, GridLines, IndicatorLines } from './PlotShapes';
-import { createValueScale, listGridValues } from './valueScale';
 
 /** The candles, their moving averages and their volume. */
 export function PricePane({ layout }: { layout: ChartLayout }) {

@@ -1,6 +1,6 @@
 import type { ChartCandle } from '@hongpan/core/candles/candleIndicators';
+import { createValueScale, type ValueScale } from '../charts/valueScale';
 import { AVERAGE_LINES } from './indicatorStyles';
-import { createValueScale, type ValueScale } from './valueScale';
 import { createTimeScale, type TimeScale, type Viewport } from './viewport';
 
 // From the top: the average cost's legend, the candles, the ex-date markers, and a fifth for volume.

@@ -1,3 +1,4 @@
+import { createValueScale } from '../charts/valueScale';
 import type { PriceSeries } from './priceSeries';
 
 /** Keeps the line and the crosshair's dot inside the plot. */
@@ -21,20 +22,12 @@ export interface ChartScale {
 export function createChartScale(series: PriceSeries, width: number, height: number): ChartScale {
   const prices = series.points.map((point) => point.price);
   if (series.referencePrice !== null) prices.push(series.referencePrice);
-  const minPrice = Math.min(...prices);
-  const maxPrice = Math.max(...prices);
+  const { min, max, getY } = createValueScale(prices, LABEL_HEIGHT, height - LABEL_HEIGHT);
   const slotWidth = (width - 2 * PLOT_INSET) / Math.max(series.lastSlot, 1);
 
   function getX(slot: number): number {
     return series.lastSlot === 0 ? width / 2 : PLOT_INSET + slot * slotWidth;
   }
 
-  function getY(price: number): number {
-    if (maxPrice === minPrice) return height / 2;
-    return (
-      LABEL_HEIGHT + ((maxPrice - price) / (maxPrice - minPrice)) * (height - 2 * LABEL_HEIGHT)
-    );
-  }
-
-  return { width, height, minPrice, maxPrice, slotWidth, getX, getY };
+  return { width, height, minPrice: min, maxPrice: max, slotWidth, getX, getY };
 }

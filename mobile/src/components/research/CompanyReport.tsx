@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { isUnknownResource } from '../../api/apiError';
 import { useInstrumentProfile } from '../../api/useInstrumentProfile';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
-import { InstrumentHeader } from '../../screens/stockDetail/InstrumentHeader';
 import { EmptyState } from '../EmptyState';
 import { QueryContent } from '../QueryContent';
+import { InstrumentHeader } from '../quotes/InstrumentHeader';
 import { ScreenScrollView } from '../ScreenScrollView';
 import { VipGate, type VipFeature } from './VipGate';
 

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { SPACING } from '../../theme/layout';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 
 export function SymbolTitle({ symbol }: { symbol: string }) {
   return (

@@ -1,3 +1,4 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import { eventTypeSchema, type MarketEvent } from '@hongpan/core/events/eventSchemas';
 
 export const TYPE_FILTERS = ['all', ...eventTypeSchema.options] as const;
@@ -9,14 +10,8 @@ export function groupEventsByDate(
   type: TypeFilter,
   symbols?: ReadonlySet<string>,
 ): Map<string, MarketEvent[]> {
-  const eventsByDate = new Map<string, MarketEvent[]>();
-  for (const event of events) {
-    if (type !== 'all' && event.type !== type) continue;
-    if (symbols && !symbols.has(event.symbol)) continue;
-
-    const dayEvents = eventsByDate.get(event.date) ?? [];
-    dayEvents.push(event);
-    eventsByDate.set(event.date, dayEvents);
-  }
-  return eventsByDate;
+  const matchingEvents = events
+    .filter((event) => type === 'all' || event.type === type)
+    .filter((event) => !symbols || symbols.has(event.symbol));
+  return groupBy(matchingEvents, (event) => event.date);
 }

@@ -1,4 +1,4 @@
-import { SeriesChart } from '../../components/SeriesChart';
+import { SeriesChart } from '../../components/charts/SeriesChart';
 import { formatSignedNumber } from '../../format/numbers';
 import { formatMonthDay } from './chipFlowColumns';
 

@@ -6,9 +6,9 @@ import { AppText } from '../../components/AppText';
 import { Icon } from '../../components/Icon';
 import { SymbolPickerSheet } from '../../components/SymbolPickerSheet';
 import { Touchable } from '../../components/Touchable';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 
 interface StockSelectorProps {
   symbol: string | undefined;

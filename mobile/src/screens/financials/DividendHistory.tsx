@@ -1,8 +1,8 @@
 import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import type { Dividend } from '@hongpan/core/research/fundamentalsSchemas';
 import { useTranslation } from 'react-i18next';
+import { SeriesChart } from '../../components/charts/SeriesChart';
 import { FigureTable } from '../../components/FigureTable';
-import { SeriesChart } from '../../components/SeriesChart';
 import { formatNumber } from '../../format/numbers';
 import { formatDate } from '../../format/times';
 import { sumDividendsByYear } from './sumDividendsByYear';

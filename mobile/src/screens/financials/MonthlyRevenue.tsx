@@ -1,8 +1,8 @@
 import { AMOUNT_UNIT } from '@hongpan/core/indicators/stockHistory';
 import type { RevenueMonth } from '@hongpan/core/research/fundamentalsSchemas';
 import { useTranslation } from 'react-i18next';
+import { SeriesChart } from '../../components/charts/SeriesChart';
 import { FigureTable, type TableColumn } from '../../components/FigureTable';
-import { SeriesChart } from '../../components/SeriesChart';
 import { formatLargeAmount, formatSignedPercent } from '../../format/numbers';
 import { formatDate } from '../../format/times';
 import { useLanguage } from '../../i18n/useLanguage';

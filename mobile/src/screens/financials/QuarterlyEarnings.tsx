@@ -1,7 +1,7 @@
 import type { QuarterResult } from '@hongpan/core/research/fundamentalsSchemas';
 import { useTranslation } from 'react-i18next';
+import { SeriesChart } from '../../components/charts/SeriesChart';
 import { FigureTable } from '../../components/FigureTable';
-import { SeriesChart } from '../../components/SeriesChart';
 import { formatNumber, formatPercent } from '../../format/numbers';
 
 const MARGINS = [

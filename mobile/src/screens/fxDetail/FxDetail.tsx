@@ -1,10 +1,10 @@
 import type { CurrencyPair } from '@hongpan/core/fx/currencyPairs';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { RangePriceChart } from '../../components/priceChart/RangePriceChart';
+import { InstrumentHeader } from '../../components/quotes/InstrumentHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { DetailTabs } from '../stockDetail/DetailTabs';
 import { InstrumentActions } from '../stockDetail/InstrumentActions';
-import { InstrumentHeader } from '../stockDetail/InstrumentHeader';
 import { Converter } from './Converter';
 
 /** The detail view of a currency pair. The amount and the chart's range outlast a change of pair. */

@@ -20,8 +20,8 @@ import { formatDate } from '../../format/times';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
 import { useActionHistories } from '../../portfolio/useActionHistories';
 import { useInstrument, useLiveColor, useQuote } from '../../quotes/quoteHooks';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { SPACING } from '../../theme/layout';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 import { LiveProfit } from './ProfitFigures';
 import { useSharePrice } from './useSharePrice';
 

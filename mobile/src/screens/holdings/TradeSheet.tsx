@@ -25,9 +25,9 @@ import { formatNumber } from '../../format/numbers';
 import { DEVICE_TIME_ZONE, formatTime } from '../../format/times';
 import { useInstrument } from '../../quotes/quoteHooks';
 import { useServerClock } from '../../quotes/useMarketStatus';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { useEditWatchlists } from '../../watchlists/useEditWatchlists';
 import { useRemoveWithUndo } from '../../watchlists/useRemoveWithUndo';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 import {
   convertToFormValues,
   createTradeFormSchema,

@@ -8,10 +8,10 @@ import { Touchable } from '../../components/Touchable';
 import { formatSignedPercent } from '../../format/numbers';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
 import { useLiveColor, useQuote, useQuoteSubscription } from '../../quotes/quoteHooks';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { MIN_TOUCH_SIZE, RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { useShowToast } from '../../toasts/useShowToast';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 
 /** The live changes of an article's instruments, and a button that opens `url` in the browser. */
 export function ArticleFooter({ symbols, url }: { symbols: string[]; url: string }) {

@@ -3,9 +3,9 @@ import { AppText } from '../../components/AppText';
 import { Tag } from '../../components/Tag';
 import { Touchable } from '../../components/Touchable';
 import { useStackNavigation } from '../../navigation/routes';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import type { ColorName } from '../../theme/colors';
 import { SPACING } from '../../theme/layout';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 
 interface AmountRowProps {
   symbol: string;

@@ -6,16 +6,16 @@ import {
   type DividendMonth,
   type DividendPayment,
 } from '@hongpan/core/portfolio/dividendSchedule';
-import { addToDate } from '@hongpan/core/dates/calendarDates';
+import { addToYearMonth } from '@hongpan/core/dates/calendarDates';
 import { findRate } from '@hongpan/core/portfolio/positionValue';
 import HandCoins from 'lucide-react-native/icons/hand-coins';
 import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
 import { AppText } from '../../components/AppText';
+import { SeriesChart } from '../../components/charts/SeriesChart';
 import { EmptyState } from '../../components/EmptyState';
 import { ListSection } from '../../components/ListSection';
 import { ScreenList } from '../../components/ScreenList';
-import { SeriesChart } from '../../components/SeriesChart';
 import { formatMoney } from '../../format/money';
 import { formatNumber } from '../../format/numbers';
 import { formatDate } from '../../format/times';
@@ -92,7 +92,7 @@ function MonthlyChart({ months }: { months: DividendMonth[] }) {
   if (!lastMonth) return null;
 
   const chartMonths = Array.from({ length: CHART_MONTH_COUNT }, (_, index) =>
-    addToDate(`${lastMonth}-01`, { months: index + 1 - CHART_MONTH_COUNT }).slice(0, 7),
+    addToYearMonth(lastMonth, index + 1 - CHART_MONTH_COUNT),
   );
   const values = chartMonths.map((chartMonth) => {
     const payments = months.find(({ month }) => month === chartMonth)?.payments ?? [];

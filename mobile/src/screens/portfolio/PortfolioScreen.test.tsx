@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { failRequests } from '../../../test/interceptRequests';
 import { api } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { pressButton } from '../../../test/userActions';
@@ -9,10 +10,6 @@ const ACCOUNT = {
   groups: { Core: ['0050'] },
   holdings: [{ symbol: '0050', shares: 1000, cost_price: 200, bought_on: '2020-01-02' }],
 };
-
-afterEach(() => {
-  globalThis.fetch = globalThis.nodeFetch;
-});
 
 test('shows the profit of the shares after a split', async () => {
   await api.setPrice('0050', 100);
@@ -31,10 +28,7 @@ test('shows no profit from stored actions that are older than the quote', async 
     items: [{ symbol: '0050', actions: [] }],
   };
   await AsyncStorage.setItem('hongpan.actionHistories', JSON.stringify({ version: 1, value }));
-  globalThis.fetch = (url, options) =>
-    url.includes('/corporate-actions')
-      ? Promise.reject(new Error('No network'))
-      : globalThis.nodeFetch(url, options);
+  failRequests('/corporate-actions');
 
   await renderSignedInApp({ path: 'portfolio', ...ACCOUNT });
 

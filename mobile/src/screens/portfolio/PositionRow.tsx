@@ -18,8 +18,8 @@ import {
 import { formatPercent } from '../../format/numbers';
 import { useStackNavigation } from '../../navigation/routes';
 import { useInstrument, useLiveColor, useQuote } from '../../quotes/quoteHooks';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { SPACING } from '../../theme/layout';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 import { usePortfolioValue, type Portfolio } from './usePortfolio';
 
 interface PositionRowProps {

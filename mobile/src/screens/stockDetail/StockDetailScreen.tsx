@@ -5,6 +5,7 @@ import { isUnknownResource } from '../../api/apiError';
 import { useInstrumentProfile } from '../../api/useInstrumentProfile';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
+import { InstrumentHeader } from '../../components/quotes/InstrumentHeader';
 import { ScreenScrollView } from '../../components/ScreenScrollView';
 import { SkeletonRows } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
@@ -13,7 +14,6 @@ import { FxDetail } from '../fxDetail/FxDetail';
 import { DetailTabs } from './DetailTabs';
 import { InstrumentActions } from './InstrumentActions';
 import { InstrumentChart } from './InstrumentChart';
-import { InstrumentHeader } from './InstrumentHeader';
 
 export function StockDetailScreen({ route, navigation }: ScreenProps<'StockDetail'>) {
   const { t } = useTranslation();

@@ -9,10 +9,10 @@ import { QuoteSummary } from '../../components/quotes/QuoteSummary';
 import { Touchable } from '../../components/Touchable';
 import { useOpenInstrument } from '../../navigation/useOpenInstrument';
 import { useInstrument } from '../../quotes/quoteHooks';
+import { useSymbolName } from '../../quotes/useSymbolName';
 import { SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { useRemoveWithUndo } from '../../watchlists/useRemoveWithUndo';
-import { useSymbolName } from '../../watchlists/useSymbolName';
 import { CustomColumnCells, type CustomColumns } from './columns/CustomColumnCells';
 
 export const DRAG_DELAY_MS = 300;

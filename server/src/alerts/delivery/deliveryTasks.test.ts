@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import { io } from 'socket.io-client';
-import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import {
   drainJobQueue,
   postPrices,
   signInAlertDevice,
   startAlertServer,
 } from '../../../test/alertFixtures';
+import { openSocket } from '../../../test/openSocket';
 import { createDailyBar, seedMarketData } from '../../../test/seedMarketData';
 import { startTestServer } from '../../../test/testServer';
 
@@ -33,8 +33,7 @@ describe('a push', () => {
   test('reaches a device that is connected to another server', async () => {
     const { server, device } = await startAlertServer();
     const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });
-    const socket = io(otherServer.url, { auth: { token: device.token } });
-    onTestFinished(() => socket.close());
+    const socket = openSocket(otherServer, { auth: { token: device.token } });
     await once(socket, 'connect');
     await device.registerPushToken();
     await device.createAlert('above', 101);

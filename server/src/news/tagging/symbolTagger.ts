@@ -1,3 +1,4 @@
+import { groupBy } from '@hongpan/core/collections/groupBy';
 import type { Queryable } from '../../database/pool';
 import type { InstrumentRecord } from '../../marketData/marketRecords';
 import { normalizeCharacters } from '../../text/normalizeText';
@@ -34,15 +35,13 @@ function normalizeText(text: string): string {
 export class SymbolTagger {
   private readonly symbols: Set<string>;
   /** By the first two characters of the name, longest name first. */
-  private readonly entriesByPrefix = new Map<string, NameEntry[]>();
+  private readonly entriesByPrefix: Map<string, NameEntry[]>;
 
   constructor(instruments: readonly NamedInstrument[]) {
     this.symbols = new Set(instruments.map((instrument) => instrument.symbol));
     const entries = listNameEntries(instruments);
-    for (const entry of entries.sort((first, second) => second.name.length - first.name.length)) {
-      const prefix = entry.name.slice(0, MIN_NAME_LENGTH);
-      this.entriesByPrefix.set(prefix, [...(this.entriesByPrefix.get(prefix) ?? []), entry]);
-    }
+    entries.sort((first, second) => second.name.length - first.name.length);
+    this.entriesByPrefix = groupBy(entries, ({ name }) => name.slice(0, MIN_NAME_LENGTH));
   }
 
   findSymbols(text: string): string[] {

@@ -1,9 +1,9 @@
 /** Groups `items` by key, in the order in which each key first occurs. */
-export function groupBy<Item>(
+export function groupBy<Item, Key>(
   items: readonly Item[],
-  getKey: (item: Item) => string,
-): Map<string, [Item, ...Item[]]> {
-  const itemsByKey = new Map<string, [Item, ...Item[]]>();
+  getKey: (item: Item) => Key,
+): Map<Key, [Item, ...Item[]]> {
+  const itemsByKey = new Map<Key, [Item, ...Item[]]>();
   for (const item of items) {
     const key = getKey(item);
     const keyItems = itemsByKey.get(key);

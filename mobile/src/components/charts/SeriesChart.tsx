@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Line, Path } from 'react-native-svg';
-import type { ColorName } from '../theme/colors';
-import { SPACING } from '../theme/layout';
-import { useTheme } from '../theme/useTheme';
-import { AppText } from './AppText';
-import { Card } from './Card';
+import type { ColorName } from '../../theme/colors';
+import { SPACING } from '../../theme/layout';
+import { useTheme } from '../../theme/useTheme';
+import { AppText } from '../AppText';
+import { Card } from '../Card';
 import { createSeriesScale, PLOT_HEIGHT } from './seriesScale';
 
 const MAX_BAR_WIDTH = 28;

@@ -2,12 +2,12 @@ import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { getSectorNames } from '@hongpan/core/markets/sectors';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { QuoteHeadline } from '../../components/quotes/QuoteHeadline';
-import { Tag } from '../../components/Tag';
 import { getDisplayName } from '../../format/names';
 import { useLanguage } from '../../i18n/useLanguage';
 import { SPACING } from '../../theme/layout';
+import { AppText } from '../AppText';
+import { Tag } from '../Tag';
+import { QuoteHeadline } from './QuoteHeadline';
 
 export function InstrumentHeader({ instrument }: { instrument: Instrument }) {
   const { t } = useTranslation();

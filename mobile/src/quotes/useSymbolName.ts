@@ -1,6 +1,6 @@
 import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
-import { useInstrument } from '../quotes/quoteHooks';
+import { useInstrument } from './quoteHooks';
 
 /** Returns the name of the instrument, or `symbol` until the instrument has loaded. */
 export function useSymbolName(symbol: string): string {
