@@ -19,6 +19,10 @@ export function createAction(ex_date, cash_dividend, shares_after = 1) {
   return { ex_date, cash_dividend, shares_before: 1, shares_after };
 }
 
+export function listMonths(year) {
+  return Array.from({ length: 12 }, (_, index) => `${year}-${String(index + 1).padStart(2, '0')}`);
+}
+
 /** Returns the history of a stock that closed at 100 on CLOSE_DATE, plus `records`. */
 export function createHistory(records = {}) {
   return { ...createEmptyHistory('1234', CLOSE_DATE), bars: createBars([100]), ...records };

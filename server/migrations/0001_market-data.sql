@@ -40,6 +40,17 @@ CREATE TABLE market_closures (
   PRIMARY KEY (market, date)
 );
 
+-- The reports that list a whole market. Only in these periods does a missing row mean that a
+-- security had no ex-date or no institutional trade.
+CREATE TABLE reported_periods (
+  market text NOT NULL,
+  topic text NOT NULL,
+  -- YYYY-MM for the topic ex_dates, and YYYY-MM-DD for institutional_trades.
+  period text NOT NULL,
+  LIKE precedence_columns,
+  PRIMARY KEY (market, topic, period)
+);
+
 CREATE TABLE quotes (
   symbol text PRIMARY KEY,
   last numeric NOT NULL,
@@ -154,6 +165,8 @@ CREATE TABLE monthly_revenue (
   month text NOT NULL,
   -- Thousand TWD.
   revenue bigint,
+  -- The year to date as published, which needs none of the earlier months.
+  revenue_ytd bigint,
   LIKE precedence_columns,
   PRIMARY KEY (symbol, month)
 );

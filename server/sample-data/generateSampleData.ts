@@ -1,5 +1,6 @@
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import type { MarketRecords } from '../src/marketData/marketRecords';
+import { createExDatePeriod } from '../src/marketData/reportedPeriods';
 import { convertToInstrumentRecord } from './bundledInstruments';
 import { generateChipFlows } from './chipFlows';
 import { requireEntry } from './collections';
@@ -40,6 +41,9 @@ export function generateSampleData(calendar: TradingCalendar, time: number): Mar
     daily_bars: histories.flatMap(({ bars }) => bars),
     intraday_bars: histories.flatMap(({ intradayBars }) => intradayBars),
     corporate_actions: histories.flatMap(({ actions }) => actions),
+    reported_periods: timeline.dates
+      .filter((date) => date.endsWith('-01'))
+      .flatMap((date) => [createExDatePeriod('TWSE', date), createExDatePeriod('TPEX', date)]),
     monthly_revenue: companies.flatMap(({ monthlyRevenue }) => monthlyRevenue),
     statements: companies.flatMap(({ statements }) => statements),
     ratios: companies.flatMap(({ ratios }) => ratios),

@@ -3,6 +3,7 @@ export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const DAYS_PER_WEEK = 7;
 export const DAYS_PER_YEAR = 365;
+export const MONTHS_PER_YEAR = 12;
 
 /** Returns the start of the interval that contains `time`, in epoch milliseconds. */
 export function truncateToMinute(time: number, intervalMinutes = 1): number {

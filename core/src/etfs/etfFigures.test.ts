@@ -5,7 +5,15 @@ const QUOTE = { last: 50, trading_date: '2026-09-11' };
 const SPLIT = { ex_date: '2026-06-18', cash_dividend: 0, shares_before: 1, shares_after: 4 };
 
 function createHistory(overrides) {
-  return { as_of: '2026-09-11', actions: [], closes: [], latest_nav: null, ...overrides };
+  return {
+    symbol: '00999',
+    as_of: '2026-09-11',
+    actions: [],
+    reported_months: [],
+    closes: [],
+    latest_nav: null,
+    ...overrides,
+  };
 }
 
 function createDividend(ex_date, cash_dividend) {
@@ -26,7 +34,7 @@ describe('payout', () => {
   });
 
   test('gives the yield when divided by the price', () => {
-    const actions = [createDividend('2026-07-21', 3)];
+    const actions = [createDividend('2025-07-21', 2), createDividend('2026-07-21', 3)];
 
     expect(calculatePayoutFigures(createHistory({ actions }), QUOTE).yield_pct).toBe(6);
   });

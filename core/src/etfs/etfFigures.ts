@@ -1,4 +1,4 @@
-import { calculateTrailingDividend } from '../indicators/dividends';
+import { calculateTrailingDividend, type DividendHistory } from '../indicators/dividends';
 import type { DatedClose } from '../indicators/totalReturn';
 import { calculateChange } from '../quotes/priceChange';
 import type { Quote } from '../quotes/quoteSchemas';
@@ -7,7 +7,7 @@ import { calculateYield, inferPayoutFrequency, type FundAction } from './payouts
 import { calculatePeriodReturn } from './periodReturns';
 
 /** The stored records from which, with the live quote, a fund's figures are calculated. */
-export interface EtfHistory {
+export interface EtfHistory extends DividendHistory {
   /** The trading date of the fund's quote, or its market's latest one if it has no quote. */
   as_of: string;
   /** Oldest first. */
@@ -47,10 +47,11 @@ export function calculateNavFigures(
 }
 
 export function calculatePayoutFigures(
-  { actions, as_of }: EtfHistory,
+  history: EtfHistory,
   quote: LivePrice | undefined,
 ): Pick<EtfInfo, 'payout' | 'yield_pct' | 'payout_frequency'> {
-  const payout = calculateTrailingDividend(actions, as_of);
+  const { actions, as_of } = history;
+  const payout = calculateTrailingDividend(history, as_of);
   return {
     payout,
     yield_pct: calculateYield(payout, quote?.last),

@@ -20,6 +20,8 @@ test('gives the date of each kind of record', () => {
     statements: [{ year: 2026, quarter: 3 }],
     revenues: [{ month: '2026-11', revenue: 1 }],
     trades: [{ date: '2026-12-30' }],
+    foreign_holdings: [{ date: '2026-12-29' }],
+    margin_balances: [{ date: '2026-09-11' }],
   });
 
   expect(figures.dates).toEqual({
@@ -27,5 +29,7 @@ test('gives the date of each kind of record', () => {
     statement_quarter: '2026Q3',
     revenue_month: '2026-11',
     chip_flow_date: '2026-12-30',
+    foreign_holding_date: '2026-12-29',
+    margin_date: '2026-09-11',
   });
 });

@@ -1,6 +1,8 @@
+import { countDays } from '../dates/calendarDates';
 import type { Instrument } from '../instruments/instrumentSchemas';
 import type { DataDates } from '../research/indicatorSchemas';
 import { roundValue, type Operand } from './arithmetic';
+import { getFilingDeadline } from './filingDates';
 import { FiscalQuarter } from './fiscalQuarter';
 import { calculateChipFlowValues } from './formulas/chipFlowValues';
 import { calculateDividendValues } from './formulas/dividendValues';
@@ -17,6 +19,11 @@ import { calculateTechnicalValues } from './formulas/technicalValues';
 import { getIndicator, type ClosingIndicatorKey, type IndicatorValues } from './indicatorCatalog';
 import { restateStatements } from './restateStatements';
 import type { StockHistory } from './stockHistory';
+
+// Counted from the filing deadline. Even a source of annual statements has a newer one by then.
+const MAX_STATEMENT_AGE_DAYS = 366;
+// The longest time between two filings, after which a ratio rests on superseded figures.
+const MAX_RATIO_AGE_DAYS = 137;
 
 type ClosingValues = IndicatorValues<ClosingIndicatorKey>;
 
@@ -43,17 +50,36 @@ function roundValues(values: Record<ClosingIndicatorKey, Operand>): ClosingValue
   return Object.fromEntries(entries) as ClosingValues;
 }
 
-function getDataDates({ bars, ratios, statements, revenues, trades }: StockHistory): DataDates {
+/** Drops the statements and published ratios that are too old to value the last close. */
+function dropOutdatedRecords(history: StockHistory): StockHistory {
+  const { bars, statements, ratios, date } = history;
+  if (bars.length === 0) return history;
+
+  const statement = statements.at(-1);
+  const statementAgeDays = statement ? countDays(getFilingDeadline(statement), date) : 0;
+  const ratioAgeDays = countDays(ratios.at(-1)?.date ?? date, date);
+  return {
+    ...history,
+    statements: statementAgeDays > MAX_STATEMENT_AGE_DAYS ? [] : statements,
+    ratios: ratioAgeDays > MAX_RATIO_AGE_DAYS ? [] : ratios,
+  };
+}
+
+function getDataDates(history: StockHistory): DataDates {
+  const { bars, ratios, statements, revenues, trades } = history;
   const statement = statements.at(-1);
   return {
     close_date: (bars.at(-1) ?? ratios.at(-1))?.date ?? null,
     statement_quarter: statement ? `${statement.year}Q${statement.quarter}` : null,
     revenue_month: revenues.at(-1)?.month ?? null,
     chip_flow_date: trades.at(-1)?.date ?? null,
+    foreign_holding_date: history.foreign_holdings.at(-1)?.date ?? null,
+    margin_date: history.margin_balances.at(-1)?.date ?? null,
   };
 }
 
-export function calculateClosingFigures(history: StockHistory): ClosingFigures {
+export function calculateClosingFigures(storedHistory: StockHistory): ClosingFigures {
+  const history = dropOutdatedRecords(storedHistory);
   const latestQuarter = FiscalQuarter.fromStatements(restateStatements(history));
   const { eps, pe, ...otherRatioValues } = calculatePriceRatioValues(history, latestQuarter);
   const hasLoss = eps === null ? history.ratios.at(-1)?.pe === null : eps <= 0;

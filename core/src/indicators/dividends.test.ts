@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
-import { createAction } from '../../test/stockFixtures';
+import { createAction, createHistory, listMonths } from '../../test/stockFixtures';
 import { calculateTrailingDividend } from './dividends';
+
+function calculateDividend(actions, asOfDate, records = {}) {
+  return calculateTrailingDividend(createHistory({ actions, ...records }), asOfDate);
+}
 
 test('sums the four latest quarterly dividends', () => {
   const actions = [
@@ -11,7 +15,7 @@ test('sums the four latest quarterly dividends', () => {
     createAction('2026-12-10', 7),
   ];
 
-  expect(calculateTrailingDividend(actions, '2026-12-31')).toBe(26);
+  expect(calculateDividend(actions, '2026-12-31')).toBe(26);
 });
 
 test('restates a dividend that was paid before a split', () => {
@@ -21,35 +25,61 @@ test('restates a dividend that was paid before a split', () => {
     createAction('2025-07-21', 0.36),
   ];
 
-  expect(calculateTrailingDividend(actions, '2025-12-31')).toBe(1.035);
+  expect(calculateDividend(actions, '2025-12-31')).toBe(1.035);
 });
 
 test('restates a dividend that was paid together with a stock dividend', () => {
-  expect(calculateTrailingDividend([createAction('2024-07-24', 35, 2)], '2024-12-31')).toBe(17.5);
+  expect(calculateDividend([createAction('2024-07-24', 35, 2)], '2024-12-31')).toBe(17.5);
 });
 
 test('counts a yearly dividend once when it comes earlier than last year', () => {
   const actions = [createAction('2025-08-16', 2), createAction('2026-07-14', 3)];
 
-  expect(calculateTrailingDividend(actions, '2026-07-20')).toBe(3);
+  expect(calculateDividend(actions, '2026-07-20')).toBe(3);
 });
 
 test("keeps last year's dividend while this year's is three weeks late", () => {
   const actions = [createAction('2025-07-14', 2), createAction('2026-08-04', 3)];
 
-  expect(calculateTrailingDividend(actions, '2026-08-03')).toBe(2);
+  expect(calculateDividend(actions, '2026-08-03')).toBe(2);
 });
 
-test('returns 0 for a company that stopped paying', () => {
-  expect(calculateTrailingDividend([createAction('2025-07-14', 2)], '2026-12-31')).toBe(0);
+test("returns 0 for a company that a year of the market's ex-dates leaves out", () => {
+  const actions = [createAction('2025-07-14', 2)];
+
+  expect(calculateDividend(actions, '2026-12-31', { reported_months: listMonths(2026) })).toBe(0);
+});
+
+test("sums a young fund's payments once a year of the market's ex-dates is stored", () => {
+  const actions = [createAction('2026-11-16', 0.1), createAction('2026-12-16', 0.2)];
+
+  expect(calculateDividend(actions, '2026-12-31', { reported_months: listMonths(2026) })).toBe(0.3);
+});
+
+test.each([
+  ['an earlier year', '1234', ['2024-07-15']],
+  ['three quarterly payments', '1234', ['2026-03-17', '2026-06-16', '2026-09-16']],
+  ['one payment of a fund', '00999', ['2026-07-16']],
+  ['one recent payment of a quarterly payer', '1234', ['2024-09-16', '2024-12-16', '2026-09-16']],
+  ['the payments until half a year ago', '1234', ['2025-01-15', '2025-07-15', '2026-01-15']],
+])('returns null with only %s stored', (_description, symbol, exDates) => {
+  const actions = exDates.map((exDate) => createAction(exDate, 1));
+
+  expect(calculateDividend(actions, '2026-09-29', { symbol })).toBeNull();
+});
+
+test('returns null while the amount of a past dividend is unannounced', () => {
+  const actions = [createAction('2026-01-15', 1), createAction('2026-07-15', null)];
+
+  expect(calculateDividend(actions, '2026-09-29')).toBeNull();
 });
 
 test('returns null without any past action', () => {
-  expect(calculateTrailingDividend([createAction('2027-01-15', 2)], '2026-12-31')).toBeNull();
+  expect(calculateDividend([createAction('2027-01-15', 2)], '2026-12-31')).toBeNull();
 });
 
 test('returns null when the terms of a recent action are unknown', () => {
   const action = { ex_date: '2026-07-14', previous_close: 100, reference_price: 90 };
 
-  expect(calculateTrailingDividend([action], '2026-12-31')).toBeNull();
+  expect(calculateDividend([action], '2026-12-31')).toBeNull();
 });

@@ -1,5 +1,5 @@
 import type { DatedBar } from '../quotes/splitAdjustment';
-import type { DividendAction } from './dividends';
+import type { DividendHistory } from './dividends';
 
 /** Statements and monthly revenue are stored in thousands. */
 export const AMOUNT_UNIT = 1_000;
@@ -35,6 +35,8 @@ export interface MonthlyRevenue {
   /** `YYYY-MM`. */
   month: string;
   revenue: number | null;
+  /** The year to date, where a report published it. */
+  revenue_ytd?: number | null;
 }
 
 /** The exchange's figures for a day, with that day's close. A loss-maker has no PE. */
@@ -53,26 +55,26 @@ export interface InstitutionalTrade {
 }
 
 interface MarginBalance {
+  date: string;
   margin_lots: number | null;
   margin_limit_lots: number | null;
   short_lots: number | null;
 }
 
 /** The stored records of one instrument, unadjusted. Every list is oldest first. */
-export interface StockHistory {
-  symbol: string;
+export interface StockHistory extends DividendHistory {
   /** The date of the last bar; without bars, that of the market's last close. */
   date: string;
   issued_shares: number | null;
   /** Finished sessions only. */
   bars: (DatedBar & { trade_value: number | null })[];
-  actions: DividendAction[];
   ratios: PublishedRatios[];
   statements: Statement[];
   revenues: MonthlyRevenue[];
+  /** Consecutive sessions. */
   trades: InstitutionalTrade[];
   margin_balances: MarginBalance[];
-  foreign_holdings: { foreign_holding_pct: number | null }[];
+  foreign_holdings: { date: string; foreign_holding_pct: number | null }[];
 }
 
 export function createEmptyHistory(symbol: string, date: string): StockHistory {
@@ -82,6 +84,7 @@ export function createEmptyHistory(symbol: string, date: string): StockHistory {
     issued_shares: null,
     bars: [],
     actions: [],
+    reported_months: [],
     ratios: [],
     statements: [],
     revenues: [],

@@ -42,3 +42,13 @@ test('measures from the close on the start date', () => {
 test('returns null when the history starts after the start date', () => {
   expect(calculateTotalReturn(createCloses(100, 110), [], '2026-06-30')).toBeNull();
 });
+
+test('returns null across a dividend whose amount is unknown', () => {
+  const closes = [
+    { date: '2026-07-14', close: 100 },
+    { date: '2026-07-15', close: 95 },
+  ];
+  const action = { ex_date: '2026-07-15', cash_dividend: null, shares_before: 1, shares_after: 1 };
+
+  expect(calculateTotalReturn(closes, [action], '2026-07-14')).toBeNull();
+});

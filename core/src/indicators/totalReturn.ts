@@ -1,5 +1,5 @@
 import { getActionFactor } from '../quotes/splitAdjustment';
-import type { DividendAction } from './dividends';
+import { isCashUnknown, type DividendAction } from './dividends';
 
 /** An unadjusted close. */
 export interface DatedClose {
@@ -40,7 +40,8 @@ export function calculateGrowthFactors(
 /**
  * Returns the return in percent from the last close on or before `startDate` to the latest close,
  * with each dividend reinvested at the first close from its ex-date. `closes` and `actions` are
- * oldest first. Returns null if `closes` does not reach both sides of `startDate`.
+ * oldest first. Returns null if `closes` does not reach both sides of `startDate`, or if a
+ * dividend of the period has neither an amount nor a reference price.
  */
 export function calculateTotalReturn(
   closes: readonly DatedClose[],
@@ -49,6 +50,13 @@ export function calculateTotalReturn(
 ): number | null {
   const startIndex = closes.findIndex(({ date }) => date > startDate) - 1;
   if (startIndex < 0) return null;
+
+  const firstDate = closes[startIndex]?.date ?? startDate;
+  const lastDate = closes.at(-1)?.date ?? startDate;
+  const hasUnknownDividend = actions
+    .filter(({ ex_date }) => firstDate < ex_date && ex_date <= lastDate)
+    .some((action) => isCashUnknown(action) && !action.reference_price);
+  if (hasUnknownDividend) return null;
 
   const factors = calculateGrowthFactors(closes.slice(startIndex), actions);
   return (factors.reduce((product, factor) => product * factor, 1) - 1) * 100;

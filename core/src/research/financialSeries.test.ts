@@ -36,7 +36,7 @@ test('derives one quarter from two year-to-date statements', () => {
 });
 
 test('does not show a half year as one quarter', () => {
-  expect(listQuarterResults(createHistory({ statements: [secondQuarter] }))[0].eps).toBeNull();
+  expect(listQuarterResults(createHistory({ statements: [secondQuarter] }))).toEqual([]);
 });
 
 test('gives each month its own growth', () => {
@@ -56,5 +56,13 @@ test("lists past dividends as paid and in today's shares", () => {
 
   expect(listDividends(createHistory({ actions }))).toEqual([
     { ex_date: '2026-07-24', cash_dividend: 3, adjusted_cash_dividend: 2.5, stock_ratio: 0.2 },
+  ]);
+});
+
+test('lists a dividend of cash and shares whose amounts are unknown', () => {
+  const action = { ex_date: '2026-07-14', previous_close: 100, reference_price: 90 };
+
+  expect(listDividends(createHistory({ actions: [action] }))).toMatchObject([
+    { ex_date: '2026-07-14', cash_dividend: null, stock_ratio: null },
   ]);
 });

@@ -4,19 +4,21 @@ import {
   calculateRatio,
   roundValue,
 } from '../indicators/arithmetic';
-import { adjustDividend } from '../indicators/dividends';
+import { adjustDividend, isCashUnknown, type DividendAction } from '../indicators/dividends';
 import { FiscalQuarter } from '../indicators/fiscalQuarter';
 import { calculateRevenueValues } from '../indicators/formulas/revenueValues';
 import { restateStatements } from '../indicators/restateStatements';
 import type { FlowField, StockHistory } from '../indicators/stockHistory';
+import { getActionFactor } from '../quotes/splitAdjustment';
 import type { Dividend, QuarterResult, RevenueMonth } from './fundamentalsSchemas';
 
 const QUARTER_COUNT = 12;
 const MONTH_COUNT = 24;
 
+/** Leaves out a quarter without figures: a year-to-date statement needs the one before it. */
 export function listQuarterResults(history: StockHistory): QuarterResult[] {
   const statements = restateStatements(history);
-  return statements.slice(-QUARTER_COUNT).map((statement) => {
+  const results = statements.slice(-QUARTER_COUNT).map((statement) => {
     const quarter = FiscalQuarter.fromStatements(statements, statement);
     const revenue = quarter.getQuarterFlow('revenue');
     const calculateMargin = (field: FlowField) =>
@@ -30,6 +32,7 @@ export function listQuarterResults(history: StockHistory): QuarterResult[] {
       net_margin_pct: calculateMargin('net_income'),
     };
   });
+  return results.filter((result) => result.eps !== null || result.net_margin_pct !== null);
 }
 
 export function listRevenueMonths({ revenues }: StockHistory): RevenueMonth[] {
@@ -44,10 +47,14 @@ export function listRevenueMonths({ revenues }: StockHistory): RevenueMonth[] {
   });
 }
 
-/** Lists the past actions that paid cash or shares. */
+function isDistribution(action: DividendAction): boolean {
+  return Boolean(action.cash_dividend) || isCashUnknown(action) || getActionFactor(action) < 1;
+}
+
+/** Lists the past actions that paid cash or shares, also where the amounts are unknown. */
 export function listDividends({ actions, date }: StockHistory): Dividend[] {
   return actions
-    .filter(({ ex_date }) => ex_date <= date)
+    .filter((action) => action.ex_date <= date && isDistribution(action))
     .map((action) => {
       const { ex_date, cash_dividend = null, shares_before, shares_after } = action;
       const newShares = calculateDifference(shares_after, shares_before);
@@ -57,6 +64,5 @@ export function listDividends({ actions, date }: StockHistory): Dividend[] {
         adjusted_cash_dividend: cash_dividend && adjustDividend(action, actions, date),
         stock_ratio: roundValue(calculateRatio(newShares, shares_before), 6),
       };
-    })
-    .filter(({ cash_dividend, stock_ratio }) => (cash_dividend ?? 0) > 0 || (stock_ratio ?? 0) > 0);
+    });
 }

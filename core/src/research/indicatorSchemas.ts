@@ -18,7 +18,10 @@ export const dataDatesSchema = z.object({
   /** Such as `2026Q3`. */
   statement_quarter: z.string().nullable(),
   revenue_month: z.string().nullable(),
+  /** That of the institutional trades. */
   chip_flow_date: dateSchema.nullable(),
+  foreign_holding_date: dateSchema.nullable(),
+  margin_date: dateSchema.nullable(),
 });
 export type DataDates = z.infer<typeof dataDatesSchema>;
 

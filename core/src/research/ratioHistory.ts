@@ -11,9 +11,6 @@ import type { RatioRange } from './valuationSchemas';
 export const VALUATION_PERIOD_COUNT = 5;
 const MIN_PERIOD_COUNT = 3;
 
-// A quarterly payer makes the last payment of a year within this time of the first.
-const PAYMENT_CYCLE = { months: 10 };
-
 interface RatioPoint {
   date: string;
   value: number | null;
@@ -69,18 +66,10 @@ export function calculatePriceRatioRange(history: StockHistory, field: 'pe' | 'p
 }
 
 /** Uses cash dividends, since the published yield can include stock dividends. */
-export function calculateYieldRange({ bars, actions }: StockHistory): RatioRange | null {
-  const exDates = actions.filter((action) => action.cash_dividend).map(({ ex_date }) => ex_date);
-  if (!exDates[0]) return null;
-
-  // Until a whole year of payments is stored, the yield would be too low.
-  const firstCycleEnd = addToDate(exDates[0], PAYMENT_CYCLE);
-  const startDate = exDates.filter((date) => date < firstCycleEnd).at(-1) ?? exDates[0];
-  const points = bars
-    .filter(({ date }) => date >= startDate)
-    .map(({ date, close }) => ({
-      date,
-      value: calculatePercent(calculateTrailingDividend(actions, date), close),
-    }));
+export function calculateYieldRange(history: StockHistory): RatioRange | null {
+  const points = history.bars.map(({ date, close }) => ({
+    date,
+    value: calculatePercent(calculateTrailingDividend(history, date), close),
+  }));
   return calculateRatioRange(points);
 }

@@ -1,6 +1,6 @@
 import { addToDate } from '@hongpan/core/dates/calendarDates';
 import { expect, test } from 'vitest';
-import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
+import { createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
 
 async function fetchChipFlow(records, symbol = '2330') {
@@ -27,10 +27,18 @@ test('lists the latest 20 days of trades, oldest first, each with its total', as
 test('a session without institutional trades ends a streak', async () => {
   const { net_buying } = await fetchChipFlow({
     institutional_trades: ['2026-09-07', '2026-09-09', '2026-09-10'].map(createTrade),
-    daily_bars: [createDailyBar('2330', '2026-09-08', 100)],
+    reported_periods: [{ market: 'TWSE', topic: 'institutional_trades', period: '2026-09-08' }],
   });
 
   expect(net_buying.map((summary) => summary.consecutive_days)).toEqual([2, -2, 0, 2]);
+});
+
+test('five days with a missing report among them have no 5-day sum', async () => {
+  const dates = ['2026-09-03', '2026-09-04', '2026-09-07', '2026-09-09', '2026-09-10'];
+
+  const { net_buying } = await fetchChipFlow({ institutional_trades: dates.map(createTrade) });
+
+  expect(net_buying[0].net_shares_5d).toBeNull();
 });
 
 test('a margin change is measured from the previous trading day only', async () => {

@@ -1,9 +1,19 @@
 import type { ForeignHoldingDay, MarginDay } from '@hongpan/core/chipFlow/chipFlowSchemas';
+import { TRADE_SESSION_COUNT } from '@hongpan/core/chipFlow/tradeSessions';
 import type { InstitutionalTrade } from '@hongpan/core/indicators/stockHistory';
 import type { Queryable } from '../database/pool';
-import { TRADE_SESSION_COUNT } from '../research/storedHistories';
+import { aggregateReportedPeriods } from '../marketData/reportedPeriods';
 
-/** Returns the latest rows of each daily report, and the dates of the latest bars, oldest first. */
+async function selectTradeReportDates(database: Queryable, symbol: string): Promise<string[]> {
+  const { rows } = await database.query<{ dates: string[] }>(
+    `SELECT ${aggregateReportedPeriods('institutional_trades', TRADE_SESSION_COUNT)} AS dates
+     FROM instruments WHERE symbol = $1`,
+    [symbol],
+  );
+  return rows[0]?.dates ?? [];
+}
+
+/** Returns the latest rows of each daily report, oldest first. */
 export async function selectChipFlowRows(database: Queryable, symbol: string) {
   async function selectLatestRows<Row extends object>(table: string, columns: string) {
     const { rows } = await database.query<Row>(
@@ -14,7 +24,7 @@ export async function selectChipFlowRows(database: Queryable, symbol: string) {
   }
 
   return {
-    bars: await selectLatestRows<{ date: string }>('daily_bars', 'date'),
+    reportDates: await selectTradeReportDates(database, symbol),
     trades: await selectLatestRows<InstitutionalTrade>(
       'institutional_trades',
       'date, foreign_net_shares, trust_net_shares, dealer_net_shares',

@@ -1,7 +1,7 @@
 import type { ChipFlow } from '@hongpan/core/chipFlow/chipFlowSchemas';
 import { addTotalNetShares, summarizeNetBuying } from '@hongpan/core/chipFlow/netBuying';
+import { listKnownSessions } from '@hongpan/core/chipFlow/tradeSessions';
 import { calculateDifference, roundValue } from '@hongpan/core/indicators/arithmetic';
-import { fillSessions } from '@hongpan/core/indicators/formulas/chipFlowValues';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import type { Queryable } from '../database/pool';
@@ -14,18 +14,19 @@ export async function loadChipFlow(
   calendar: TradingCalendar,
   { symbol, market }: Instrument,
 ): Promise<ChipFlow> {
-  const { bars, trades, holdings, balances } = await selectChipFlowRows(database, symbol);
+  const { reportDates, trades, holdings, balances } = await selectChipFlowRows(database, symbol);
+  const getPreviousDate = (date: string) => calendar.getPreviousTradingDate(market, date);
 
   /** Pairs each of the latest rows with that of its previous trading day, if that is stored. */
   function pairLatestRows<Row extends { date: string }>(rows: Row[]) {
     return rows.slice(-DAY_COUNT).map((row) => {
-      const previousDate = calendar.getPreviousTradingDate(market, row.date);
+      const previousDate = getPreviousDate(row.date);
       return { row, previousRow: rows.find(({ date }) => date === previousDate) };
     });
   }
 
   return {
-    net_buying: summarizeNetBuying(fillSessions(trades, bars)),
+    net_buying: summarizeNetBuying(listKnownSessions(trades, reportDates, getPreviousDate)),
     trades: trades.slice(-DAY_COUNT).map(addTotalNetShares),
     foreign_holdings: pairLatestRows(holdings).map(({ row, previousRow }) => ({
       ...row,

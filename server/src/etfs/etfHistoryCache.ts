@@ -24,8 +24,8 @@ export class EtfHistoryCache implements ReloadableCache {
       ({ symbol, as_of }) => historiesBySymbol.get(symbol)?.as_of !== as_of,
     );
     if (missingFunds.length > 0) {
-      for (const { symbol, ...history } of await selectEtfHistories(this.database, missingFunds)) {
-        historiesBySymbol.set(symbol, history);
+      for (const history of await selectEtfHistories(this.database, missingFunds)) {
+        historiesBySymbol.set(history.symbol, history);
       }
     }
     return funds.flatMap((fund) => {

@@ -30,7 +30,9 @@ async function startEtfServer() {
       createDailyBar('01001T', '2026-09-10', 11),
     ],
     corporate_actions: [
+      createDividend('0050', '2025-01-22', 7),
       createDividend('0050', '2026-01-22', 8),
+      createDividend('0056', '2025-07-21', 3),
       createDividend('0056', '2026-07-21', 4),
       createDividend('0056', '2026-09-11', 5),
     ],
@@ -98,7 +100,10 @@ describe('GET /etf/:symbol', () => {
       aum: 200_000,
       premium_pct: 1,
       returns: expect.arrayContaining([{ period: '1Y', return_pct: 25 }]),
-      dividends: [{ date: '2026-01-22', amount: 8 }],
+      dividends: [
+        { date: '2026-01-22', amount: 8 },
+        { date: '2025-01-22', amount: 7 },
+      ],
       holdings: [
         { symbol: '2330', name: '台積電', weight: 57.5, is_instrument: true },
         { symbol: 'TX', name: '台股期貨', weight: 1.5, is_instrument: false },

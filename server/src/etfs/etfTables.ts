@@ -2,6 +2,7 @@ import type { EtfHistory } from '@hongpan/core/etfs/etfFigures';
 import { returnPeriodSchema, type EtfHolding, type EtfInfo } from '@hongpan/core/etfs/etfSchemas';
 import { getPeriodStartDate } from '@hongpan/core/etfs/periodReturns';
 import type { Queryable } from '../database/pool';
+import { aggregateReportedPeriods } from '../marketData/reportedPeriods';
 
 const MAX_HOLDING_COUNT = 50;
 
@@ -16,14 +17,14 @@ type EtfFacts = Pick<EtfInfo, 'issuer' | 'benchmark' | 'expense_ratio'>;
 export async function selectEtfHistories(
   database: Queryable,
   funds: readonly FundDay[],
-): Promise<(FundDay & EtfHistory)[]> {
+): Promise<EtfHistory[]> {
   const requestedFunds = funds.map(({ symbol, as_of }) => ({
     symbol,
     as_of,
     start_dates: returnPeriodSchema.options.map((period) => getPeriodStartDate(period, as_of)),
   }));
-  const { rows } = await database.query<FundDay & EtfHistory>(
-    `SELECT symbol, as_of,
+  const { rows } = await database.query<EtfHistory>(
+    `SELECT symbol, as_of, ${aggregateReportedPeriods('ex_dates')} AS reported_months,
        (SELECT coalesce(json_agg(action ORDER BY ex_date), '[]') FROM (
           SELECT ex_date, cash_dividend, payment_date, shares_before, shares_after,
             previous_close, reference_price
@@ -46,7 +47,8 @@ export async function selectEtfHistories(
           FROM etf_navs LEFT JOIN daily_bars USING (symbol, date)
           WHERE symbol = fund.symbol AND nav IS NOT NULL ORDER BY date DESC LIMIT 1
         ) AS latest_nav) AS latest_nav
-     FROM json_to_recordset($1) AS fund (symbol text, as_of date, start_dates date[])`,
+     FROM json_to_recordset($1) AS fund (symbol text, as_of date, start_dates date[])
+     JOIN instruments USING (symbol)`,
     [JSON.stringify(requestedFunds)],
   );
   return rows;

@@ -22,6 +22,12 @@ export type InstrumentRecord = {
 } & OptionalColumns<'name_en' | 'sector' | 'full_name' | 'aliases' | 'listed_on', string> &
   OptionalColumns<'issued_shares', number>;
 
+export interface ReportedPeriodRecord {
+  market: Market;
+  topic: 'ex_dates' | 'institutional_trades';
+  period: string;
+}
+
 export type DailyBarRecord = DailyKey & { close: number } & OptionalColumns<
     'open' | 'high' | 'low' | 'volume' | 'trade_value' | 'reference_price',
     number
@@ -70,6 +76,7 @@ export interface MonthlyRevenueRecord {
   symbol: string;
   month: string;
   revenue: number | null;
+  revenue_ytd?: number | null;
 }
 
 export type StatementRecord = { symbol: string; year: number; quarter: number } & OptionalColumns<
@@ -123,6 +130,7 @@ export interface NewsSymbolRecord {
 export interface MarketRecords {
   instruments?: InstrumentRecord[];
   market_closures?: MarketClosure[];
+  reported_periods?: ReportedPeriodRecord[];
   daily_bars?: DailyBarRecord[];
   intraday_bars?: IntradayBarRecord[];
   corporate_actions?: CorporateActionRecord[];
@@ -147,6 +155,7 @@ export type MarketRow = Partial<Record<string, string | number | boolean | null>
 export const KEY_COLUMNS: Record<MarketTableName, string[]> = {
   instruments: ['symbol'],
   market_closures: ['market', 'date'],
+  reported_periods: ['market', 'topic', 'period'],
   daily_bars: ['symbol', 'date'],
   intraday_bars: ['symbol', 'ts'],
   corporate_actions: ['symbol', 'ex_date'],

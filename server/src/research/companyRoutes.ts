@@ -22,7 +22,7 @@ const params = z.object({ symbol: symbolSchema });
 
 /** The routes that study one company. */
 export function registerCompanyRoutes(context: ServerContext, indicators: IndicatorCache): void {
-  const { http, pool, guards, instruments, quotes } = context;
+  const { http, pool, guards, instruments, quotes, marketStatus } = context;
 
   http.get(
     '/fundamentals/:symbol',
@@ -30,8 +30,12 @@ export function registerCompanyRoutes(context: ServerContext, indicators: Indica
     async (request) => {
       const { symbol } = instruments.requireInstrument(request.params.symbol);
       const table = await indicators.getTable();
-      const { closeDate } = table;
-      const history = await selectHistory(pool, symbol, { closeDate, barCount: 1, ratioCount: 0 });
+      const history = await selectHistory(pool, symbol, {
+        calendar: marketStatus.calendar,
+        closeDate: table.closeDate,
+        barCount: 1,
+        ratioCount: 0,
+      });
       const values = table.getValues(symbol);
       return {
         symbol,
@@ -55,6 +59,7 @@ export function registerCompanyRoutes(context: ServerContext, indicators: Indica
       const instrument = instruments.requireInstrument(symbol);
       const table = await indicators.getTable();
       const history = await selectHistory(pool, symbol, {
+        calendar: marketStatus.calendar,
         closeDate: table.closeDate,
         barCount: VALUATION_DAY_COUNT,
         ratioCount: VALUATION_DAY_COUNT,

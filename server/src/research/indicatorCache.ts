@@ -42,7 +42,12 @@ export class IndicatorCache implements ReloadableCache {
     const { pool, clock, marketStatus, quotes } = this.context;
     const time = clock.getTime();
     const closeDate = getLatestCloseDate(marketStatus.calendar, time);
-    const options = { closeDate, barCount: BARS_PER_YEAR, ratioCount: 1 };
+    const options = {
+      calendar: marketStatus.calendar,
+      closeDate,
+      barCount: BARS_PER_YEAR,
+      ratioCount: 1,
+    };
     const instruments = this.context.instruments.listInstruments();
     const symbols = instruments.map(({ symbol }) => symbol);
 

@@ -1,5 +1,10 @@
+import { listKnownSessions, TRADE_SESSION_COUNT } from '@hongpan/core/chipFlow/tradeSessions';
 import { createEmptyHistory, type StockHistory } from '@hongpan/core/indicators/stockHistory';
+import type { Market } from '@hongpan/core/markets/marketSchemas';
+import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import type { Queryable } from '../database/pool';
+import { aggregateReportedPeriods } from '../marketData/reportedPeriods';
+import { memoizeByMarket } from '../markets/memoizeByMarket';
 
 /** Enough for a year of weekdays and the close before them. */
 export const BARS_PER_YEAR = 265;
@@ -8,14 +13,18 @@ export const BARS_PER_YEAR = 265;
 const STATEMENT_COUNT = 28;
 // The 24 months that the app shows, and the 12 that their growth is measured from.
 const REVENUE_MONTH_COUNT = 36;
-// This is also the longest buying streak that can be reported.
-export const TRADE_SESSION_COUNT = 120;
 
 export interface HistoryOptions {
+  calendar: TradingCalendar;
   /** Later bars belong to an unfinished session and are left out. */
   closeDate: string;
   barCount: number;
   ratioCount: number;
+}
+
+interface HistoryRow extends Omit<StockHistory, 'date'> {
+  market: Market;
+  trade_report_dates: string[];
 }
 
 /** Returns SQL for the instrument's last `limit` rows of `table`, as a JSON array, oldest first. */
@@ -40,12 +49,14 @@ const TRADE_COLUMNS = 'date, foreign_net_shares, trust_net_shares, dealer_net_sh
 const MARGIN_COLUMNS = 'date, margin_lots, margin_limit_lots, short_lots';
 
 const SELECT_HISTORIES = `
-  SELECT symbol, issued_shares,
+  SELECT symbol, market, issued_shares,
+    ${aggregateReportedPeriods('ex_dates')} AS reported_months,
+    ${aggregateReportedPeriods('institutional_trades', TRADE_SESSION_COUNT)} AS trade_report_dates,
     ${aggregateRows(FINISHED_BARS, BAR_COLUMNS, 'date', '$3')} AS bars,
     ${aggregateRows('corporate_actions', ACTION_COLUMNS, 'ex_date', 'ALL')} AS actions,
     ${aggregateRows('ratios', RATIO_COLUMNS, 'date', '$4')} AS ratios,
     ${aggregateRows('statements', '*', '(year, quarter)', STATEMENT_COUNT)} AS statements,
-    ${aggregateRows('monthly_revenue', 'month, revenue', 'month', REVENUE_MONTH_COUNT)} AS revenues,
+    ${aggregateRows('monthly_revenue', 'month, revenue, revenue_ytd', 'month', REVENUE_MONTH_COUNT)} AS revenues,
     ${aggregateRows('institutional_trades', TRADE_COLUMNS, 'date', TRADE_SESSION_COUNT)} AS trades,
     ${aggregateRows('margin_balances', MARGIN_COLUMNS, 'date', 1)} AS margin_balances,
     ${aggregateRows('foreign_holdings', 'date, foreign_holding_pct', 'date', 1)} AS foreign_holdings
@@ -54,11 +65,16 @@ const SELECT_HISTORIES = `
 export async function selectHistories(
   database: Queryable,
   symbols: readonly string[],
-  { closeDate, barCount, ratioCount }: HistoryOptions,
+  { calendar, closeDate, barCount, ratioCount }: HistoryOptions,
 ): Promise<StockHistory[]> {
   const values = [symbols, closeDate, barCount, ratioCount];
-  const { rows } = await database.query<Omit<StockHistory, 'date'>>(SELECT_HISTORIES, values);
-  return rows.map((row) => ({ ...row, date: row.bars.at(-1)?.date ?? closeDate }));
+  const { rows } = await database.query<HistoryRow>(SELECT_HISTORIES, values);
+  const getPreviousDate = memoizeByMarket(calendar.getPreviousTradingDate.bind(calendar));
+  return rows.map(({ market, trades, trade_report_dates, ...row }) => ({
+    ...row,
+    date: row.bars.at(-1)?.date ?? closeDate,
+    trades: listKnownSessions(trades, trade_report_dates, (date) => getPreviousDate(market, date)),
+  }));
 }
 
 export async function selectHistory(

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateValues, createAction } from '../../../test/stockFixtures';
+import { calculateValues, createAction, listMonths } from '../../../test/stockFixtures';
 
 function createYearlyDividends(years) {
   return years.map((year) => createAction(`${year}-07-15`, 4));
@@ -32,13 +32,24 @@ test('gives no five-year yield for three years of dividends', () => {
 
 test('a year without a dividend ends the streak', () => {
   expect(
-    calculateValues({ actions: createYearlyDividends([2023, 2025, 2026]) })
-      .consecutive_dividend_years,
+    calculateValues({
+      actions: createYearlyDividends([2023, 2025, 2026]),
+      reported_months: listMonths(2024),
+    }).consecutive_dividend_years,
   ).toBe(2);
 });
 
 test("the streak holds until this year's dividend can no longer come", () => {
   expect(
-    calculateValues({ actions: createYearlyDividends([2024, 2025]) }).consecutive_dividend_years,
+    calculateValues({
+      actions: createYearlyDividends([2024, 2025]),
+      reported_months: [2023, 2026].flatMap(listMonths),
+    }).consecutive_dividend_years,
   ).toBe(2);
+});
+
+test('one stored year of dividends gives no streak', () => {
+  const values = calculateValues({ actions: createYearlyDividends([2026]) });
+
+  expect(values.consecutive_dividend_years).toBeNull();
 });

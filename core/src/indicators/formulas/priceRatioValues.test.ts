@@ -48,3 +48,11 @@ test('infers EPS and book value from published ratios when no statement gives th
 test('a loss-maker has no PE', () => {
   expect(calculateValues({ statements: [{ year: 2025, quarter: 4, eps: -1 }] }).pe).toBeNull();
 });
+
+test.each([
+  ['a statement from two years earlier', { statements: [{ year: 2024, quarter: 4, eps: 5 }] }],
+  ['ratios from a year earlier', { ratios: [{ date: '2025-12-31', pe: 10, pb: 2, close: 50 }] }],
+  ["last month's ratios without their close", { ratios: [{ date: '2026-11-30', pe: 10, pb: 2 }] }],
+])('the close gets no PE from %s', (_description, records) => {
+  expect(calculateValues(records)).toMatchObject({ eps: null, pe: null });
+});

@@ -1,3 +1,4 @@
+import { canCombinePrices } from '../../quotes/priceDates';
 import { getAdjustmentFactor } from '../../quotes/splitAdjustment';
 import { calculateProduct, calculateRatio, roundValue } from '../arithmetic';
 import type { FiscalQuarter } from '../fiscalQuarter';
@@ -27,9 +28,9 @@ export function calculatePriceRatioValues(history: StockHistory, latest: FiscalQ
   /** The exchange's ratio wins, unless it predates the close and a newer one can be computed. */
   function selectRatio(field: 'pe' | 'pb', perShareValue: number | null) {
     const published = history.ratios.at(-1);
-    const usesPublished =
-      published && (published.date >= history.date || !close || perShareValue === null);
-    return usesPublished ? published[field] : calculateRatio(close, perShareValue);
+    if (published && (published.date >= history.date || !close)) return published[field];
+    if (perShareValue !== null) return calculateRatio(close, perShareValue);
+    return published && canCombinePrices([published.date, history.date]) ? published[field] : null;
   }
 
   return {

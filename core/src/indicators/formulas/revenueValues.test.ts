@@ -23,3 +23,12 @@ test('does not take an older month for a missing one', () => {
     revenue_ytd_yoy_pct: null,
   });
 });
+
+test('published year-to-date revenue needs none of the earlier months', () => {
+  const revenues = [
+    { month: '2025-08', revenue: 100, revenue_ytd: 800 },
+    { month: '2026-08', revenue: 150, revenue_ytd: 1000 },
+  ];
+
+  expect(calculateRevenueValues(revenues).revenue_ytd_yoy_pct).toBe(25);
+});

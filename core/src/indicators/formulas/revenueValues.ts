@@ -1,8 +1,7 @@
 import { getYear } from '../../dates/calendarDates';
-import { calculateGrowthPercent, calculateSum } from '../arithmetic';
+import { MONTHS_PER_YEAR } from '../../dates/durations';
+import { calculateGrowthPercent, calculateSum, isKnown } from '../arithmetic';
 import type { MonthlyRevenue } from '../stockHistory';
-
-const MONTHS_PER_YEAR = 12;
 
 function getMonthIndex(month: string): number {
   return getYear(month) * MONTHS_PER_YEAR + Number(month.slice(5)) - 1;
@@ -20,6 +19,9 @@ export function calculateRevenueValues(
   const revenue = revenuesByIndex.get(index);
 
   function sumYearToDate(endIndex: number): number | null {
+    const publishedSum = revenues.find((row) => getMonthIndex(row.month) === endIndex)?.revenue_ytd;
+    if (isKnown(publishedSum)) return publishedSum;
+
     const length = (endIndex % MONTHS_PER_YEAR) + 1;
     return calculateSum(
       Array.from({ length }, (_, offset) => revenuesByIndex.get(endIndex - offset)),

@@ -1,11 +1,8 @@
 import { expect, test } from 'vitest';
 import { calculateValues, createAction, createBar, createBars } from '../../../test/stockFixtures';
+import { addToDate } from '../../dates/calendarDates';
 
-const yearBars = [
-  createBar('2025-12-31', 100),
-  createBar('2026-06-30', 110, { high: 132 }),
-  createBar('2026-12-31', 99),
-];
+const yearBars = createBars([...Array(364).fill(100), 132, 99]);
 
 test('bias is the distance of the close from its average', () => {
   expect(calculateValues({ bars: createBars([...Array(19).fill(99), 119]) }).bias_20d_pct).toBe(19);
@@ -43,8 +40,8 @@ test('the drawdown is measured from the highest price of the year', () => {
 });
 
 test('volatility annualizes the deviation of log returns', () => {
-  // ln(1.1) and ln(0.9) have a sample standard deviation of 0.141896.
-  expect(calculateValues({ bars: yearBars }).volatility_1y_pct).toBe(225.25);
+  // ln(1.32), ln(0.75) and 363 zeros have a sample standard deviation of 0.020955.
+  expect(calculateValues({ bars: yearBars }).volatility_1y_pct).toBe(33.27);
 });
 
 test('one-year figures are null for a shorter history', () => {
@@ -53,4 +50,23 @@ test('one-year figures are null for a shorter history', () => {
     drawdown_52w_pct: null,
     volatility_1y_pct: null,
   });
+});
+
+test('bars from before a gap of three weeks go into no indicator', () => {
+  const bars = [...yearBars.slice(0, -22), ...yearBars.slice(-1)];
+
+  expect(calculateValues({ bars })).toMatchObject({
+    bias_20d_pct: null,
+    rsi_14d: null,
+    volume_ratio_5d: null,
+    drawdown_52w_pct: null,
+  });
+});
+
+test('20 weekly bars give no 20-day average', () => {
+  const bars = Array.from({ length: 20 }, (_, index) =>
+    createBar(addToDate('2026-08-20', { days: 7 * index }), 100),
+  );
+
+  expect(calculateValues({ bars }).bias_20d_pct).toBeNull();
 });

@@ -1,4 +1,5 @@
 import { addToDate } from '../../dates/calendarDates';
+import { selectDailyRun } from '../../quotes/priceDates';
 import { adjustBars, type DatedBar } from '../../quotes/splitAdjustment';
 import { calculateGrowthPercent, calculateMean, calculateRatio, calculateSum } from '../arithmetic';
 import type { StockHistory } from '../stockHistory';
@@ -46,7 +47,8 @@ function calculateYearValues({ bars, actions, date }: StockHistory, adjustedBars
 }
 
 export function calculateTechnicalValues(history: StockHistory) {
-  const { bars, actions, date } = history;
+  const { actions, date } = history;
+  const bars = selectDailyRun(history.bars);
   const adjustedBars = adjustBars(bars, actions, date);
   const closes = adjustedBars.map((bar) => bar.close);
   const kd = calculateKd(adjustedBars).at(-1);
@@ -60,6 +62,6 @@ export function calculateTechnicalValues(history: StockHistory) {
     macd_histogram: calculateMacd(adjustedBars).at(-1)?.histogram,
     volume_ratio_5d: calculateVolumeRatio(adjustedBars),
     total_return_20d_pct: monthStartBar && calculateTotalReturn(bars, actions, monthStartBar.date),
-    ...calculateYearValues(history, adjustedBars),
+    ...calculateYearValues({ ...history, bars }, adjustedBars),
   };
 }

@@ -8,12 +8,25 @@ const DATE_LABELS = [
   ['statement_quarter', 'statements'],
   ['revenue_month', 'revenue'],
   ['chip_flow_date', 'chipFlow'],
+  ['foreign_holding_date', 'foreignHolding'],
+  ['margin_date', 'margin'],
 ] as const;
 
+/** The records behind EPS, book value and their price ratios. */
+export const PRICE_RATIO_DATES = ['close_date', 'statement_quarter'] as const;
+
+interface DataDatesNoteProps {
+  dates: DataDates;
+  /** Defaults to all. */
+  fields?: readonly (keyof DataDates)[];
+  prefix?: string;
+}
+
 /** Says how recent the records behind a screen's figures are. */
-export function DataDatesNote({ dates, prefix }: { dates: DataDates; prefix?: string }) {
+export function DataDatesNote({ dates, fields, prefix }: DataDatesNoteProps) {
   const { t } = useTranslation();
-  const parts = DATE_LABELS.filter(([field]) => dates[field]).map(([field, label]) =>
+  const labels = DATE_LABELS.filter(([field]) => dates[field] && (fields?.includes(field) ?? true));
+  const parts = labels.map(([field, label]) =>
     t(`research.dates.${label}`, { date: formatDate(dates[field]) }),
   );
   if (parts.length === 0) return null;

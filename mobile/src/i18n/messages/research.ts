@@ -25,7 +25,9 @@ export const researchMessages = defineMessages({
       close: 'Close {{date}}',
       statements: 'Statements {{date}}',
       revenue: 'Revenue {{date}}',
-      chipFlow: 'Chip-flow {{date}}',
+      chipFlow: 'Institutions {{date}}',
+      foreignHolding: 'Foreign holding {{date}}',
+      margin: 'Margin {{date}}',
     },
     columns: {
       edit: 'Custom columns',
@@ -60,7 +62,9 @@ export const researchMessages = defineMessages({
       close: '收盤 {{date}}',
       statements: '財報 {{date}}',
       revenue: '月營收 {{date}}',
-      chipFlow: '籌碼 {{date}}',
+      chipFlow: '法人 {{date}}',
+      foreignHolding: '外資持股 {{date}}',
+      margin: '資券 {{date}}',
     },
     columns: {
       edit: '自訂欄位',

@@ -3,6 +3,7 @@ import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import Coins from 'lucide-react-native/icons/coins';
 import { useTranslation } from 'react-i18next';
 import { useEtfInfo } from '../../api/useEtfInfo';
+import { AppText } from '../../components/AppText';
 import { EmptyState } from '../../components/EmptyState';
 import { FactGrid } from '../../components/FactGrid';
 import { QueryContent } from '../../components/QueryContent';
@@ -39,6 +40,11 @@ function Dividends({ etf }: { etf: EtfInfo }) {
             { label: t('etf.dividends.frequency'), value: frequency ?? MISSING_VALUE },
           ]}
         />
+        {etf.payout === null && (
+          <AppText variant="caption" color="textHint">
+            {t('etf.dividends.incompleteYear')}
+          </AppText>
+        )}
       </DatedSection>
       <DividendTable
         title={t('etf.dividends.announced')}

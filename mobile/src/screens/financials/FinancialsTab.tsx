@@ -9,7 +9,7 @@ import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { KeyValueRow } from '../../components/KeyValueRow';
 import { QueryContent } from '../../components/QueryContent';
-import { DataDatesNote } from '../../components/research/DataDatesNote';
+import { DataDatesNote, PRICE_RATIO_DATES } from '../../components/research/DataDatesNote';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { formatIndicatorValue, getIndicatorName } from '../../format/indicators';
 import { useLanguage } from '../../i18n/useLanguage';
@@ -52,9 +52,7 @@ export function FinancialsTab({ instrument }: { instrument: Instrument }) {
                 value={formatIndicatorValue(key, fundamentals[key], instrument, language)}
               />
             ))}
-            <DataDatesNote
-              dates={{ ...fundamentals.as_of, revenue_month: null, chip_flow_date: null }}
-            />
+            <DataDatesNote dates={fundamentals.as_of} fields={PRICE_RATIO_DATES} />
           </Card>
           <ChipGroup
             isStretched

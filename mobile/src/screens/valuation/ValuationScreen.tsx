@@ -5,7 +5,7 @@ import { useValuation } from '../../api/useValuation';
 import { AppText } from '../../components/AppText';
 import { QueryContent } from '../../components/QueryContent';
 import { CompanyReport } from '../../components/research/CompanyReport';
-import { DataDatesNote } from '../../components/research/DataDatesNote';
+import { DataDatesNote, PRICE_RATIO_DATES } from '../../components/research/DataDatesNote';
 import { SkeletonBlock } from '../../components/Skeleton';
 import type { ScreenProps } from '../../navigation/routes';
 import { BandCard } from './BandCard';
@@ -30,9 +30,7 @@ function ValuationReport({ instrument }: { instrument: Instrument }) {
           {VALUATION_METHODS.map((method) => (
             <BandCard key={method} instrument={instrument} valuation={valuation} method={method} />
           ))}
-          <DataDatesNote
-            dates={{ ...valuation.as_of, revenue_month: null, chip_flow_date: null }}
-          />
+          <DataDatesNote dates={valuation.as_of} fields={PRICE_RATIO_DATES} />
           <AppText variant="caption" color="textHint">
             {t('valuation.method')}
           </AppText>

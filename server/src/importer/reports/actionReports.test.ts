@@ -95,3 +95,11 @@ test.each([
 
   expect(records.etf_facts).toEqual(expectedFacts);
 });
+
+test("a result marks its month of the market's ex-dates as reported", () => {
+  const records = parseReport(RESULT_HEADER, '115/07/01|1234|22|20|2|息|22|18|20|20');
+
+  expect(records.reported_periods).toEqual([
+    { market: 'TWSE', topic: 'ex_dates', period: '2026-07' },
+  ]);
+});

@@ -1,4 +1,5 @@
 import Big from 'big.js';
+import { createExDatePeriod } from '../../marketData/reportedPeriods';
 import * as column from './columns';
 import { securityCode } from './exchangeColumns';
 import { inferFundLimit, inferShareRatio, inferSplit, normalizeLimits } from './publishedPrices';
@@ -57,16 +58,18 @@ export const twseExDateResults = defineReport({
   },
   createRecords: (row) => {
     const action = createAction(row);
+    const reported_periods = [createExDatePeriod('TWSE', row.ex_date)];
     if (!row.type.includes('權')) {
       const terms = { cash_dividend: row.totalValue, shares_before: 1, shares_after: 1 };
       return {
         corporate_actions: [{ ...action, ...terms }],
         etf_facts: inferFundLimit(row.symbol, row),
+        reported_periods,
       };
     }
     // The report does not divide a combined value into cash and shares; only the notice does.
-    if (row.type.includes('息')) return { corporate_actions: [action] };
-    return createShareChangeRecords(row, row.dividendReference);
+    if (row.type.includes('息')) return { corporate_actions: [action], reported_periods };
+    return { ...createShareChangeRecords(row, row.dividendReference), reported_periods };
   },
 });
 
@@ -95,7 +98,10 @@ export const tpexExDateResults = defineReport({
         : null,
       subscription_price: row.subscription_price,
     };
-    return { corporate_actions: [{ ...createAction(row), ...terms }] };
+    return {
+      corporate_actions: [{ ...createAction(row), ...terms }],
+      reported_periods: [createExDatePeriod('TPEX', row.ex_date)],
+    };
   },
 });
 

@@ -33,3 +33,11 @@ test.each([
     { ...KEY, foreign_holding_pct: 12.5 },
   ]);
 });
+
+test("a report marks its day of the market's institutional trades as reported", () => {
+  const records = parseReport(`代號${'|買賣超股數'.repeat(7)}`, '1234|1|0|1|0|0|0|0');
+
+  expect(records.reported_periods).toEqual([
+    { market: 'TPEX', topic: 'institutional_trades', period: '2026-09-11' },
+  ]);
+});

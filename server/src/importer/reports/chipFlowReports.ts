@@ -1,3 +1,4 @@
+import { createTradePeriod } from '../../marketData/reportedPeriods';
 import * as column from './columns';
 import { dailyKey } from './exchangeColumns';
 import { defineReport } from './report';
@@ -16,7 +17,10 @@ export const CHIP_FLOW_REPORTS = [
     createRecords: ({ foreignShares, foreignDealerShares, ...trades }) => {
       const foreignTotal =
         foreignShares === null ? null : foreignShares + (foreignDealerShares ?? 0);
-      return { institutional_trades: [{ ...trades, foreign_net_shares: foreignTotal }] };
+      return {
+        institutional_trades: [{ ...trades, foreign_net_shares: foreignTotal }],
+        reported_periods: [createTradePeriod('TWSE', trades.date)],
+      };
     },
   }),
   // The JSON edition repeats its headers for seven groups: foreign, foreign dealer, foreign total,
@@ -30,7 +34,10 @@ export const CHIP_FLOW_REPORTS = [
       trust_net_shares: column.integer('投信-買賣超股數', '買賣超股數#4'),
       dealer_net_shares: column.integer('自營商-買賣超股數', '買賣超股數#7'),
     },
-    createRecords: (row) => ({ institutional_trades: [row] }),
+    createRecords: (row) => ({
+      institutional_trades: [row],
+      reported_periods: [createTradePeriod('TPEX', row.date)],
+    }),
   }),
   // TWSE repeats its headers: first for margin purchases, then for short sales.
   defineReport({

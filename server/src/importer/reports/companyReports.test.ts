@@ -37,12 +37,13 @@ test.each([
 });
 
 test('a revenue report also gives the two months that it compares with', () => {
-  const header = '資料年月|公司代號|營業收入-當月營收|營業收入-上月營收|營業收入-去年當月營收';
+  const header =
+    '資料年月|公司代號|營業收入-當月營收|營業收入-上月營收|營業收入-去年當月營收|累計營業收入-當月累計營收|累計營業收入-去年累計營收';
 
-  expect(parseReport(header, '11501|1234|300|200|100').monthly_revenue).toEqual([
-    { symbol: '1234', month: '2026-01', revenue: 300 },
+  expect(parseReport(header, '11501|1234|300|200|100|300|100').monthly_revenue).toEqual([
+    { symbol: '1234', month: '2026-01', revenue: 300, revenue_ytd: 300 },
     { symbol: '1234', month: '2025-12', revenue: 200 },
-    { symbol: '1234', month: '2025-01', revenue: 100 },
+    { symbol: '1234', month: '2025-01', revenue: 100, revenue_ytd: 100 },
   ]);
 });
 

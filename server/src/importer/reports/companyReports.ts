@@ -77,14 +77,21 @@ export const COMPANY_REPORTS = [
       revenue: column.integer('營業收入-當月營收'),
       lastMonthRevenue: column.optional(column.integer('營業收入-上月營收')),
       lastYearRevenue: column.optional(column.integer('營業收入-去年當月營收')),
+      revenue_ytd: column.optional(column.integer('累計營業收入-當月累計營收')),
+      lastYearRevenueYtd: column.optional(column.integer('累計營業收入-去年累計營收')),
     },
     // A comparison figure is 0 where the company did not report that month.
-    createRecords: ({ symbol, month, revenue, lastMonthRevenue, lastYearRevenue }) => ({
+    createRecords: ({ symbol, month, ...row }) => ({
       monthly_revenue: [
-        { symbol, month, revenue },
-        { symbol, month: subtractMonths(month, 1), revenue: lastMonthRevenue || null },
-        { symbol, month: subtractMonths(month, 12), revenue: lastYearRevenue || null },
-      ].filter((record) => record.revenue !== null),
+        { symbol, month, revenue: row.revenue, revenue_ytd: row.revenue_ytd },
+        { symbol, month: subtractMonths(month, 1), revenue: row.lastMonthRevenue || null },
+        {
+          symbol,
+          month: subtractMonths(month, 12),
+          revenue: row.lastYearRevenue || null,
+          revenue_ytd: row.lastYearRevenueYtd || null,
+        },
+      ].filter((record) => record.revenue !== null || record.revenue_ytd),
     }),
   }),
   // In both statements, a company without subsidiaries leaves the parent's share empty.
