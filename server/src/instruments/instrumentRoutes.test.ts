@@ -1,3 +1,4 @@
+import { addToDate } from '@hongpan/core/dates/calendarDates';
 import { expect, test } from 'vitest';
 import { startQuoteServer } from '../../test/quoteServer';
 import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
@@ -15,10 +16,12 @@ test('gives the split-adjusted range of the year that ends on the latest bar', a
   await seedMarketData(server, {
     daily_bars: [
       createDailyBar('2330', '2025-09-10', 900),
-      createDailyBar('2330', '2025-09-11', 240),
+      ...Array.from({ length: 364 }, (_, days) =>
+        createDailyBar('2330', addToDate('2025-09-11', { days }), 240),
+      ),
     ],
     corporate_actions: [
-      { symbol: '2330', ex_date: '2026-03-02', shares_before: 1, shares_after: 2 },
+      { symbol: '2330', ex_date: '2026-09-10', shares_before: 1, shares_after: 2 },
     ],
   });
 

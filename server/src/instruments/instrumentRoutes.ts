@@ -4,6 +4,7 @@ import {
   type InstrumentProfile,
 } from '@hongpan/core/instruments/instrumentSchemas';
 import { createSymbolListSchema, symbolParamsSchema } from '@hongpan/core/instruments/symbols';
+import { calculateYearRange } from '@hongpan/core/quotes/yearRange';
 import { z } from 'zod';
 import { loadDailyRange } from '../bars/dailyRange';
 import type { ServerContext } from '../serverContext';
@@ -44,8 +45,7 @@ export function registerInstrumentRoutes({ http, pool, instruments }: ServerCont
         full_name: rows[0]?.full_name ?? null,
         listed_on: rows[0]?.listed_on ?? null,
         issued_shares: rows[0]?.issued_shares ?? null,
-        high_52w: bars.length > 0 ? Math.max(...bars.map((bar) => bar.high)) : null,
-        low_52w: bars.length > 0 ? Math.min(...bars.map((bar) => bar.low)) : null,
+        ...calculateYearRange(bars, rows[0]?.listed_on ?? null),
       };
     },
   );
