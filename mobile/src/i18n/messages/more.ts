@@ -3,6 +3,9 @@ import { defineMessages } from '../defineMessages';
 export const moreMessages = defineMessages({
   en: {
     title: 'More',
+    markets: 'Markets',
+    etfHint: 'Rankings by return, payout and yield',
+    calendarHint: 'Ex-dates, meetings and underwriting',
     account: 'Account and settings',
     accountHint: 'Sign in, language, theme and price colors',
     vipHint: 'Research tools and higher limits',
@@ -10,6 +13,9 @@ export const moreMessages = defineMessages({
   },
   'zh-TW': {
     title: '更多',
+    markets: '市場資訊',
+    etfHint: '績效、配息、殖利率與折溢價排行',
+    calendarHint: '除權息、股東會、法說會與股票抽籤',
     account: '帳戶與設定',
     accountHint: '登入、語言、外觀與漲跌顏色',
     vipHint: '完整研究工具與更高的上限',

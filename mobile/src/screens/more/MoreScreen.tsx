@@ -1,4 +1,6 @@
 import Bell from 'lucide-react-native/icons/bell';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ChartPie from 'lucide-react-native/icons/chart-pie';
 import Crown from 'lucide-react-native/icons/crown';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -45,6 +47,24 @@ export function MoreScreen() {
           },
         ]}
       />
+      <Section title={t('more.markets')}>
+        <MenuCard
+          rows={[
+            {
+              icon: ChartPie,
+              title: t('etf.title'),
+              hint: t('more.etfHint'),
+              onPress: () => navigation.navigate('EtfZone'),
+            },
+            {
+              icon: CalendarDays,
+              title: t('calendar.title'),
+              hint: t('more.calendarHint'),
+              onPress: () => navigation.navigate('Calendar'),
+            },
+          ]}
+        />
+      </Section>
       <ResearchMenu />
       <Section title={t('account.title')}>
         <MenuCard
