@@ -25,6 +25,7 @@ interface FigureTableProps<Row> {
 /** A table that fits the width, which its columns share by the length of their figures. */
 export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
   const styles = useStyles();
+  const maxFontScale = columns.length > 4 ? WIDE_TABLE_FONT_SCALE : MAX_FONT_SCALE;
   const cellStyles = columns.map(({ getText }, index) => [
     { flex: Math.max(MIN_COLUMN_LENGTH, ...rows.map((row) => getText(row).length)) },
     index > 0 && styles.figure,
@@ -34,7 +35,13 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
     <Card isPadded={false}>
       <View aria-hidden style={[styles.row, styles.header]}>
         {columns.map(({ title }, index) => (
-          <AppText key={index} variant="caption" color="textHint" style={cellStyles[index]}>
+          <AppText
+            key={index}
+            variant="caption"
+            color="textHint"
+            maxFontSizeMultiplier={maxFontScale}
+            style={cellStyles[index]}
+          >
             {title}
           </AppText>
         ))}
@@ -52,7 +59,7 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
               key={index}
               variant={columns.length > 3 ? 'figureCaption' : 'figure'}
               color={getColor?.(row)}
-              maxFontSizeMultiplier={columns.length > 4 ? WIDE_TABLE_FONT_SCALE : MAX_FONT_SCALE}
+              maxFontSizeMultiplier={maxFontScale}
               style={cellStyles[index]}
             >
               {getText(row)}

@@ -25,7 +25,7 @@ export function InstrumentRow({ instrument, onPress, accessory }: InstrumentRowP
     <View style={styles.row}>
       <Touchable testID={`instrument-${instrument.symbol}`} onPress={onPress} style={styles.target}>
         <View style={styles.names}>
-          <AppText variant="subheading" numberOfLines={1}>
+          <AppText variant="subheading" numberOfLines={2}>
             {getDisplayName(instrument, language)}
           </AppText>
           <AppText variant="figureCaption" color="textSecondary">
@@ -47,5 +47,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
   },
   target: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, minHeight: 56 },
-  names: { flex: 1 },
+  names: { flex: 1, paddingVertical: SPACING.xs },
 });

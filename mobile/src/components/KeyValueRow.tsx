@@ -26,6 +26,6 @@ export function KeyValueRow({ label, value, variant = 'figure', color }: KeyValu
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
-  label: { maxWidth: '60%' },
-  value: { flex: 1, textAlign: 'right' },
+  label: { flexShrink: 1 },
+  value: { maxWidth: '65%', marginLeft: 'auto', textAlign: 'right' },
 });

@@ -1,5 +1,6 @@
 import type { IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
-import Check from 'lucide-react-native/icons/check';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -50,7 +51,10 @@ export function IndicatorPicker({ selectedKeys, isFull, onPress }: IndicatorPick
             {getIndicatorDescription(key, language)}
           </AppText>
         </View>
-        {isSelected && <Icon icon={Check} color="selection" />}
+        <Icon
+          icon={isSelected ? CircleCheck : Circle}
+          color={isSelected ? 'selection' : 'textHint'}
+        />
       </Touchable>
     );
   }

@@ -3,7 +3,8 @@ import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
 import { useTranslation } from 'react-i18next';
 import { useStackNavigation } from '../../navigation/routes';
 import { Chip } from '../Chip';
-import { RESEARCH_ICONS } from './researchIcons';
+
+const COMPARABLE_KINDS: readonly Instrument['kind'][] = ['stock', 'etf', 'adr'];
 
 /** The research chips of Stock detail. For an ETF, the two reports say why they do not apply. */
 export function ResearchActions({
@@ -13,22 +14,21 @@ export function ResearchActions({
 }) {
   const { t } = useTranslation();
   const navigation = useStackNavigation();
+  if (!COMPARABLE_KINDS.includes(kind)) return null;
+
   return (
     <>
       <Chip
-        icon={RESEARCH_ICONS.compare}
         label={t('compare.action')}
         onPress={() => navigation.push('Compare', { first: symbol })}
       />
-      {isTaiwanMarket(market) && kind !== 'index' && (
+      {isTaiwanMarket(market) && (
         <>
           <Chip
-            icon={RESEARCH_ICONS.valuation}
             label={t('valuation.action')}
             onPress={() => navigation.push('Valuation', { symbol })}
           />
           <Chip
-            icon={RESEARCH_ICONS.healthCheck}
             label={t('healthCheck.action')}
             onPress={() => navigation.push('HealthCheck', { symbol })}
           />

@@ -4,7 +4,7 @@ export const healthCheckMessages = defineMessages({
   en: {
     title: 'Health check',
     action: 'Health check',
-    hint: 'Six dimensions and 35 metrics, ranked within the sector',
+    hint: '35 metrics, ranked in the sector',
     overall: 'Overall score',
     score: '{{score}} pts',
     dimensions: {
@@ -34,7 +34,7 @@ export const healthCheckMessages = defineMessages({
   'zh-TW': {
     title: '個股健檢',
     action: '健檢',
-    hint: '六大面向、35 項指標，與同業一較高下',
+    hint: '六大面向、35 項指標比同業',
     overall: '綜合評分',
     score: '{{score}}分',
     dimensions: {

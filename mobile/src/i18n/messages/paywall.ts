@@ -39,6 +39,7 @@ export const paywallMessages = defineMessages({
     plans: { monthly: 'Monthly', yearly: 'Yearly' },
     price: 'NT${{price}}',
     monthlyPrice: 'NT${{price}} a month',
+    paidMonthly: 'One month at a time',
     saving: 'Save {{percent}}',
     startTrial: 'Start {{days}}-day free trial',
     subscribe: {
@@ -97,6 +98,7 @@ export const paywallMessages = defineMessages({
     plans: { monthly: '月繳方案', yearly: '年繳方案' },
     price: 'NT${{price}}',
     monthlyPrice: '每月 NT${{price}}',
+    paidMonthly: '一次付一個月',
     saving: '省 {{percent}}',
     startTrial: '免費試用 {{days}} 天',
     subscribe: { monthly: '訂閱月繳方案 NT${{price}}', yearly: '訂閱年繳方案 NT${{price}}' },

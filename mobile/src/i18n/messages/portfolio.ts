@@ -93,7 +93,7 @@ export const portfolioMessages = defineMessages({
     unrealizedProfit: '未實現損益',
     unrealizedReturn: '報酬率',
     net: '扣費稅約 {{amount}}',
-    columns: { holding: '股數／占比', price: '成交價／均價', profit: '損益（台幣）' },
+    columns: { holding: '股數／佔比', price: '成交價／均價', profit: '損益（台幣）' },
     check: '待確認',
     ratesNote: '成本與市值皆以目前匯率換算為台幣：{{rates}}。',
     warnings: {

@@ -3,7 +3,7 @@ import { defineMessages } from '../defineMessages';
 export const screenerMessages = defineMessages({
   en: {
     title: 'Screener',
-    hint: 'Find stocks by fundamentals, technicals and chip-flow',
+    hint: 'Find stocks that meet your rules',
     presets: 'Presets',
     presetNames: {
       high_yield: 'High yield',
@@ -57,7 +57,7 @@ export const screenerMessages = defineMessages({
   },
   'zh-TW': {
     title: '智慧選股',
-    hint: '用基本面、技術面與籌碼面條件篩選股票',
+    hint: '依基本面、技術面、籌碼面選股',
     presets: '精選策略',
     presetNames: {
       high_yield: '高殖利率',

@@ -4,7 +4,7 @@ export const valuationMessages = defineMessages({
   en: {
     title: 'Valuation',
     action: 'Valuation',
-    hint: 'Cheap, fair and expensive prices from PE, PB and dividends',
+    hint: 'Cheap, fair and expensive prices',
     headline: 'Against its own PE history',
     zones: {
       cheap: 'Cheap',
@@ -12,7 +12,8 @@ export const valuationMessages = defineMessages({
       above_fair: 'Above fair price',
       expensive: 'Expensive',
     },
-    fairGap: '{{gap}} from the fair price of {{price}}',
+    aboveFair: '{{gap}} above the fair price of {{price}}',
+    belowFair: '{{gap}} below the fair price of {{price}}',
     prices: { cheap: 'Cheap', fair: 'Fair', expensive: 'Expensive' },
     current: 'Now {{price}}',
     methods: {
@@ -44,7 +45,8 @@ export const valuationMessages = defineMessages({
     hint: '估算便宜價、合理價與昂貴價',
     headline: '與自身歷史本益比相比',
     zones: { cheap: '便宜', below_fair: '合理偏低', above_fair: '合理偏高', expensive: '昂貴' },
-    fairGap: '與合理價 {{price}} 相差 {{gap}}',
+    aboveFair: '比合理價 {{price}} 高 {{gap}}',
+    belowFair: '比合理價 {{price}} 低 {{gap}}',
     prices: { cheap: '便宜價', fair: '合理價', expensive: '昂貴價' },
     current: '現價 {{price}}',
     methods: {

@@ -35,7 +35,7 @@ export function CompareScreen({ route, navigation }: ScreenProps<'Compare'>) {
         ) : (
           <EmptyState
             icon={RESEARCH_ICONS.compare}
-            title={t('compare.empty')}
+            title={t(symbols.length === 0 ? 'compare.empty' : 'compare.chooseSecond')}
             hint={t('compare.emptyHint')}
           />
         )}

@@ -49,7 +49,7 @@ function SectorTile({ board, summary }: { board: Board; summary: SectorSummary }
       style={styles.cell}
     >
       <View style={[styles.tile, { backgroundColor: getHeatColor(summary.change_pct, colors) }]}>
-        <AppText variant="label" numberOfLines={1}>
+        <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
           {getDisplayName(summary, language)}
         </AppText>
         <View style={styles.figures}>
@@ -77,5 +77,6 @@ const useStyles = createStylesHook((colors) => ({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'space-between',
+    columnGap: SPACING.xs,
   },
 }));

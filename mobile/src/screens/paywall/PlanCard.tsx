@@ -42,7 +42,9 @@ export function PlanCard({ plan, highestMonthlyPrice, isSelected, onSelect }: Pl
         {t('paywall.price', { price: formatNumber(plan.price) })}
       </AppText>
       <AppText variant="caption" color="textSecondary">
-        {t('paywall.monthlyPrice', { price: formatNumber(monthlyPrice) })}
+        {plan.duration_months === 1
+          ? t('paywall.paidMonthly')
+          : t('paywall.monthlyPrice', { price: formatNumber(monthlyPrice) })}
       </AppText>
       {savingPercent > 0 && (
         <AppText variant="caption" color="warning">

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
-import { formatSignedPercent } from '../../format/numbers';
+import { formatPercent } from '../../format/numbers';
 import { useQuote } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { formatEstimate } from './formatEstimate';
@@ -22,14 +22,17 @@ export function ValuationHeadline({ valuation: { symbol, pe, inputs } }: { valua
     if (price === undefined) return <AppText variant="title">{t('quote.noQuote')}</AppText>;
 
     const zone = getPriceZone(price, pe);
-    const gap = formatSignedPercent(calculateChange(price, pe.fair).change_pct, 1);
+    const gapPercent = calculateChange(price, pe.fair).change_pct;
     return (
       <>
         <AppText variant="title" color={ZONE_SEGMENTS[zone].color}>
           {t(`valuation.zones.${zone}`)}
         </AppText>
         <AppText color="textSecondary">
-          {t('valuation.fairGap', { gap, price: formatEstimate(pe.fair) })}
+          {t(price > pe.fair ? 'valuation.aboveFair' : 'valuation.belowFair', {
+            gap: formatPercent(gapPercent && Math.abs(gapPercent), 1),
+            price: formatEstimate(pe.fair),
+          })}
         </AppText>
       </>
     );

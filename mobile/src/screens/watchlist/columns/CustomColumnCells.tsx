@@ -11,6 +11,7 @@ import {
 } from '../../../format/indicators';
 import { getDisplayName } from '../../../format/names';
 import { formatSignedPercent } from '../../../format/numbers';
+import { formatPriceChange } from '../../../format/prices';
 import { useLanguage } from '../../../i18n/useLanguage';
 import { useIsLive, useLiveColor, useQuote } from '../../../quotes/quoteHooks';
 import { SPACING } from '../../../theme/layout';
@@ -51,13 +52,18 @@ export function CustomColumnCells({
         </View>
       </View>
       {keys.map((key) => {
-        const text = formatIndicatorValue(key, liveValues[key], instrument, language);
+        const text =
+          key === 'change'
+            ? formatPriceChange(quote?.change, quote?.last, instrument)
+            : formatIndicatorValue(key, liveValues[key], instrument, language);
         return (
           <AppText
             key={key}
             aria-label={`${getIndicatorName(key, language)} ${text}`}
             variant="figure"
             color={isLive ? getIndicatorColor(key, liveValues[key]) : 'textHint'}
+            numberOfLines={1}
+            adjustsFontSizeToFit
             style={styles.cell}
           >
             {text}
