@@ -1,4 +1,9 @@
+import { setTimeout as waitForDelay } from 'node:timers/promises';
+
 const MOVE_STEP_COUNT = 12;
+
+// Chromium treats a touch that ends within 80 ms of a move as a fling, and then ignores the next tap.
+const RELEASE_DELAY_MS = 150;
 
 /** Returns the point at `xRatio` of the locator's width, halfway down its height. */
 export async function getPointIn(locator, xRatio = 0.5) {
@@ -27,7 +32,12 @@ export async function startTouches(page, startPoints) {
     currentPoints = endPoints;
   }
 
-  return { moveTouches, endTouches: () => dispatchTouch('touchEnd', []) };
+  async function endTouches() {
+    await waitForDelay(RELEASE_DELAY_MS);
+    await dispatchTouch('touchEnd', []);
+  }
+
+  return { moveTouches, endTouches };
 }
 
 export async function startTouch(page, startPoint) {
