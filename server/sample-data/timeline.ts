@@ -39,12 +39,11 @@ export function createTimeline(calendar: TradingCalendar, time: number): Timelin
     );
   }
 
-  const hasClosedToday = calendar.getMarketState('TWSE', time) === 'closed';
   return {
     time,
     today,
     year: getYear(today),
-    latestCloseDate: hasClosedToday ? today : calendar.getPreviousTradingDate('TWSE', today),
+    latestCloseDate: calendar.getLatestCloseDate('TWSE', time),
     dates,
     listTradingDates: (market) => requireEntry(tradingDatesByMarket, market),
     rollToTradingDate: (date) =>

@@ -1,8 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { createDividend, createSplit } from '../../test/portfolioFixtures';
 import { calculateLiveReturn, calculateNavFigures, calculatePayoutFigures } from './etfFigures';
 
 const QUOTE = { last: 50, trading_date: '2026-09-11' };
-const SPLIT = { ex_date: '2026-06-18', cash_dividend: 0, shares_before: 1, shares_after: 4 };
+const SPLIT = createSplit('2026-06-18', 1, 4);
 
 function createHistory(overrides) {
   return {
@@ -14,10 +15,6 @@ function createHistory(overrides) {
     latest_nav: null,
     ...overrides,
   };
-}
-
-function createDividend(ex_date, cash_dividend) {
-  return { ex_date, cash_dividend, shares_before: 1, shares_after: 1 };
 }
 
 describe('payout', () => {

@@ -1,17 +1,13 @@
 import { describe, expect, test } from 'vitest';
+import { createDividend, createSplit } from '../../test/portfolioFixtures';
 import { inferPayoutFrequency, listDividends } from './payouts';
 
 function createDividends(dates) {
-  return dates.map((ex_date) => ({
-    ex_date,
-    cash_dividend: 2.7,
-    shares_before: 1,
-    shares_after: 1,
-  }));
+  return dates.map((date) => createDividend(date, 2.7));
 }
 
 test('lists a dividend from before a split as paid and as adjusted', () => {
-  const split = { ex_date: '2025-06-18', cash_dividend: 0, shares_before: 1, shares_after: 4 };
+  const split = createSplit('2025-06-18', 1, 4);
 
   const dividends = listDividends([...createDividends(['2025-01-17']), split], '2025-12-31');
 

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createSymbolListSchema, normalizeSymbol, symbolSchema } from './symbols';
+import { normalizeSymbol, symbolListSchema, symbolSchema } from './symbols';
 
 test.each([
   [' 2330.tw ', '2330'],
@@ -19,5 +19,5 @@ test('symbolSchema rejects text that is not a symbol', () => {
 });
 
 test('a symbol list holds each symbol once', () => {
-  expect(createSymbolListSchema().parse('2330,intc,2330.TW')).toEqual(['2330', 'INTC']);
+  expect(symbolListSchema.parse('2330,intc,2330.TW')).toEqual(['2330', 'INTC']);
 });

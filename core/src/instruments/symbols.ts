@@ -25,9 +25,14 @@ export const symbolSchema = z
 export const symbolParamsSchema = z.object({ symbol: symbolSchema });
 
 /** Parses the comma-separated `symbols` query parameter into distinct canonical symbols. */
-export function createSymbolListSchema(maxSymbolCount = MAX_SYMBOLS_PER_REQUEST) {
-  return z
-    .string()
-    .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))])
-    .pipe(z.array(z.string()).max(maxSymbolCount, `must list at most ${maxSymbolCount} symbols`));
-}
+export const symbolListSchema = z
+  .string()
+  .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))])
+  .pipe(
+    z
+      .array(z.string())
+      .max(MAX_SYMBOLS_PER_REQUEST, `must list at most ${MAX_SYMBOLS_PER_REQUEST} symbols`),
+  );
+
+/** Also rejects a malformed symbol, for a list that reaches PostgreSQL instead of a cache. */
+export const strictSymbolListSchema = symbolListSchema.pipe(z.array(symbolSchema));

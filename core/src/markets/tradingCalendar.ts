@@ -60,6 +60,13 @@ export class TradingCalendar {
     return hasOpened ? date : this.getPreviousTradingDate(market, date);
   }
 
+  /** Returns the date of the most recent session that has closed by `time`. */
+  getLatestCloseDate(market: Market, time: number): string {
+    const date = getTradingDate(market, time);
+    const hasClosed = this.getMarketState(market, time) === 'closed';
+    return hasClosed ? date : this.getPreviousTradingDate(market, date);
+  }
+
   private findTradingDate(market: Market, startDate: string, stepDays: 1 | -1): string {
     let date = addToDate(startDate, { days: stepDays });
     while (!this.isTradingDay(market, date)) {

@@ -1,6 +1,7 @@
 import type { FastifyRequest } from 'fastify';
 import { HttpError } from '../http/httpError';
 import type { ServerContext } from '../serverContext';
+import { findBearerToken } from './bearerToken';
 import { resumeSession, type Session } from './sessions';
 import { VipTokenCache } from './vipTokenCache';
 
@@ -37,7 +38,7 @@ export function getSession(request: FastifyRequest): Session {
 }
 
 function requireToken(request: FastifyRequest): string {
-  const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+  const token = findBearerToken(request);
   if (!token) throw createUnauthorizedError();
   return token;
 }

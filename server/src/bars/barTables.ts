@@ -7,6 +7,11 @@ import type { Queryable } from '../database/pool';
 export const IS_IMPORTED_BAR =
   '(daily_bars.precedence IS NOT NULL OR daily_bars.column_precedences IS NOT NULL)';
 
+/** The columns of a `DatedBar`. The close stands in for a missing price. */
+export const DAILY_BAR_COLUMNS = `date, coalesce(open, close) AS open,
+  coalesce(high, greatest(open, close)) AS high, coalesce(low, least(open, close)) AS low,
+  close, volume`;
+
 export interface LatestBar {
   symbol: string;
   date: string;
@@ -43,16 +48,14 @@ export async function selectLatestBars(
   return indexBySymbol(rows);
 }
 
-/** Returns the latest `barCount` bars, oldest first. The close stands in for a missing price. */
+/** Returns the latest `barCount` bars, oldest first. */
 export async function selectDailyBars(
   database: Queryable,
   symbol: string,
   barCount: number,
 ): Promise<DatedBar[]> {
   const { rows } = await database.query<DatedBar>(
-    `SELECT date, coalesce(open, close) AS open, coalesce(high, greatest(open, close)) AS high,
-       coalesce(low, least(open, close)) AS low, close, volume
-     FROM daily_bars WHERE symbol = $1 ORDER BY date DESC LIMIT $2`,
+    `SELECT ${DAILY_BAR_COLUMNS} FROM daily_bars WHERE symbol = $1 ORDER BY date DESC LIMIT $2`,
     [symbol, barCount],
   );
   return rows.reverse();

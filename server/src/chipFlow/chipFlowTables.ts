@@ -3,6 +3,7 @@ import { TRADE_SESSION_COUNT } from '@hongpan/core/chipFlow/tradeSessions';
 import type { InstitutionalTrade } from '@hongpan/core/indicators/stockHistory';
 import type { Queryable } from '../database/pool';
 import { aggregateReportedPeriods } from '../marketData/reportedPeriods';
+import { MARGIN_COLUMNS, TRADE_COLUMNS } from '../research/storedHistories';
 
 async function selectTradeReportDates(database: Queryable, symbol: string): Promise<string[]> {
   const { rows } = await database.query<{ dates: string[] }>(
@@ -25,17 +26,14 @@ export async function selectChipFlowRows(database: Queryable, symbol: string) {
 
   return {
     reportDates: await selectTradeReportDates(database, symbol),
-    trades: await selectLatestRows<InstitutionalTrade>(
-      'institutional_trades',
-      'date, foreign_net_shares, trust_net_shares, dealer_net_shares',
-    ),
+    trades: await selectLatestRows<InstitutionalTrade>('institutional_trades', TRADE_COLUMNS),
     holdings: await selectLatestRows<Omit<ForeignHoldingDay, 'foreign_holding_change'>>(
       'foreign_holdings',
       'date, foreign_holding_pct',
     ),
     balances: await selectLatestRows<Omit<MarginDay, 'margin_change_lots' | 'short_change_lots'>>(
       'margin_balances',
-      'date, margin_lots, margin_limit_lots, short_lots',
+      MARGIN_COLUMNS,
     ),
   };
 }

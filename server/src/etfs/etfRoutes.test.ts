@@ -1,10 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
+import {
+  createDailyBar,
+  createDividend,
+  createInstrument,
+  seedMarketData,
+} from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
-
-function createDividend(symbol, ex_date, cash_dividend) {
-  return { symbol, ex_date, cash_dividend, shares_before: 1, shares_after: 1 };
-}
 
 /** 00631L has only prices, and 01001T is a REIT. */
 async function startEtfServer() {

@@ -1,5 +1,5 @@
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
-import { createInstrument, seedMarketData } from '../../test/seedMarketData';
+import { createDividend, createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
 
 const INSTRUMENTS = [
@@ -7,10 +7,6 @@ const INSTRUMENTS = [
   createInstrument('2317'),
   createInstrument('INTC', { market: 'US', currency: 'USD' }),
 ];
-
-function createDividend(symbol, ex_date, overrides = {}) {
-  return { symbol, ex_date, cash_dividend: 5, shares_before: 1, shares_after: 1, ...overrides };
-}
 
 async function requestEvents(records, query = '') {
   const server = await startTestServer();
@@ -20,7 +16,7 @@ async function requestEvents(records, query = '') {
 
 describe('an ex-date', () => {
   test('has its amounts beside its detail', async () => {
-    const action = createDividend('2330', '2026-09-16', { payment_date: '2026-10-08' });
+    const action = createDividend('2330', '2026-09-16', 5, { payment_date: '2026-10-08' });
 
     const { body } = await requestEvents({ corporate_actions: [action] });
 
@@ -43,7 +39,7 @@ describe('an ex-date', () => {
   });
 
   test('is two events if it distributes cash and shares', async () => {
-    const action = createDividend('2330', '2026-09-16', { shares_after: 1.03 });
+    const action = createDividend('2330', '2026-09-16', 5, { shares_after: 1.03 });
 
     const { body } = await requestEvents({ corporate_actions: [action] });
 
@@ -56,7 +52,7 @@ describe('an ex-date', () => {
   test('has its last day to buy before a weekend and a closure of its own market', async () => {
     const { body } = await requestEvents({
       market_closures: [{ market: 'TWSE', date: '2026-09-18' }],
-      corporate_actions: ['2330', 'INTC'].map((symbol) => createDividend(symbol, '2026-09-21')),
+      corporate_actions: ['2330', 'INTC'].map((symbol) => createDividend(symbol, '2026-09-21', 5)),
     });
 
     expect(body.items).toMatchObject([
@@ -68,7 +64,7 @@ describe('an ex-date', () => {
   test.each(['Asia/Taipei', 'America/Los_Angeles'])('keeps its dates in %s', async (timeZone) => {
     vi.stubEnv('TZ', timeZone);
     onTestFinished(() => vi.unstubAllEnvs());
-    const records = { corporate_actions: [createDividend('2330', '2026-09-01')] };
+    const records = { corporate_actions: [createDividend('2330', '2026-09-01', 5)] };
 
     const { body } = await requestEvents(records, 'from=2026-09-01&to=2026-09-01');
 
@@ -96,7 +92,10 @@ test('serves the terms of an underwriting notice whose company is not listed yet
 
 describe('filters', () => {
   const records = {
-    corporate_actions: [createDividend('2330', '2026-09-30'), createDividend('2317', '2026-10-01')],
+    corporate_actions: [
+      createDividend('2330', '2026-09-30', 5),
+      createDividend('2317', '2026-10-01', 5),
+    ],
     market_events: [
       { symbol: '2317', type: 'agm', date: '2026-09-30' },
       { symbol: '2330', type: 'investor_conf', date: '2026-08-31' },

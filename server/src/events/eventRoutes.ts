@@ -1,6 +1,6 @@
 import { dateSchema } from '@hongpan/core/api/commonSchemas';
 import { eventListSchema, eventTypeSchema } from '@hongpan/core/events/eventSchemas';
-import { createSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
+import { strictSymbolListSchema } from '@hongpan/core/instruments/symbols';
 import { z } from 'zod';
 import type { ServerContext } from '../serverContext';
 import { loadEvents } from './loadEvents';
@@ -13,7 +13,7 @@ const eventQuerySchema = z
     from: boundSchema.optional(),
     to: boundSchema.optional(),
     type: eventTypeSchema.optional(),
-    symbols: createSymbolListSchema().pipe(z.array(symbolSchema)).optional(),
+    symbols: strictSymbolListSchema.optional(),
   })
   .refine(({ from, to }) => !from || !to || from <= to, 'from must not be after to');
 

@@ -3,7 +3,7 @@ import {
   instrumentProfileSchema,
   type InstrumentProfile,
 } from '@hongpan/core/instruments/instrumentSchemas';
-import { createSymbolListSchema, symbolParamsSchema } from '@hongpan/core/instruments/symbols';
+import { symbolListSchema, symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import { calculateYearRange } from '@hongpan/core/quotes/yearRange';
 import { z } from 'zod';
 import { loadDailyRange } from '../bars/dailyRange';
@@ -16,7 +16,7 @@ export function registerInstrumentRoutes({ http, pool, instruments }: ServerCont
     '/instruments',
     {
       schema: {
-        querystring: z.object({ symbols: createSymbolListSchema() }),
+        querystring: z.object({ symbols: symbolListSchema }),
         response: { 200: instrumentListSchema },
       },
     },

@@ -1,4 +1,4 @@
-import { createSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
+import { strictSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
 import {
   MAX_NEWS_ITEM_COUNT,
   newsItemSchema,
@@ -21,7 +21,7 @@ export function registerNewsRoutes({ http, pool }: ServerContext): void {
     {
       schema: {
         querystring: z.object({
-          symbols: createSymbolListSchema().pipe(z.array(symbolSchema)).optional(),
+          symbols: strictSymbolListSchema.optional(),
           cursor: cursorSchema.optional(),
           limit: z.coerce
             .number()

@@ -1,4 +1,4 @@
-import { createSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
+import { strictSymbolListSchema } from '@hongpan/core/instruments/symbols';
 import { getTradingDate } from '@hongpan/core/markets/tradingHours';
 import {
   actionHistoriesSchema,
@@ -10,7 +10,7 @@ import type { ServerContext } from '../serverContext';
 import { selectActionHistories, selectConstituents } from './portfolioTables';
 
 const symbolsQuerySchema = z.object({
-  symbols: createSymbolListSchema().pipe(z.array(symbolSchema)),
+  symbols: strictSymbolListSchema,
 });
 
 /** Serves the public data from which a phone calculates its portfolio, for guests too. */

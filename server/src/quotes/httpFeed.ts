@@ -1,6 +1,8 @@
 import { ingestResultSchema, MAX_TICKS_PER_REQUEST } from '@hongpan/core/quotes/tickSchemas';
-import { createHash, timingSafeEqual } from 'node:crypto';
+import { timingSafeEqual } from 'node:crypto';
 import { z } from 'zod';
+import { findBearerToken } from '../auth/bearerToken';
+import { hashSecret } from '../auth/hashes';
 import { HttpError } from '../http/httpError';
 import type { MarketFeed } from './marketFeed';
 
@@ -14,10 +16,8 @@ const feedBodySchema = z.object({
 });
 
 /** Compares digests, which have one length, so the duration reveals nothing of `feedToken`. */
-function isAuthorized(authorization: string | undefined, feedToken: string): boolean {
-  const receivedToken = /^Bearer (.+)$/i.exec(authorization ?? '')?.[1] ?? '';
-  const hashToken = (token: string) => createHash('sha256').update(token).digest();
-  return timingSafeEqual(hashToken(receivedToken), hashToken(feedToken));
+function isFeedToken(token: string, feedToken: string): boolean {
+  return timingSafeEqual(Buffer.from(hashSecret(token)), Buffer.from(hashSecret(feedToken)));
 }
 
 /** The production feed: ticks posted to /feed/quotes. Without `feedToken`, the route is absent. */
@@ -33,8 +33,8 @@ export function createHttpFeed(feedToken: string | undefined): MarketFeed {
           bodyLimit: MAX_BODY_BYTES,
           config: { rateLimit: false },
           // This hook runs before the body is read.
-          onRequest({ headers }, _reply, done) {
-            if (!isAuthorized(headers.authorization, feedToken)) {
+          onRequest(request, _reply, done) {
+            if (!isFeedToken(findBearerToken(request) ?? '', feedToken)) {
               throw new HttpError(401, 'unauthorized', 'The bearer token must be FEED_TOKEN.');
             }
             done();

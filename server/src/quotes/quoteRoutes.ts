@@ -1,4 +1,4 @@
-import { createSymbolListSchema } from '@hongpan/core/instruments/symbols';
+import { symbolListSchema } from '@hongpan/core/instruments/symbols';
 import { quoteListSchema } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
 import { sendJson } from '../marketData/sendJson';
@@ -10,7 +10,7 @@ export function registerQuoteRoutes({ http, quotes }: ServerContext): void {
     '/quotes',
     {
       schema: {
-        querystring: z.object({ symbols: createSymbolListSchema() }),
+        querystring: z.object({ symbols: symbolListSchema }),
         response: { 200: quoteListSchema },
       },
     },

@@ -1,4 +1,4 @@
-import { symbolSchema } from '@hongpan/core/instruments/symbols';
+import { symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import {
   listDividends,
   listQuarterResults,
@@ -10,7 +10,6 @@ import { healthCheckSchema } from '@hongpan/core/research/healthCheckSchemas';
 import { VALUATION_PERIOD_COUNT } from '@hongpan/core/research/ratioHistory';
 import { calculateValuation } from '@hongpan/core/research/valuation';
 import { valuationSchema } from '@hongpan/core/research/valuationSchemas';
-import { z } from 'zod';
 import { findSession } from '../auth/guards';
 import type { ServerContext } from '../serverContext';
 import type { IndicatorCache } from './indicatorCache';
@@ -18,15 +17,16 @@ import { BARS_PER_YEAR, selectHistory } from './storedHistories';
 
 const VALUATION_DAY_COUNT = VALUATION_PERIOD_COUNT * BARS_PER_YEAR;
 
-const params = z.object({ symbol: symbolSchema });
-
 /** The routes that study one company. */
 export function registerCompanyRoutes(context: ServerContext, indicators: IndicatorCache): void {
   const { http, pool, guards, instruments, quotes, marketStatus } = context;
 
   http.get(
     '/fundamentals/:symbol',
-    { onRequest: guards.allowGuest, schema: { params, response: { 200: fundamentalsSchema } } },
+    {
+      onRequest: guards.allowGuest,
+      schema: { params: symbolParamsSchema, response: { 200: fundamentalsSchema } },
+    },
     async (request) => {
       const { symbol } = instruments.requireInstrument(request.params.symbol);
       const table = await indicators.getTable();
@@ -54,7 +54,10 @@ export function registerCompanyRoutes(context: ServerContext, indicators: Indica
 
   http.get(
     '/valuation/:symbol',
-    { onRequest: guards.requireVip, schema: { params, response: { 200: valuationSchema } } },
+    {
+      onRequest: guards.requireVip,
+      schema: { params: symbolParamsSchema, response: { 200: valuationSchema } },
+    },
     async ({ params: { symbol } }) => {
       const instrument = instruments.requireInstrument(symbol);
       const table = await indicators.getTable();
@@ -76,7 +79,10 @@ export function registerCompanyRoutes(context: ServerContext, indicators: Indica
 
   http.get(
     '/health-check/:symbol',
-    { onRequest: guards.requireVip, schema: { params, response: { 200: healthCheckSchema } } },
+    {
+      onRequest: guards.requireVip,
+      schema: { params: symbolParamsSchema, response: { 200: healthCheckSchema } },
+    },
     async ({ params: { symbol } }) => {
       const instrument = instruments.requireInstrument(symbol);
       const table = await indicators.getTable();

@@ -1,9 +1,11 @@
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import {
   calculateClosingFigures,
   type ClosingFigures,
 } from '@hongpan/core/indicators/closingFigures';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
-import { getTradingDate, getTradingSession } from '@hongpan/core/markets/tradingHours';
+import { getTradingSession } from '@hongpan/core/markets/tradingHours';
 import type { ReloadableCache } from '../marketData/cacheReloader';
 import type { ServerContext } from '../serverContext';
 import { IndicatorTable } from './indicatorTable';
@@ -12,16 +14,10 @@ import { BARS_PER_YEAR, selectHistories } from './storedHistories';
 // A batch bounds the memory that a reload takes, and lets quotes be served between batches.
 const SYMBOLS_PER_BATCH = 25;
 // A delayed feed has sent the closing price by then.
-const CLOSE_SETTLEMENT_MS = 30 * 60_000;
-
-function getLatestCloseDate(calendar: TradingCalendar, time: number): string {
-  const date = getTradingDate('TWSE', time);
-  const hasClosed = calendar.getMarketState('TWSE', time) === 'closed';
-  return hasClosed ? date : calendar.getPreviousTradingDate('TWSE', date);
-}
+const CLOSE_SETTLEMENT_MS = 30 * MINUTE_MS;
 
 function getNextSettlementTime(calendar: TradingCalendar, time: number): number {
-  const settledDate = getLatestCloseDate(calendar, time - CLOSE_SETTLEMENT_MS);
+  const settledDate = calendar.getLatestCloseDate('TWSE', time - CLOSE_SETTLEMENT_MS);
   const nextDate = calendar.getNextTradingDate('TWSE', settledDate);
   return getTradingSession('TWSE', nextDate).closeTime + CLOSE_SETTLEMENT_MS;
 }
@@ -34,14 +30,14 @@ export class IndicatorCache implements ReloadableCache {
 
   constructor(private readonly context: ServerContext) {
     const { clock, marketStatus, quotes } = context;
-    const closeDate = getLatestCloseDate(marketStatus.calendar, clock.getTime());
+    const closeDate = marketStatus.calendar.getLatestCloseDate('TWSE', clock.getTime());
     this.table = new IndicatorTable(closeDate, [], new Map(), quotes);
   }
 
   async reload(): Promise<void> {
     const { pool, clock, marketStatus, quotes } = this.context;
     const time = clock.getTime();
-    const closeDate = getLatestCloseDate(marketStatus.calendar, time);
+    const closeDate = marketStatus.calendar.getLatestCloseDate('TWSE', time);
     const options = {
       calendar: marketStatus.calendar,
       closeDate,
@@ -52,8 +48,7 @@ export class IndicatorCache implements ReloadableCache {
     const symbols = instruments.map(({ symbol }) => symbol);
 
     const figuresBySymbol = new Map<string, ClosingFigures>();
-    for (let index = 0; index < symbols.length; index += SYMBOLS_PER_BATCH) {
-      const batch = symbols.slice(index, index + SYMBOLS_PER_BATCH);
+    for (const batch of splitIntoChunks(symbols, SYMBOLS_PER_BATCH)) {
       for (const history of await selectHistories(pool, batch, options)) {
         figuresBySymbol.set(history.symbol, calculateClosingFigures(history));
       }

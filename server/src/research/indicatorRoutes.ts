@@ -1,7 +1,7 @@
 import { createListSchema } from '@hongpan/core/api/commonSchemas';
 import { indicatorSchema } from '@hongpan/core/indicators/catalog/defineIndicators';
 import { indicatorKeySchema, INDICATORS } from '@hongpan/core/indicators/indicatorCatalog';
-import { createSymbolListSchema } from '@hongpan/core/instruments/symbols';
+import { symbolListSchema } from '@hongpan/core/instruments/symbols';
 import {
   comparisonSchema,
   FREE_COMPARISON_KEYS,
@@ -15,14 +15,14 @@ import type { ServerContext } from '../serverContext';
 import type { IndicatorCache } from './indicatorCache';
 
 const comparisonQuerySchema = z.object({
-  symbols: createSymbolListSchema().refine(
+  symbols: symbolListSchema.refine(
     (symbols) => symbols.length === 2,
     'must list 2 different symbols',
   ),
 });
 
 const valuesQuerySchema = z.object({
-  symbols: createSymbolListSchema(),
+  symbols: symbolListSchema,
   keys: z
     .string()
     .transform((text) => [...new Set(text.split(','))])

@@ -2,6 +2,7 @@ import { listKnownSessions, TRADE_SESSION_COUNT } from '@hongpan/core/chipFlow/t
 import { createEmptyHistory, type StockHistory } from '@hongpan/core/indicators/stockHistory';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
+import { DAILY_BAR_COLUMNS } from '../bars/barTables';
 import type { Queryable } from '../database/pool';
 import { aggregateReportedPeriods } from '../marketData/reportedPeriods';
 import { memoizeByMarket } from '../markets/memoizeByMarket';
@@ -39,14 +40,13 @@ function aggregateRows(table: string, columns: string, sortKey: string, limit: n
 }
 
 const FINISHED_BARS = '(SELECT * FROM daily_bars WHERE date <= $2) AS finished_bars';
-const BAR_COLUMNS = `date, coalesce(open, close) AS open, coalesce(high, greatest(open, close)) AS high,
-  coalesce(low, least(open, close)) AS low, close, volume, trade_value`;
+const BAR_COLUMNS = `${DAILY_BAR_COLUMNS}, trade_value`;
 const ACTION_COLUMNS =
   'ex_date, cash_dividend, shares_before, shares_after, previous_close, reference_price';
 const RATIO_COLUMNS = `date, pe, pb,
   (SELECT close FROM daily_bars WHERE symbol = ratios.symbol AND date = ratios.date)`;
-const TRADE_COLUMNS = 'date, foreign_net_shares, trust_net_shares, dealer_net_shares';
-const MARGIN_COLUMNS = 'date, margin_lots, margin_limit_lots, short_lots';
+export const TRADE_COLUMNS = 'date, foreign_net_shares, trust_net_shares, dealer_net_shares';
+export const MARGIN_COLUMNS = 'date, margin_lots, margin_limit_lots, short_lots';
 
 const SELECT_HISTORIES = `
   SELECT symbol, market, issued_shares,

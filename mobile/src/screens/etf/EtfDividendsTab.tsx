@@ -8,7 +8,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { FactGrid } from '../../components/FactGrid';
 import { QueryContent } from '../../components/QueryContent';
 import { formatPercent, MISSING_VALUE } from '../../format/numbers';
-import { DatedSection } from './DatedSection';
+import { DatedCard } from './DatedCard';
 import { DividendTable } from './DividendTable';
 import { formatUnitAmount } from './formatUnitAmount';
 
@@ -32,7 +32,7 @@ function Dividends({ etf }: { etf: EtfInfo }) {
   const frequency = etf.payout_frequency && t(`etf.frequencies.${etf.payout_frequency}`);
   return (
     <>
-      <DatedSection title={t('etf.dividends.summary')} date={etf.as_of}>
+      <DatedCard title={t('etf.dividends.summary')} date={etf.as_of}>
         <FactGrid
           facts={[
             { label: t('etf.dividends.payout'), value: formatUnitAmount(etf.payout) },
@@ -45,7 +45,7 @@ function Dividends({ etf }: { etf: EtfInfo }) {
             {t('etf.dividends.incompleteYear')}
           </AppText>
         )}
-      </DatedSection>
+      </DatedCard>
       <DividendTable
         title={t('etf.dividends.announced')}
         dividends={etf.dividends.filter(({ date }) => date > etf.as_of)}

@@ -9,7 +9,7 @@ import { formatSignedPercent } from '../../format/numbers';
 import { getDirectionColor } from '../../theme/colors';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
-import { DatedSection } from './DatedSection';
+import { DatedCard } from './DatedCard';
 
 export function EtfReturnsTab({ instrument }: { instrument: Instrument }) {
   const { t } = useTranslation();
@@ -18,12 +18,12 @@ export function EtfReturnsTab({ instrument }: { instrument: Instrument }) {
   return (
     <QueryContent query={etfQuery}>
       {(etf) => (
-        <DatedSection title={t('etf.returns.totalReturn')} date={etf.as_of}>
+        <DatedCard title={t('etf.returns.totalReturn')} date={etf.as_of}>
           <ReturnBars returns={etf.returns} />
           <AppText variant="caption" color="textHint">
             {t('etf.returns.note')}
           </AppText>
-        </DatedSection>
+        </DatedCard>
       )}
     </QueryContent>
   );

@@ -17,7 +17,7 @@ import {
 } from '../../format/numbers';
 import { useLanguage } from '../../i18n/useLanguage';
 import { getDirectionColor } from '../../theme/colors';
-import { DatedSection } from './DatedSection';
+import { DatedCard } from './DatedCard';
 import { formatUnitAmount } from './formatUnitAmount';
 
 /** What an ETF adds to the overview of Stock detail. */
@@ -29,9 +29,9 @@ export function FundSections({ instrument }: { instrument: Instrument }) {
     <QueryContent query={etfQuery} skeleton={<SkeletonBlock height={300} />}>
       {(etf) => (
         <>
-          <DatedSection title={t('etf.nav.title')} date={etf.nav_date}>
+          <DatedCard title={t('etf.nav.title')} date={etf.nav_date}>
             <NavFacts etf={etf} />
-          </DatedSection>
+          </DatedCard>
           <Section title={t('etf.facts.title')}>
             <FundFacts etf={etf} />
           </Section>

@@ -1,4 +1,4 @@
-import { addToDate } from '@hongpan/core/dates/calendarDates';
+import { addToYearMonth } from '@hongpan/core/dates/calendarDates';
 import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
 import { createTaiwanInstrument } from '../inferInstrument';
 import * as column from './columns';
@@ -31,10 +31,6 @@ function defineProfileReport(name: string, market: 'TWSE' | 'TPEX', listingHeade
       ],
     }),
   });
-}
-
-function subtractMonths(month: string, monthCount: number): string {
-  return addToDate(`${month}-01`, { months: -monthCount }).slice(0, 7);
 }
 
 const statementKey = {
@@ -84,10 +80,10 @@ export const COMPANY_REPORTS = [
     createRecords: ({ symbol, month, ...row }) => ({
       monthly_revenue: [
         { symbol, month, revenue: row.revenue, revenue_ytd: row.revenue_ytd },
-        { symbol, month: subtractMonths(month, 1), revenue: row.lastMonthRevenue || null },
+        { symbol, month: addToYearMonth(month, -1), revenue: row.lastMonthRevenue || null },
         {
           symbol,
-          month: subtractMonths(month, 12),
+          month: addToYearMonth(month, -12),
           revenue: row.lastYearRevenue || null,
           revenue_ytd: row.lastYearRevenueYtd || null,
         },

@@ -4,13 +4,13 @@ import { Card } from '../../components/Card';
 import { Section } from '../../components/Section';
 import { formatDate } from '../../format/times';
 
-interface DatedSectionProps extends PropsWithChildren {
+interface DatedCardProps extends PropsWithChildren {
   title: string;
   date: string | null;
 }
 
 /** A card of figures under its title and the date that they are from. */
-export function DatedSection({ title, date, children }: DatedSectionProps) {
+export function DatedCard({ title, date, children }: DatedCardProps) {
   const dateLabel = date !== null && (
     <AppText variant="figureCaption" color="textHint">
       {formatDate(date)}
