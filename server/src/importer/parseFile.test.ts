@@ -88,3 +88,7 @@ test('summarizes the report, the dates, the rows taken and the rows skipped', ()
     'a.csv: Bars table, 2026-09-09 to 2026-09-11, 2 rows taken, 2 skipped (no trade: 1, warrant or bond: 1), columns ignored: volumn',
   );
 });
+
+test('rejects an empty JSON list as empty', () => {
+  expect(() => parseText('[]')).toThrow('the file is empty or holds no table');
+});

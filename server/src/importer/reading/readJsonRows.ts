@@ -46,6 +46,7 @@ function checkDepth(value: unknown, depth: number): void {
 function findTables(value: unknown, outerTitle: string): JsonTable[] {
   if (Array.isArray(value)) {
     const objects = value.filter(isObject);
+    if (objects.length === 0) return [];
     return objects.some(isContainer)
       ? objects.flatMap((object) => findTables(object, outerTitle))
       : [convertRecords(objects, outerTitle)];
