@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema } from '../api/commonSchemas';
+import { createListSchema, dateSchema } from '../api/commonSchemas';
 
 export const rankingOrderSchema = z.enum(['volume', 'gainers', 'losers']);
 export type RankingOrder = z.infer<typeof rankingOrderSchema>;
@@ -10,6 +10,11 @@ export const breadthSchema = z.object({
   decliner_count: z.number(),
 });
 export type Breadth = z.infer<typeof breadthSchema>;
+
+export const boardBreadthSchema = breadthSchema.extend({
+  /** The day that the board's breadth, sectors and rankings describe. */
+  trading_date: dateSchema.nullable(),
+});
 
 const sectorSummarySchema = breadthSchema.extend({
   sector: z.string(),

@@ -1,10 +1,10 @@
 import type { Board } from '@hongpan/core/markets/marketSchemas';
-import { breadthSchema } from '@hongpan/core/quotes/rankingSchemas';
+import { boardBreadthSchema } from '@hongpan/core/quotes/rankingSchemas';
 import { LIVE_REFETCH_INTERVAL_MS, useApiQuery } from './useApiQuery';
 
 export function useBreadth(board: Board) {
   return useApiQuery(
-    { path: '/breadth', query: { market: board }, replySchema: breadthSchema },
+    { path: '/breadth', query: { market: board }, replySchema: boardBreadthSchema },
     { refetchInterval: LIVE_REFETCH_INTERVAL_MS, isPersisted: true },
   );
 }

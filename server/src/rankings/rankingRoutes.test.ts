@@ -69,7 +69,12 @@ test('counts only stocks in the breadth', async () => {
 
   const { body } = await server.sendRequest('GET', '/breadth?market=listed');
 
-  expect(body).toEqual({ advancer_count: 2, unchanged_count: 0, decliner_count: 1 });
+  expect(body).toEqual({
+    advancer_count: 2,
+    unchanged_count: 0,
+    decliner_count: 1,
+    trading_date: '2026-09-11',
+  });
 });
 
 test('lists the largest sector first', async () => {

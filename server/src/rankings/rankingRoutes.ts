@@ -1,7 +1,7 @@
 import { boardSchema } from '@hongpan/core/markets/marketSchemas';
 import { namedQuoteListSchema, type NamedQuote } from '@hongpan/core/quotes/quoteSchemas';
 import {
-  breadthSchema,
+  boardBreadthSchema,
   rankingOrderSchema,
   sectorListSchema,
 } from '@hongpan/core/quotes/rankingSchemas';
@@ -41,11 +41,13 @@ export function registerRankingRoutes(context: ServerContext): void {
 
   http.get(
     '/breadth',
-    { schema: { querystring: boardQuerySchema, response: { 200: breadthSchema } } },
+    { schema: { querystring: boardQuerySchema, response: { 200: boardBreadthSchema } } },
     ({ query }, reply) =>
-      replies.sendReply(reply, quotes.version, () =>
-        calculateBreadth(boardQuotes.listStocks(query.market)),
-      ),
+      replies.sendReply(reply, quotes.version, () => {
+        const stocks = boardQuotes.listStocks(query.market);
+        const trading_date = stocks.find((stock) => stock.isCurrent)?.quote.trading_date ?? null;
+        return { ...calculateBreadth(stocks), trading_date };
+      }),
   );
 
   http.get(

@@ -4,7 +4,12 @@ export const marketMessages = defineMessages({
   en: {
     title: 'Market',
     indexNames: { listed: 'TAIEX', otc: 'TPEx Index' },
-    breadth: { advancers: 'Up', unchanged: 'Unchanged', decliners: 'Down' },
+    breadth: {
+      advancers: 'Up',
+      unchanged: 'Unchanged',
+      decliners: 'Down',
+      otherDate: 'These counts, the sectors and the rankings are from {{date}}.',
+    },
     sectors: 'Sectors',
     allSectors: 'All sectors',
     rankings: 'Hot rankings',
@@ -16,7 +21,12 @@ export const marketMessages = defineMessages({
   'zh-TW': {
     title: '大盤',
     indexNames: { listed: '加權指數', otc: '櫃買指數' },
-    breadth: { advancers: '上漲', unchanged: '平盤', decliners: '下跌' },
+    breadth: {
+      advancers: '上漲',
+      unchanged: '平盤',
+      decliners: '下跌',
+      otherDate: '漲跌家數、類股與排行為 {{date}} 的資料。',
+    },
     sectors: '類股',
     allSectors: '全部類股',
     rankings: '熱門排行',

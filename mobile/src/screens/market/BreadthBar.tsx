@@ -1,4 +1,4 @@
-import type { Board } from '@hongpan/core/markets/marketSchemas';
+import { BOARD_INDEX_SYMBOLS, type Board } from '@hongpan/core/markets/marketSchemas';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useBreadth } from '../../api/useBreadth';
@@ -6,6 +6,8 @@ import { AppText } from '../../components/AppText';
 import { QueryContent } from '../../components/QueryContent';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { formatNumber } from '../../format/numbers';
+import { formatDate } from '../../format/times';
+import { useQuote } from '../../quotes/quoteHooks';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 
@@ -43,9 +45,23 @@ export function BreadthBar({ board }: { board: Board }) {
               </AppText>
             ))}
           </View>
+          <BreadthDateNote board={board} date={breadth.trading_date} />
         </View>
       )}
     </QueryContent>
+  );
+}
+
+/** Renders nothing if the index's timestamp above already gives `date`. */
+function BreadthDateNote({ board, date }: { board: Board; date: string | null }) {
+  const { t } = useTranslation();
+  const indexQuote = useQuote(BOARD_INDEX_SYMBOLS[board]);
+  if (date === null || date === indexQuote?.trading_date) return null;
+
+  return (
+    <AppText variant="caption" color="textHint">
+      {t('market.breadth.otherDate', { date: formatDate(date) })}
+    </AppText>
   );
 }
 

@@ -14,19 +14,18 @@ export function ProfileFacts({ profile }: { profile: InstrumentProfile }) {
   const quote = useQuote(profile.symbol);
   const { full_name, listed_on, issued_shares } = profile;
 
+  function renderYearPrice(label: string, price: number | null) {
+    if (price !== null) return <KeyValueRow label={label} value={formatPrice(price, profile)} />;
+    return <KeyValueRow variant="body" label={label} value={t('stockDetail.shortHistory')} />;
+  }
+
   return (
     <>
       {full_name !== null && (
         <KeyValueRow variant="body" label={t('stockDetail.fullName')} value={full_name} />
       )}
-      <KeyValueRow
-        label={t('stockDetail.high52Week')}
-        value={formatPrice(profile.high_52w, profile)}
-      />
-      <KeyValueRow
-        label={t('stockDetail.low52Week')}
-        value={formatPrice(profile.low_52w, profile)}
-      />
+      {renderYearPrice(t('stockDetail.high52Week'), profile.high_52w)}
+      {renderYearPrice(t('stockDetail.low52Week'), profile.low_52w)}
       {issued_shares !== null && profile.kind !== 'etf' && (
         <>
           <KeyValueRow
