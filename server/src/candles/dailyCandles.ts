@@ -66,6 +66,6 @@ export function createDailyCandles(
       bar: referencesByDate.get(bar.date),
     });
     const factor = getAdjustmentFactor(actions, bar.date, latestDate);
-    return { ...bar, reference_price: reference && adjustPrice(reference, factor) };
+    return { reference_price: reference && adjustPrice(reference, factor), ...bar };
   });
 }

@@ -46,9 +46,9 @@ export async function loadCandles(
 
 function mergeCandles(dailyCandles: Candle[], period: CandlePeriod): Candle[] {
   const sessions = dailyCandles.map((candle) => ({
-    ...candle,
     ts: candle.date,
     key: getPeriodKey(candle.date, period),
+    ...candle,
   }));
   const firstSessions = sessions.filter(({ key }, index) => key !== sessions[index - 1]?.key);
   return mergeBars(sessions, ({ key }) => key).map((bar, index) => {

@@ -63,9 +63,9 @@ async function storeDayTicks(
     const quote = applyTick(previousQuote, tick, factsBySymbol.get(tick.symbol));
     newQuotes.set(tick.symbol, quote);
     acceptedTicks.push({
-      ...quote,
       market: tick.listing.market,
       previous_last: previousQuote?.last ?? null,
+      ...quote,
     });
   }
 

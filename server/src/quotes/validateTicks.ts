@@ -41,7 +41,8 @@ export async function validateTicks(
       rejected.push({ index, message });
     } else {
       const trading_date = getCachedTradingDate(listing.market, truncateToMinute(time));
-      ticks.push({ ...tick, listing, time, trading_date });
+      // V8 is several times slower on an object that adds properties after its spread.
+      ticks.push({ listing, time, trading_date, ...tick });
     }
   }
   return { ticks: ticks.sort((first, second) => first.time - second.time), rejected };
