@@ -34,6 +34,7 @@ export const screenerMessages = defineMessages({
       title: 'Results',
       count_one: '{{count}} stock · ratios as of the last close',
       count_other: '{{count}} stocks · ratios as of the last close',
+      latestData: 'Latest data',
       orders: { asc: 'Low to high', desc: 'High to low' },
       empty: 'No stock meets every rule',
       emptyHint: 'Widen a range or remove a rule. A stock without a figure never matches.',
@@ -86,6 +87,7 @@ export const screenerMessages = defineMessages({
     results: {
       title: '選股結果',
       count_other: '共 {{count}} 檔 · 行情以外的指標以最近收盤計算',
+      latestData: '最新資料',
       orders: { asc: '由低到高', desc: '由高到低' },
       empty: '沒有股票符合所有條件',
       emptyHint: '請放寬範圍或減少條件。缺少數據的股票不會入選。',

@@ -7,7 +7,6 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useScreenMatches } from '../../api/useScreenMatches';
-import { AppText } from '../../components/AppText';
 import { ChipGroup } from '../../components/ChipGroup';
 import { EmptyState } from '../../components/EmptyState';
 import { IconButton } from '../../components/IconButton';
@@ -20,6 +19,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useQuoteSubscription } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { MatchRow } from './MatchRow';
+import { ResultsHeader } from './ResultsHeader';
 
 /** Puts the better values first. */
 function createSorting(key: IndicatorKey): { sort_by: IndicatorKey; order: SortOrder } {
@@ -69,9 +69,7 @@ export function ScreenResultsScreen({ route, navigation }: ScreenProps<'ScreenRe
             renderItem={({ item }) => <MatchRow match={item} />}
             nextPage={matchesQuery.nextPage}
             ListHeaderComponent={
-              <AppText variant="caption" color="textHint" style={styles.count}>
-                {t('screener.results.count', { count: matchesQuery.total ?? matches.length })}
-              </AppText>
+              <ResultsHeader matchCount={matchesQuery.total ?? matches.length} />
             }
             ListEmptyComponent={
               <EmptyState
@@ -94,5 +92,4 @@ export function ScreenResultsScreen({ route, navigation }: ScreenProps<'ScreenRe
 const styles = StyleSheet.create({
   sorting: { flexDirection: 'row', gap: SPACING.xs },
   sortKeys: { flex: 1 },
-  count: { paddingHorizontal: SPACING.lg },
 });
