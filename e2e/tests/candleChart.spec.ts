@@ -117,7 +117,7 @@ test('a vertical swipe on the candles scrolls the page', async ({ page, api }) =
 
   await swipeChart(page, 0, -200);
 
-  await expect(page.getByRole('heading', { name: 'TSMC' })).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'TSMC', exact: true })).not.toBeInViewport();
 });
 
 test("a tap on an ex-date's marker names its dividend", async ({ page, api }) => {

@@ -82,5 +82,5 @@ test("an ETF's holding opens from the ETF zone", async ({ page }) => {
 
   await page.getByRole('button', { name: 'TSMC 2330' }).tap();
 
-  await expect(page.getByRole('heading', { name: 'TSMC' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'TSMC', exact: true })).toBeVisible();
 });

@@ -52,5 +52,5 @@ test('a vertical swipe on the chart scrolls the page', async ({ page }) => {
   const touch = await startTouch(page, startPoint);
   await touch.moveTouch({ x: startPoint.x, y: startPoint.y - 200 });
 
-  await expect(page.getByRole('heading', { name: 'TSMC' })).not.toBeInViewport();
+  await expect(page.getByRole('heading', { name: 'TSMC', exact: true })).not.toBeInViewport();
 });

@@ -15,5 +15,5 @@ test('a result for a suffixed symbol opens its detail screen', async ({ page }) 
 
   await page.getByTestId('instrument-600600.SS').tap();
 
-  await expect(page.getByRole('heading', { name: /Tsingtao/ })).toBeVisible();
+  await expect(page.getByRole('heading', { name: '600600.SS Tsingtao Brewery' })).toBeVisible();
 });
