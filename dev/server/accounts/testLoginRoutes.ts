@@ -6,6 +6,7 @@ import { announceAccountChange } from '@hongpan/server/auth/socketSessions';
 import type { ServerContext } from '@hongpan/server/serverContext';
 import { z } from 'zod';
 import type { LocalMailServer } from './localMailServer';
+import { addSampleGroups } from './sampleGroups';
 import { setSubscription, subscriptionSchema } from './testSubscriptions';
 
 const testLoginSchema = z.object({
@@ -21,6 +22,7 @@ export function registerTestLoginRoutes(context: ServerContext, mailServer: Loca
   http.post('/dev/test-logins', { schema: { body: testLoginSchema } }, async ({ body }) => {
     const email = body.email ?? `${body.subscription}@hongpan.test`;
     const user = await upsertUser(context, email, 'en');
+    if (!body.email && body.subscription === 'expired') await addSampleGroups(context, user.id);
     await setSubscription(context, user.id, body.subscription);
     await announceAccountChange(pool, user.id);
 
