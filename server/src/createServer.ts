@@ -57,6 +57,8 @@ export interface ServerDependencies extends HttpOptions {
   /** The HMAC key of sign-in codes. Servers that share a database share it too. */
   authSecret: string;
   receiptVerifier: ReceiptVerifier;
+  /** Where the operator sells activation codes. */
+  purchaseUrl?: string;
   createNotifier: NotifierFactory;
 }
 
@@ -113,7 +115,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   registerPortfolioRoutes(context);
   registerAuthRoutes(context);
   registerSocketSessions(context);
-  registerBillingRoutes(context, dependencies.receiptVerifier);
+  registerBillingRoutes(context, dependencies.receiptVerifier, dependencies.purchaseUrl);
   registerWatchlistRoutes(context);
   registerAlertRoutes(context);
   registerNotificationRoutes(context);

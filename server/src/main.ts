@@ -48,6 +48,7 @@ await runEntryPoint(async () => {
     mailFrom: settings.MAIL_FROM,
     authSecret: settings.AUTH_SECRET,
     receiptVerifier: activationCodeVerifier,
+    purchaseUrl: settings.PURCHASE_URL,
     createNotifier: createSocketNotifier,
   });
   if (settings.METRICS_PORT !== undefined) {

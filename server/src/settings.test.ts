@@ -30,6 +30,7 @@ test.each([
   ['PORT', '70000', 'PORT must be a whole number from 0 to 65535'],
   ['AUTH_SECRET', 'short', 'AUTH_SECRET must have at least 16 characters'],
   ['DATABASE_URL', 'hongpan', 'DATABASE_URL must be postgres://'],
+  ['PURCHASE_URL', 'example.com/vip', 'PURCHASE_URL must be an https: or mailto: URL'],
   ['TRUSTED_PROXIES', '10.0.0.0/8, true', 'must be an IP address or a CIDR range'],
 ])('rejects %s=%s', (name, value, expectedMessage) => {
   const environment = { ...REQUIRED_SETTINGS, [name]: value };

@@ -29,6 +29,9 @@ export const settingsSchema = z.object({
   MAIL_FROM: z.string('must be the sender of emails, such as no-reply@example.com').includes('@'),
   AUTH_SECRET: z.string(SECRET_MESSAGE).min(16),
   FEED_TOKEN: z.string().optional(),
+  PURCHASE_URL: z
+    .url({ protocol: /^(https|mailto)$/, error: 'must be an https: or mailto: URL' })
+    .optional(),
   LOG_LEVEL: z.enum(LOG_LEVELS, 'must be silent, error, warn, info or debug').default('warn'),
   TRUSTED_PROXIES: z
     .string()

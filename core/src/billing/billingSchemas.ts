@@ -12,6 +12,8 @@ const planSchema = z.object({
   currency: z.string(),
   duration_months: z.number(),
   trial_days: z.number(),
+  /** Where the operator sells activation codes. */
+  purchase_url: z.string().optional(),
 });
 export type Plan = z.infer<typeof planSchema>;
 

@@ -9,5 +9,6 @@ export function createAccountDependencies({ smtpUrl }: LocalMailServer) {
     mailFrom: 'Hongpan <no-reply@hongpan.test>',
     authSecret: 'a-public-secret-for-development-only',
     receiptVerifier: sandboxReceiptVerifier,
+    purchaseUrl: 'mailto:sales@hongpan.test',
   } satisfies Partial<ServerDependencies>;
 }

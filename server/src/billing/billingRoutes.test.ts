@@ -21,13 +21,24 @@ function submitReceipt(server, token, receipt) {
 }
 
 test('lists the monthly and yearly plans', async () => {
-  const server = await startTestServer();
+  const server = await startTestServer({ purchaseUrl: undefined });
 
   const { body } = await server.sendRequest('GET', '/billing/plans');
 
   expect(body.items).toEqual([
     { id: 'monthly', price: 199, currency: 'TWD', duration_months: 1, trial_days: 14 },
     { id: 'yearly', price: 1990, currency: 'TWD', duration_months: 12, trial_days: 14 },
+  ]);
+});
+
+test('includes the purchase URL in each plan', async () => {
+  const server = await startTestServer({ purchaseUrl: 'https://example.com/vip' });
+
+  const { body } = await server.sendRequest('GET', '/billing/plans');
+
+  expect(body.items).toMatchObject([
+    { purchase_url: 'https://example.com/vip' },
+    { purchase_url: 'https://example.com/vip' },
   ]);
 });
 

@@ -10,11 +10,12 @@ import type { ReceiptVerifier } from './receiptVerifier';
 export function registerBillingRoutes(
   context: ServerContext,
   receiptVerifier: ReceiptVerifier,
+  purchaseUrl?: string,
 ): void {
   const { http, pool, guards } = context;
 
   http.get('/billing/plans', { schema: { response: { 200: planListSchema } } }, () => ({
-    items: Object.values(PLANS),
+    items: Object.values(PLANS).map((plan) => ({ ...plan, purchase_url: purchaseUrl })),
   }));
 
   http.post(

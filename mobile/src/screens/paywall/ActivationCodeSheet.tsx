@@ -6,6 +6,7 @@ import { getAccountErrorKey } from '../../auth/accountErrors';
 import { AppText } from '../../components/AppText';
 import { FormSheet } from '../../components/FormSheet';
 import { TextField } from '../../components/TextField';
+import { PurchaseLink } from './PurchaseLink';
 import type { Checkout } from './useCheckout';
 
 export function ActivationCodeSheet({ checkout }: { checkout: Checkout }) {
@@ -31,6 +32,7 @@ export function ActivationCodeSheet({ checkout }: { checkout: Checkout }) {
       onClose={checkout.closeCodeSheet}
     >
       <AppText color="textSecondary">{t('paywall.codeHint')}</AppText>
+      <PurchaseLink planId={checkout.planId} />
       <TextField
         control={control}
         name="receipt"
