@@ -27,5 +27,5 @@ export function KeyValueRow({ label, value, variant = 'figure', color }: KeyValu
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.lg },
   label: { flexShrink: 1 },
-  value: { maxWidth: '65%', marginLeft: 'auto', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '65%', marginLeft: 'auto', textAlign: 'right' },
 });
