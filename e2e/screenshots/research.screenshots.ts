@@ -33,7 +33,7 @@ test('screener', async ({ page, api, t, captureScreen }) => {
 
 test('compare', async ({ page, api, t, captureScreen }) => {
   await page.goto('/compare?first=2330');
-  await expect(page.getByText(t('compare.empty'))).toBeVisible();
+  await expect(page.getByText(t('compare.chooseSecond'))).toBeVisible();
   await captureScreen('compare-empty');
   await page.getByRole('button', { name: t('compare.choose') }).tap();
   await captureScreen('compare-picker');
