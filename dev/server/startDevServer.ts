@@ -1,8 +1,7 @@
 import cors from '@fastify/cors';
 import { systemClock } from '@hongpan/server/clock';
 import { createServer } from '@hongpan/server/createServer';
-import { migrateDatabase } from '@hongpan/server/database/migrateDatabase';
-import { connectPool } from '@hongpan/server/database/pool';
+import { runOnMigratedDatabase } from '@hongpan/server/database/migrateDatabase';
 import { startListening } from '@hongpan/server/http/startListening';
 import { selectTradingCalendar } from '@hongpan/server/markets/marketStatusCache';
 import { selectMarketDataState } from '@hongpan/server/marketData/marketDataState';
@@ -35,17 +34,13 @@ export interface DevServer {
 
 async function prepareDatabase(databaseUrl: string) {
   await createDatabaseIfMissing(databaseUrl);
-  const pool = await connectPool(databaseUrl);
-  try {
-    await migrateDatabase(pool);
+  return runOnMigratedDatabase(databaseUrl, async (pool) => {
     const calendar = await selectTradingCalendar(pool);
     const clock = new DevClock(calendar, systemClock, await loadClockTime(pool));
     await loadSampleData(pool, clock);
     const { origin } = await selectMarketDataState(pool);
     return { clock, hasRealData: origin === 'real' };
-  } finally {
-    await pool.end();
-  }
+  });
 }
 
 /** Calls `listener` once: now if the database holds real data, otherwise when it first does. */

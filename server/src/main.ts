@@ -4,8 +4,7 @@ import { activationCodeVerifier } from './billing/activationCodes';
 import { systemClock } from './clock';
 import { runEntryPoint } from './configurationError';
 import { createServer } from './createServer';
-import { migrateDatabase } from './database/migrateDatabase';
-import { connectPool } from './database/pool';
+import { runOnMigratedDatabase } from './database/migrateDatabase';
 import type { HttpServer } from './http/createHttpServer';
 import { startListening } from './http/startListening';
 import { startMetricsServer } from './operations/metrics';
@@ -13,16 +12,6 @@ import { createHttpFeed } from './quotes/httpFeed';
 import { loadSettings, settingsSchema } from './settings';
 
 const SHUTDOWN_TIMEOUT_MS = 10_000;
-
-async function prepareDatabase(databaseUrl: string): Promise<void> {
-  const pool = await connectPool(databaseUrl);
-  try {
-    await migrateDatabase(pool);
-    await loadSampleData(pool, systemClock);
-  } finally {
-    await pool.end();
-  }
-}
 
 /** Finishes the requests in progress, after which the process has nothing left to run. */
 async function shutDownServer(http: HttpServer): Promise<void> {
@@ -35,7 +24,7 @@ async function shutDownServer(http: HttpServer): Promise<void> {
 
 await runEntryPoint(async () => {
   const settings = loadSettings(settingsSchema);
-  await prepareDatabase(settings.DATABASE_URL);
+  await runOnMigratedDatabase(settings.DATABASE_URL, (pool) => loadSampleData(pool, systemClock));
 
   const context = await createServer({
     databaseUrl: settings.DATABASE_URL,

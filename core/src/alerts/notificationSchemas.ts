@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema, timestampSchema } from '../api/commonSchemas';
+import { createPageSchema, timestampSchema } from '../api/commonSchemas';
 import { alertRuleShape } from './alertSchemas';
 
 export const NOTIFICATIONS_PER_PAGE = 200;
@@ -22,9 +22,7 @@ const notificationSchema = z.object({
 });
 export type AlertNotification = z.infer<typeof notificationSchema>;
 
-export const notificationPageSchema = createListSchema(notificationSchema).extend({
-  next_cursor: z.string().nullable(),
-});
+export const notificationPageSchema = createPageSchema(notificationSchema);
 
 export const acknowledgementSchema = z.object({
   ids: z.array(notificationIdSchema).max(NOTIFICATIONS_PER_PAGE),

@@ -1,11 +1,9 @@
 import { z } from 'zod';
-import { dateSchema } from '../api/commonSchemas';
+import { dateSchema, figureSchema } from '../api/commonSchemas';
 
 /** Taiwan's three institutional groups (三大法人), and their sum. */
 export const investorSchema = z.enum(['foreign', 'trust', 'dealer', 'total']);
 export type Investor = z.infer<typeof investorSchema>;
-
-const figureSchema = z.number().nullable();
 
 const netBuyingSchema = z.object({
   investor: investorSchema,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema, dateSchema } from '../api/commonSchemas';
+import { createListSchema, dateSchema, sortOrderSchema } from '../api/commonSchemas';
 import { namedQuoteSchema } from '../quotes/quoteSchemas';
 
 export const returnPeriodSchema = z.enum(['1M', '3M', '6M', 'YTD', '1Y', '3Y', '5Y']);
@@ -62,7 +62,7 @@ export type EtfMetric = z.infer<typeof etfMetricSchema>;
 
 export const etfRankingSchema = z.object({
   sort_by: etfMetricSchema,
-  order: z.enum(['desc', 'asc']).default('desc'),
+  order: sortOrderSchema.default('desc'),
   /** Applies to `performance` only. */
   period: returnPeriodSchema.default('1Y'),
 });

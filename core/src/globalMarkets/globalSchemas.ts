@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema } from '../api/commonSchemas';
+import { createPageSchema } from '../api/commonSchemas';
 import { instrumentSchema } from '../instruments/instrumentSchemas';
 import { quoteSchema } from '../quotes/quoteSchemas';
 
@@ -40,7 +40,4 @@ const globalItemSchema = instrumentSchema.extend({
 });
 export type GlobalItem = z.infer<typeof globalItemSchema>;
 
-export const globalPageSchema = createListSchema(globalItemSchema).extend({
-  next_cursor: z.string().nullable(),
-});
-export type GlobalPage = z.infer<typeof globalPageSchema>;
+export const globalPageSchema = createPageSchema(globalItemSchema);

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema, timestampSchema } from '../api/commonSchemas';
+import { createListSchema, createPageSchema, timestampSchema } from '../api/commonSchemas';
 
 /** The most items in one reply, which is also the length of the watchlist's feed. */
 export const MAX_NEWS_ITEM_COUNT = 100;
@@ -19,8 +19,4 @@ export type NewsItem = z.infer<typeof newsItemSchema>;
 
 export const newsListSchema = createListSchema(newsItemSchema);
 
-export const newsPageSchema = newsListSchema.extend({
-  /** Null on the last page. */
-  next_cursor: z.string().nullable(),
-});
-export type NewsPage = z.infer<typeof newsPageSchema>;
+export const newsPageSchema = createPageSchema(newsItemSchema);

@@ -1,8 +1,6 @@
 import { z } from 'zod';
-import { dateSchema } from '../api/commonSchemas';
+import { dateSchema, figureSchema } from '../api/commonSchemas';
 import { dataDatesSchema, indicatorValuesSchema } from './indicatorSchemas';
-
-const figureSchema = z.number().nullable();
 
 /** One quarter alone, with EPS in today's shares. */
 const quarterResultSchema = z.object({

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createListSchema } from '../api/commonSchemas';
+import { createListSchema, createPageSchema, sortOrderSchema } from '../api/commonSchemas';
 import { indicatorKeySchema, INDICATORS } from '../indicators/indicatorCatalog';
 import { instrumentSchema } from '../instruments/instrumentSchemas';
 import { groupNameSchema, idSchema } from '../watchlists/watchlistSchemas';
@@ -24,7 +24,7 @@ const screenRulesSchema = z.array(screenRuleSchema).max(INDICATORS.length);
 export const screenRequestSchema = z.object({
   rules: screenRulesSchema,
   sort_by: indicatorKeySchema.optional(),
-  order: z.enum(['asc', 'desc']).default('desc'),
+  order: sortOrderSchema.default('desc'),
   limit: z.int().min(1).max(200).default(50),
   cursor: z
     .string()
@@ -38,10 +38,7 @@ export type SortOrder = ScreenRequest['order'];
 const screenMatchSchema = instrumentSchema.extend({ values: indicatorValuesSchema });
 export type ScreenMatch = z.infer<typeof screenMatchSchema>;
 
-export const screenReplySchema = createListSchema(screenMatchSchema).extend({
-  total: z.number(),
-  next_cursor: z.string().nullable(),
-});
+export const screenReplySchema = createPageSchema(screenMatchSchema).extend({ total: z.number() });
 export type ScreenReply = z.infer<typeof screenReplySchema>;
 
 export const strategyFieldsSchema = z.object({ name: groupNameSchema, rules: screenRulesSchema });

@@ -2,8 +2,7 @@ import { program } from 'commander';
 import { createAlertObserver } from '../alerts/alertObserver';
 import { systemClock } from '../clock';
 import { ConfigurationError, runEntryPoint } from '../configurationError';
-import { migrateDatabase } from '../database/migrateDatabase';
-import { connectPool } from '../database/pool';
+import { runOnMigratedDatabase } from '../database/migrateDatabase';
 import { formatSummary } from '../importer/formatOutcome';
 import { importFile, type ImportOptions } from '../importer/importFile';
 import { loadSettings, settingsSchema } from '../settings';
@@ -12,10 +11,8 @@ import { showProgress } from './showProgress';
 
 async function importPaths(paths: string[], options: ImportOptions): Promise<void> {
   const settings = loadSettings(settingsSchema.pick({ DATABASE_URL: true }));
-  const pool = await connectPool(settings.DATABASE_URL);
-  const context = { pool, clock: systemClock, tickObservers: [createAlertObserver(systemClock)] };
-  try {
-    await migrateDatabase(pool);
+  await runOnMigratedDatabase(settings.DATABASE_URL, async (pool) => {
+    const context = { pool, clock: systemClock, tickObservers: [createAlertObserver(systemClock)] };
     const { fileCount, rejectedCount } = await processInputFiles(paths, async (filePath) => {
       const file = await showProgress(filePath, (onProgress) =>
         importFile(context, filePath, { ...options, onProgress }),
@@ -26,9 +23,7 @@ async function importPaths(paths: string[], options: ImportOptions): Promise<voi
 
     console.log(`Files imported: ${fileCount - rejectedCount}, rejected: ${rejectedCount}`);
     if (rejectedCount > 0) process.exitCode = 1;
-  } finally {
-    await pool.end();
-  }
+  });
 }
 
 await program

@@ -3,8 +3,7 @@ import { planIdSchema, type PlanId } from '@hongpan/core/billing/billingSchemas'
 import { Command, InvalidArgumentError, Option } from 'commander';
 import { issueActivationCodes } from '../billing/activationCodes';
 import { runEntryPoint } from '../configurationError';
-import { migrateDatabase } from '../database/migrateDatabase';
-import { connectPool } from '../database/pool';
+import { runOnMigratedDatabase } from '../database/migrateDatabase';
 import { loadSettings, settingsSchema } from '../settings';
 
 const MAX_CODE_COUNT = 10_000;
@@ -29,12 +28,8 @@ const { plan, count } = new Command('npm run issue-codes --')
 
 await runEntryPoint(async () => {
   const { DATABASE_URL } = loadSettings(settingsSchema.pick({ DATABASE_URL: true }));
-  const pool = await connectPool(DATABASE_URL);
-  try {
-    await migrateDatabase(pool);
+  await runOnMigratedDatabase(DATABASE_URL, async (pool) => {
     const codes = await issueActivationCodes(pool, plan, count);
     console.log(codes.join('\n'));
-  } finally {
-    await pool.end();
-  }
+  });
 });

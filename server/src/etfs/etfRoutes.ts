@@ -1,3 +1,4 @@
+import { createLimitSchema } from '@hongpan/core/api/commonSchemas';
 import {
   etfInfoSchema,
   etfRankingSchema,
@@ -5,7 +6,6 @@ import {
 } from '@hongpan/core/etfs/etfSchemas';
 import { symbolParamsSchema } from '@hongpan/core/instruments/symbols';
 import { getSecurityType } from '@hongpan/core/markets/taiwanCodes';
-import { z } from 'zod';
 import { HttpError } from '../http/httpError';
 import { ReplyCache } from '../marketData/replyCache';
 import type { ServerContext } from '../serverContext';
@@ -14,7 +14,7 @@ import { loadEtfInfo } from './loadEtfInfo';
 import { rankEtfs } from './rankEtfs';
 
 const rankingQuerySchema = etfRankingSchema.extend({
-  limit: z.coerce.number().int().min(1).max(500).default(100),
+  limit: createLimitSchema({ defaultLimit: 100, maxLimit: 500 }),
 });
 
 /** Returns Taiwan's ETFs that have a quote. REITs and ETNs share their kind, but not their codes. */

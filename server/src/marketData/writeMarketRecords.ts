@@ -1,4 +1,5 @@
 import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
 import type { Tick } from '@hongpan/core/quotes/tickSchemas';
 import type pg from 'pg';
 import type { Clock } from '../clock';
@@ -95,7 +96,7 @@ async function deleteEarlierTags(client: pg.PoolClient, records: MarketRecords):
 
 /** Returns a function that receives the row count of each batch that has been written. */
 function createProgressReporter(records: MarketRecords, onProgress: WriteOptions['onProgress']) {
-  const totalRowCount = listTables(records).reduce((sum, [, rows]) => sum + rows.length, 0);
+  const totalRowCount = sumValues(listTables(records).map(([, rows]) => rows.length));
   let writtenRowCount = 0;
   return (rowCount: number) => {
     writtenRowCount += rowCount;

@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
+import { createNewsItem, seedNews } from '../../test/newsFixtures';
 import { startTestServer } from '../../test/testServer';
-import { createNewsItem, seedNews } from './test/newsFixtures';
 
 async function startServerWithNews(items) {
   const server = await startTestServer();

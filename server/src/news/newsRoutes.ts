@@ -1,3 +1,4 @@
+import { createLimitSchema } from '@hongpan/core/api/commonSchemas';
 import { strictSymbolListSchema, symbolSchema } from '@hongpan/core/instruments/symbols';
 import {
   MAX_NEWS_ITEM_COUNT,
@@ -23,12 +24,10 @@ export function registerNewsRoutes({ http, pool }: ServerContext): void {
         querystring: z.object({
           symbols: strictSymbolListSchema.optional(),
           cursor: cursorSchema.optional(),
-          limit: z.coerce
-            .number()
-            .int()
-            .min(1)
-            .max(MAX_NEWS_ITEM_COUNT)
-            .default(MAX_NEWS_ITEM_COUNT),
+          limit: createLimitSchema({
+            defaultLimit: MAX_NEWS_ITEM_COUNT,
+            maxLimit: MAX_NEWS_ITEM_COUNT,
+          }),
         }),
         response: { 200: newsPageSchema },
       },

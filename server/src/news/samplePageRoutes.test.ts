@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { createNewsItem, seedNews } from '../../test/newsFixtures';
 import { createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
-import { createNewsItem, seedNews } from './test/newsFixtures';
 
 const PAGE_PATH = '/news/samples/item0';
 

@@ -2,9 +2,9 @@ import { createGroupMutations } from '@hongpan/core/test/watchlistFixtures';
 import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { drainJobQueue, postPrices, startAlertServer } from '../../test/alertFixtures';
+import { createNewsItem, seedNews } from '../../test/newsFixtures';
 import { startQuoteServer } from '../../test/quoteServer';
 import { createTestDatabase } from '../../test/testDatabase';
-import { createNewsItem, seedNews } from '../news/test/newsFixtures';
 import { scheduleRetention } from './retention';
 
 const DAY_MS = 86_400_000;

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
 import type { TaskList } from 'graphile-worker';
 import { DateTime, type DurationLike } from 'luxon';
 import { IDLE_TIMEOUT_MS } from '../auth/sessions';
@@ -6,7 +7,7 @@ import type { Queryable } from '../database/pool';
 import type { ServerContext } from '../serverContext';
 
 const RETENTION_TASK = 'delete_expired_rows';
-const SCHEDULING_INTERVAL_MS = 10 * 60_000;
+const SCHEDULING_INTERVAL_MS = 10 * MINUTE_MS;
 /** In Taipei: after the US close, and before Tokyo's open. */
 const RUN_HOUR = 6;
 

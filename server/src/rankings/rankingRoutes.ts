@@ -1,3 +1,4 @@
+import { createLimitSchema } from '@hongpan/core/api/commonSchemas';
 import { boardSchema } from '@hongpan/core/markets/marketSchemas';
 import { namedQuoteListSchema, type NamedQuote } from '@hongpan/core/quotes/quoteSchemas';
 import {
@@ -16,7 +17,7 @@ const boardQuerySchema = z.object({ market: boardSchema });
 
 const rankingQuerySchema = boardQuerySchema.extend({
   sort_by: rankingOrderSchema,
-  limit: z.coerce.number().int().min(1).max(200).default(50),
+  limit: createLimitSchema({ defaultLimit: 50, maxLimit: 200 }),
 });
 
 function convertToNamedQuote({ instrument, quote }: BoardQuote): NamedQuote {

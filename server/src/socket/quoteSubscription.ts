@@ -1,5 +1,6 @@
 import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
 import { MAX_QUOTES_PER_EVENT, MAX_SYMBOLS_PER_SOCKET } from '@hongpan/core/api/socketEvents';
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
 import { normalizeSymbol } from '@hongpan/core/instruments/symbols';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { z } from 'zod';
@@ -54,8 +55,8 @@ export class QuoteSubscription {
 
     const changedQuotes = this.takeChangedQuotes();
     const quotesPerEvent = this.socket.handshake.auth.batch === true ? MAX_QUOTES_PER_EVENT : 1;
-    for (let index = 0; index < changedQuotes.length; index += quotesPerEvent) {
-      this.socket.emit('quote', ...changedQuotes.slice(index, index + quotesPerEvent));
+    for (const eventQuotes of splitIntoChunks(changedQuotes, quotesPerEvent)) {
+      this.socket.emit('quote', ...eventQuotes);
     }
   }
 

@@ -5,8 +5,8 @@ import { ImportError } from '../../src/importer/importError';
 import { REPORTS } from '../../src/importer/reports/findReport';
 import { SkippedRow } from '../../src/importer/reports/report';
 import { parseNewsFile } from '../../src/news/feeds/parseNewsFile';
-import { createRssText } from '../../src/news/test/newsFixtures';
 import { createJsonReport, IMPORT_TIME, parseText } from '../importFixtures';
+import { createRssText } from '../newsFixtures';
 import { formatAsText, listMalformedCopies, MALFORMED_VALUES, SEED } from './malformedValues';
 
 const CANDIDATE_CELLS = [

@@ -1,3 +1,4 @@
+import { sortOrderSchema } from '@hongpan/core/api/commonSchemas';
 import { returnPeriodSchema, type EtfRanking } from '@hongpan/core/etfs/etfSchemas';
 import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -26,7 +27,7 @@ export function RankingOptions({ ranking, onChange }: RankingOptionsProps) {
         />
       ) : (
         <ChipGroup
-          options={['desc', 'asc']}
+          options={sortOrderSchema.options}
           selectedOption={ranking.order}
           getLabel={(order) => t(`etf.orders.${metric}.${order}`)}
           onSelect={(order) => onChange({ ...ranking, order })}

@@ -1,9 +1,9 @@
 import { expect, test } from 'vitest';
 import { createInputDirectory } from '../../../test/importFixtures';
+import { createRssText } from '../../../test/newsFixtures';
 import { startTestServer } from '../../../test/testServer';
 import { importFile } from '../../importer/importFile';
 import { selectMarketDataState } from '../../marketData/marketDataState';
-import { createRssText } from '../test/newsFixtures';
 
 async function importItem(server, item) {
   const directory = await createInputDirectory({ feed: createRssText(item) });

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createRssText } from '../test/newsFixtures';
+import { createRssText } from '../../../test/newsFixtures';
 import { parseNewsFile } from './parseNewsFile';
 
 const CURRENT_TIME = Date.parse('2026-09-11T02:00:00Z');

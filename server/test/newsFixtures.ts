@@ -1,5 +1,5 @@
-import { seedMarketData } from '../../../test/seedMarketData';
-import { convertToNewsRecords } from '../newsRecords';
+import { convertToNewsRecords } from '../src/news/newsRecords';
+import { seedMarketData } from './seedMarketData';
 
 const START_TIME = Date.parse('2026-09-10T00:00:00Z');
 
