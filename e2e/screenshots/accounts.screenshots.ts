@@ -71,7 +71,7 @@ test('watchlist', async ({ page, api, locale, t, captureScreen }) => {
   await captureScreen('watchlist');
 
   // Chromium discards a tap that follows a fling at once.
-  await page.getByRole('radio', { name: `${GROUP_NAMES[locale][2]} 3` }).click();
+  await page.getByRole('radio', { name: `${GROUP_NAMES[locale][2]} (3)` }).click();
   await expect(page.getByTestId('price-AAPL')).toHaveText(/\d/);
   await captureScreen('watchlist-read-only');
 

@@ -24,7 +24,7 @@ test('the 21st item of a free group opens the Paywall and is not added', async (
 
   await expect(page.getByText('The free plan has 20 stocks in a group.')).toBeVisible();
   await page.goto('/watchlist');
-  await expect(page.getByRole('radio', { name: 'Full 20' })).toBeVisible();
+  await expect(page.getByRole('radio', { name: 'Full (20)' })).toBeVisible();
   expect(getSymbolsByGroup(await account.fetchGroups())).toEqual({ Full: createSymbols(20) });
 });
 

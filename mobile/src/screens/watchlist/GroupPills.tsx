@@ -41,7 +41,7 @@ export function GroupPills({ onCreate }: { onCreate: () => void }) {
             <Chip
               role="radio"
               selectedStyle="tinted"
-              label={`${group.name} ${group.items.length}`}
+              label={`${group.name} (${group.items.length})`}
               icon={isGroupReadOnly(group, groups, limits) ? Lock : undefined}
               isSelected={isSelected}
               onPress={() => selectGroup(group.id)}

@@ -102,7 +102,7 @@ describe('sync', () => {
 
     await pressButton('Add it');
 
-    expect(await screen.findByRole('radio', { name: 'Banks 1' })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: 'Banks (1)' })).toBeOnTheScreen();
   });
 });
 
@@ -114,7 +114,7 @@ describe('groups', () => {
     await typeText('Group name', ' 存股 ');
     await pressButton('Save');
 
-    expect(await screen.findByRole('radio', { name: '存股 0', checked: true })).toBeOnTheScreen();
+    expect(await screen.findByRole('radio', { name: '存股 (0)', checked: true })).toBeOnTheScreen();
   });
 
   test('refuses the name of another group', async () => {
@@ -163,7 +163,7 @@ describe('groups', () => {
       groups: { Tech: ['2330'], ETFs: [], US: ['INTC'] },
     });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'US 1' }));
+    fireEvent.press(screen.getByRole('radio', { name: 'US (1)' }));
 
     expect(await screen.findByTestId('quote-INTC')).toBeOnTheScreen();
     expect(screen.getByText(/This group is read-only/)).toBeOnTheScreen();
