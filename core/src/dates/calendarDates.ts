@@ -2,6 +2,8 @@ import { DateTime } from 'luxon';
 import { DAY_MS } from './durations';
 
 const FIRST_MONDAY = '1970-01-05';
+const SATURDAY = 6;
+const SUNDAY = 0;
 
 export function formatIsoDate(dateTime: DateTime): string {
   const date = dateTime.toISODate();
@@ -11,16 +13,21 @@ export function formatIsoDate(dateTime: DateTime): string {
   return date;
 }
 
-/** Adds `duration` to a `YYYY-MM-DD` date. Negative amounts subtract. */
-export function addToDate(
-  date: string,
-  duration: { years?: number; months?: number; days?: number },
-): string {
-  return formatIsoDate(DateTime.fromISO(date, { zone: 'utc' }).plus(duration));
+/**
+ * Adds a duration to a `YYYY-MM-DD` date. Negative amounts subtract, and a month after January 31 is
+ * the last day of February. Indicators call this in loops, for which Luxon is too slow.
+ */
+export function addToDate(date: string, { years = 0, months = 0, days = 0 }): string {
+  const result = new Date(date);
+  const dayOfMonth = result.getUTCDate();
+  // Day 0 of the month after the target is the target's last day.
+  result.setUTCFullYear(result.getUTCFullYear() + years, result.getUTCMonth() + months + 1, 0);
+  result.setUTCDate(Math.min(dayOfMonth, result.getUTCDate()) + days);
+  return result.toISOString().slice(0, -'T00:00:00.000Z'.length);
 }
 
 export function isWeekend(date: string): boolean {
-  return DateTime.fromISO(date, { zone: 'utc' }).weekday >= 6;
+  return [SATURDAY, SUNDAY].includes(new Date(date).getUTCDay());
 }
 
 /** Returns the number of days from `fromDate` to `toDate`, which is negative if that is earlier. */
