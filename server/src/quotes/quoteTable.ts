@@ -4,7 +4,9 @@ import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import type { Queryable } from '../database/pool';
 
 export function convertToQuote(row: QuoteRow): Quote {
-  return { ...row, ...calculateChange(row.last, row.reference_price) };
+  const { change, change_pct } = calculateChange(row.last, row.reference_price);
+  // With the spread first, V8 would give each quote its own hidden class and read it slowly.
+  return { change, change_pct, ...row };
 }
 
 export async function selectAllQuotes(database: Queryable): Promise<Quote[]> {
