@@ -1,4 +1,4 @@
-import { DateTime } from 'luxon';
+import type { DateTime } from 'luxon';
 import { DAY_MS } from './durations';
 
 const FIRST_MONDAY = '1970-01-05';
