@@ -1,3 +1,4 @@
+import { addToDate } from '@hongpan/core/dates/calendarDates';
 import { describe, expect, test } from 'vitest';
 import { openSocket } from '../../test/openSocket';
 import { fetchBars, fetchQuote } from '../../test/quoteServer';
@@ -90,6 +91,15 @@ describe('instruments', () => {
 
   test('give a cross its 52-week range', async () => {
     const server = await startFxServer();
+    const earlierDates = Array.from({ length: 363 }, (_, days) =>
+      addToDate('2025-09-11', { days }),
+    );
+    await seedMarketData(server, {
+      daily_bars: earlierDates.flatMap((date) => [
+        createDailyBar('USDTWD', date, 32),
+        createDailyBar('USDGBP', date, 0.78),
+      ]),
+    });
 
     const { body } = await server.sendRequest('GET', '/instruments/TWDGBP');
 
