@@ -1,10 +1,10 @@
 import { applyMutations } from '../watchlists/applyMutation';
 import type { MutationContext } from '../watchlists/mutations/mutationOutcome';
 import type { Mutation, RejectionReason } from '../watchlists/mutationSchemas';
-import { createTradeMutation, listTrades, type Trade } from '../watchlists/trades';
+import { createTradeMutation } from '../watchlists/trades';
 import { findItem } from '../watchlists/watchlistQueries';
 import type { WatchGroup } from '../watchlists/watchlistSchemas';
-import type { ImportRecord } from './importRows';
+import type { ImportedTrade, ImportRecord } from './importRows';
 
 export interface PlanContext extends MutationContext {
   /** The group of a record that names none. It is created if it does not exist. */
@@ -22,24 +22,19 @@ export type RecordOutcome =
 /** Turns records into the mutations that add them, one record at a time. It saves nothing. */
 export class ImportPlanner {
   readonly mutations: Mutation[] = [];
-  /** The saved trades that no record has matched yet. Each one makes one record a duplicate. */
-  private readonly unmatchedTrades: (Trade & { groupName: string; symbol: string })[];
 
   constructor(
     /** The user's groups, with `mutations` applied. */
     public groups: WatchGroup[],
+    private readonly duplicateTrades: ReadonlySet<ImportedTrade>,
     private readonly context: PlanContext,
-  ) {
-    this.unmatchedTrades = groups.flatMap((group) =>
-      group.items.flatMap((item) =>
-        listTrades(item).map((trade) => ({ ...trade, groupName: group.name, symbol: item.symbol })),
-      ),
-    );
-  }
+  ) {}
 
   addRecord(record: ImportRecord): RecordOutcome {
+    if (record.trade && this.duplicateTrades.has(record.trade)) return { status: 'duplicate' };
+
     const tradeId = this.context.createId();
-    const mutations = this.matchSavedTrade(record) ? [] : this.createMutations(record, tradeId);
+    const mutations = this.createMutations(record, tradeId);
     if (mutations.length === 0) return { status: 'duplicate' };
 
     const { groups, rejectionReasons } = applyMutations(this.groups, mutations, this.context);
@@ -47,22 +42,6 @@ export class ImportPlanner {
     this.groups = groups;
     this.mutations.push(...mutations);
     return { status: 'new', tradeId };
-  }
-
-  /** A record without a group or a date matches a saved trade of any group or date. */
-  private matchSavedTrade({ groupName, symbol, trade }: ImportRecord): boolean {
-    if (!trade) return false;
-    const index = this.unmatchedTrades.findIndex(
-      (saved) =>
-        saved.symbol === symbol &&
-        saved.side === trade.side &&
-        saved.shares === trade.shares &&
-        saved.price === trade.price &&
-        (trade.date === null || saved.date === trade.date) &&
-        (groupName === null || saved.groupName === groupName),
-    );
-    if (index >= 0) this.unmatchedTrades.splice(index, 1);
-    return index >= 0;
   }
 
   private createMutations({ groupName, symbol, trade }: ImportRecord, tradeId: string): Mutation[] {

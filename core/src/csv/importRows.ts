@@ -26,6 +26,7 @@ export interface RowProblem {
     | 'invalid_date'
     | 'future_date'
     | 'invalid_shares'
+    | 'foreign_lots'
     | 'invalid_price';
   text: string;
 }

@@ -9,11 +9,15 @@ import type { ColumnIndexes, ColumnName } from './tradeColumns';
 
 const BUY_WORD = /^(b|buy|bought|(現股?|融?資|零股)?買[進入]?|定期定額)$/i;
 const SELL_WORD = /^(s|sell|sold|(現股?|融?資|零股)?賣出?)$/i;
+// Wider than SELL_WORD: brokers have many words for a sale or a short position.
+const POSSIBLE_SELL_WORD =
+  /^(s|\p{Script=Han}{0,4}(賣出?|融券)|(\w+ )?(sell|sold|sale|sld|short))$/iu;
 // A list of current holdings names the kind of account instead of a side.
 const HOLDING_WORD = /^(|現股|集保|融資|零股)$/;
 
-// `2330 台積電` and `台積電(2330)`
-const CODE_WITH_NAME = /^(\d{4,6}[A-Z]?)\s*[^\w\s.=-]|\((\w+)\)$/;
+// `2330 台積電`, `3673 TPK-KY` and `台積電(2330)`. Two letters, as in `2318 HK`, name a market.
+const CODE_WITH_NAME = /^(\d{4,6}[A-Z]?)(?:\s*[^\w\s.=-]|\s+[A-Z]{3})|\((\w+)\)$/i;
+const TIME_SUFFIX = / \d{1,2}:\d{2}(:\d{2})?$/;
 
 export interface RowOptions {
   today: string;
@@ -58,6 +62,18 @@ function parseShares(readCell: CellReader, quantityUnit: QuantityUnit): number |
   return shares > 0 && shares < SHARES_PER_LOT ? lotShares + shares : null;
 }
 
+/** Also true for `50`, as a spreadsheet saves 0050. */
+function isTaiwanCode(symbol: string): boolean {
+  return /^\d[\dA-Z]*$/.test(symbol);
+}
+
+function hasLotQuantity(readCell: CellReader): boolean {
+  const hasLotSuffix = [readCell('shares'), readCell('quantity')].some((text) =>
+    text.endsWith('張'),
+  );
+  return hasLotSuffix || Boolean(parseAmount(readCell('lots').replace(/張$/, '')));
+}
+
 function parseTrade(
   readCell: CellReader,
   unknownCells: string[],
@@ -70,17 +86,19 @@ function parseTrade(
   const side = SELL_WORD.test(sideText) ? 'sell' : 'buy';
   if (side === 'buy' && !BUY_WORD.test(sideText)) {
     if (!HOLDING_WORD.test(sideText)) return createProblem('invalid_side', sideText);
-    const sellWord = unknownCells.find((cell) => SELL_WORD.test(cell));
+    const sellWord = unknownCells.find((cell) => POSSIBLE_SELL_WORD.test(cell));
     if (sellWord) return createProblem('invalid_side', sellWord);
   }
 
-  const date = readCell('date') || side === 'sell' ? parseDate(readCell('date')) : null;
+  const dateText = readCell('date').replace(TIME_SUFFIX, '');
+  const date = dateText || side === 'sell' ? parseDate(dateText) : null;
   if (date === undefined) return createProblem('invalid_date', readCell('date'));
   if (date !== null && date > today) return createProblem('future_date', readCell('date'));
 
   const shares = holdingAmountSchema.safeParse(parseShares(readCell, quantityUnit)).data;
   if (shares === undefined) return createProblem('invalid_shares', sharesText);
-  const price = holdingAmountSchema.safeParse(parseAmount(readCell('price'))).data;
+  const priceText = readCell('price').replace(/元$/, '');
+  const price = holdingAmountSchema.safeParse(parseAmount(priceText)).data;
   if (price === undefined) return createProblem('invalid_price', readCell('price'));
   return { trade: { side, date, shares, price } };
 }
@@ -99,8 +117,13 @@ export function parseTableRow(
   const groupName = groupText ? groupNameSchema.safeParse(groupText).data : null;
   if (groupName === undefined) return createProblem('invalid_group', groupText);
 
+  // A lot is 1,000 shares only in Taiwan.
+  if (!isTaiwanCode(symbol) && hasLotQuantity(readCell))
+    return createProblem('foreign_lots', symbol);
+  const quantityUnit = isTaiwanCode(symbol) ? options.quantityUnit : 'shares';
+
   const unknownCells = cells.filter((_, index) => !Object.values(columns).includes(index));
-  const result = parseTrade(readCell, unknownCells, options);
+  const result = parseTrade(readCell, unknownCells, { ...options, quantityUnit });
   if ('problem' in result) return result;
   return { record: { groupName, symbol, name: readCell('name'), trade: result.trade } };
 }

@@ -41,6 +41,15 @@ describe('duplicates', () => {
     expect(importLines(lines, groups).mutations).toEqual([]);
   });
 
+  test.each([
+    ['date', ['Symbol,Date,Shares,Price', '2330,,1000,500', '2330,2025-01-02,1000,500']],
+    ['group', ['Group,Symbol,Shares,Price', ',2330,1000,500', 'Tech,2330,1000,500']],
+  ])('a second import adds nothing when one of two equal rows has no %s', (_field, lines) => {
+    const { groups } = importLines(lines, createGroups({ name: 'Tech', symbols: [] }));
+
+    expect(importLines(lines, groups).mutations).toEqual([]);
+  });
+
   test('three identical purchases in one file are three rows', () => {
     const { groups } = importLines([HEADER, PURCHASE_LINE, PURCHASE_LINE, PURCHASE_LINE]);
 

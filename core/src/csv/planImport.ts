@@ -5,6 +5,7 @@ import { calculatePosition } from '../portfolio/position';
 import type { Mutation } from '../watchlists/mutationSchemas';
 import { listItems } from '../watchlists/watchlistQueries';
 import type { WatchGroup } from '../watchlists/watchlistSchemas';
+import { findDuplicateTrades } from './findDuplicateTrades';
 import { ImportPlanner, type PlanContext, type RecordOutcome } from './importPlanner';
 import type { ImportRecord, ImportRow, RowProblem } from './importRows';
 import { listCandidateSymbols, matchInstruments } from './matchInstruments';
@@ -34,9 +35,13 @@ export interface ImportPlan {
   mutations: Mutation[];
 }
 
+function listRecords(rows: readonly ImportRow[]): ImportRecord[] {
+  return rows.flatMap((row) => ('record' in row ? row.record : []));
+}
+
 /** Returns the symbols whose instruments a plan needs, and those whose actions it needs. */
 export function listLookupSymbols(rows: readonly ImportRow[]) {
-  const records = rows.flatMap((row) => ('record' in row ? row.record : []));
+  const records = listRecords(rows);
   const listSymbols = (someRecords: ImportRecord[]) => [
     ...new Set(someRecords.flatMap(({ symbol }) => listCandidateSymbols(symbol))),
   ];
@@ -87,7 +92,11 @@ export function planImport(
   context: PlanContext,
 ): ImportPlan {
   const instrumentsBySymbol = indexBySymbol(instruments);
-  const planner = new ImportPlanner(groups, context);
+  const matchedRecords = listRecords(rows).flatMap((record) => {
+    const [instrument] = matchInstruments(record, instrumentsBySymbol);
+    return instrument ? { ...record, symbol: instrument.symbol } : [];
+  });
+  const planner = new ImportPlanner(groups, findDuplicateTrades(matchedRecords, groups), context);
   const plannedRows = rows.map((row) => planRow(row, instrumentsBySymbol, planner));
 
   // A sale can precede its purchase in the file, so sales are checked after the last row.

@@ -23,6 +23,13 @@ describe('tables', () => {
       ['Ticker\tTrade date\tShares\tAvg. cost', '2330.TW\t2025/1/2\t2,000\t$1,065.50'],
     ],
     ['a name beside the code', ['股票,日期,股數,均價', '台積電(2330),2025/1/2,"2,000","1,065.5"']],
+    ['a Latin name beside the code', ['股票,日期,股數,均價', '2330 TSMC,2025/1/2,2000,1065.5']],
+    ['a date with a time', [HEADER, '2330,Buy,2025/1/2 09:05:31,2000,1065.5']],
+    ['a price in 元', [HEADER, '2330,Buy,2025-01-02,2000,1065.5 元']],
+    [
+      'a trade date beside the date of a quote',
+      ['Symbol,Date,Trade Date,Purchase Price,Quantity', '2330.TW,2026/12/30,20250102,1065.5,2000'],
+    ],
     [
       'title and total rows',
       ['庫存明細', '', '代號,日期,股數,均價', '2330,2025/1/2,2000,1065.5', '合計,,2000,'],
@@ -67,8 +74,32 @@ describe('tables', () => {
     });
   });
 
-  test('prefers the average cost to the last price', () => {
-    const { rows } = readLines('代號,庫存股數,成交價,成本均價', '2330,1000,2150,985');
+  test('applies the chosen unit of lots to Taiwan codes only', () => {
+    const { rows } = readImportText('代號,數量,價格\n50,2,60\nAAPL,10,230', {
+      ...OPTIONS,
+      quantityUnit: 'lots',
+    });
+
+    expect(rows.map(({ record }) => record.trade.shares)).toEqual([2000, 10]);
+  });
+
+  test.each([
+    ['張數', '1'],
+    ['股數', '1張'],
+  ])('reports a Hong Kong stock whose %s is "%s"', (title, quantity) => {
+    const { rows } = readLines(`代號,${title},價格`, `0700.HK,${quantity},600`);
+
+    expect(rows[0].problem).toEqual({ reason: 'foreign_lots', text: '0700.HK' });
+  });
+
+  test.each([
+    '代號,庫存股數,成交價,成本均價',
+    '代號,庫存股數,成交價,單位成本',
+    'Symbol,Shares,Price,Avg Price',
+    'Symbol,Shares,Price,Cost/Share',
+    'Symbol,Shares,Price,成本價',
+  ])('prefers the average cost to the last price in %s', (header) => {
+    const { rows } = readLines(header, '2330,1000,2150,985');
 
     expect(rows[0].record.trade).toEqual({ side: 'buy', date: null, shares: 1000, price: 985 });
   });
@@ -86,11 +117,14 @@ describe('tables', () => {
     expect(readLines(HEADER, '', line).rows).toEqual([{ rowNumber: 3, problem: { reason, text } }]);
   });
 
-  test('does not read a sale in an unknown column as a purchase', () => {
-    const { rows } = readLines('代號,委託別,股數,價格', '2330,賣出,1000,500');
+  test.each(['賣出', '普賣', '現沖賣', '盤後零股賣出', '融券', 'Sale', 'Market sell', 'SLD'])(
+    'does not read "%s" in an unknown column as a purchase',
+    (text) => {
+      const { rows } = readLines('代號,委託別,股數,價格', `2330,${text},1000,500`);
 
-    expect(rows[0].problem).toEqual({ reason: 'invalid_side', text: '賣出' });
-  });
+      expect(rows[0].problem).toEqual({ reason: 'invalid_side', text });
+    },
+  );
 });
 
 describe('lists of codes', () => {
@@ -116,6 +150,9 @@ test.each([
   ['empty', [HEADER]],
   ['no_header', ['2330,2025/1/2,1000,2317']],
   ['no_price_column', ['Symbol,Shares,Cost', '2330,1000,985000']],
+  ['no_price_column', ['Symbol,Qty,Price,Market Value,Cost Basis', 'INTC,10,40,400,215']],
+  ['no_price_column', ['代號,股數,成交價,參考市值,投資成本', '2330,1000,2150,2150000,985000']],
+  ['sale_columns', ['代號,數量,價格,賣出數量', '2330,1000,985,1000']],
   ['no_shares_column', ['Symbol,Units,Price', '2330,1000,985']],
   ['sale_columns', ['代號,股數,買進價,賣出價', '2330,1000,985,1100']],
   ['unclosed_quote', [HEADER, '2330,Buy,2025-01-02,1000,"1,0']],

@@ -40,7 +40,7 @@ export const importExportMessages = defineMessages({
         'A quotation mark is not closed, so the file may be cut short. Save it again.',
       no_header: 'No column is titled Symbol. Add a first row such as Symbol, Date, Shares, Price.',
       no_shares_column: 'It has prices but no quantities. Title that column Shares or Lots.',
-      no_price_column: 'It has quantities but no price per share. Title that column Price.',
+      no_price_column: 'It has quantities but no cost per share. Title that column Cost price.',
       sale_columns:
         'It has separate columns for sales. Give each sale its own row, with Sell in a column titled Side.',
     },
@@ -53,6 +53,7 @@ export const importExportMessages = defineMessages({
       invalid_date: '“{{text}}” is not a date. Put the year first: 2025/1/2 or 114/1/2.',
       future_date: '{{text}} is in the future.',
       invalid_shares: '“{{text}}” is not a quantity above 0, or disagrees with the lots.',
+      foreign_lots: '{{text}} is not a Taiwan security. Give its quantity in shares, not lots.',
       invalid_price: '“{{text}}” is not a price above 0, such as 41.39.',
     },
     warnings: {
@@ -97,7 +98,7 @@ export const importExportMessages = defineMessages({
       unclosed_quote: '有引號沒有成對，檔案可能不完整，請重新儲存。',
       no_header: '找不到「代號」欄。請在第一列加上標題，例如：代號、日期、股數、價格。',
       no_shares_column: '有價格但找不到數量，請將該欄標題改為「股數」或「張數」。',
-      no_price_column: '有數量但找不到每股價格，請將該欄標題改為「價格」。',
+      no_price_column: '有數量但沒有每股成本，請將該欄標題改為「成本價」。',
       sale_columns: '賣出資料另成一欄。請讓每筆賣出獨立一列，並在「買賣別」欄填入「賣出」。',
     },
     rowProblems: {
@@ -109,6 +110,7 @@ export const importExportMessages = defineMessages({
       invalid_date: '「{{text}}」不是日期，請以年份開頭，例如 2025/1/2 或 114/1/2。',
       future_date: '{{text}} 是未來的日期。',
       invalid_shares: '「{{text}}」不是大於 0 的數量，或與張數不符。',
+      foreign_lots: '{{text}} 不是台股，數量請改填股數，不要用張。',
       invalid_price: '「{{text}}」不是大於 0 的價格，例如 41.39。',
     },
     warnings: {
