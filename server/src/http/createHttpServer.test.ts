@@ -36,6 +36,24 @@ test('names the parameter that fails validation', async () => {
   });
 });
 
+test.each([
+  ['', 200],
+  ['{', 400],
+  ['{"__proto__":{}}', 400],
+])('answers the JSON body "%s" with %i', async (body, expectedStatus) => {
+  const { http } = await createHttpServer({ logLevel: 'silent' });
+  http.post('/sign-out', () => ({}));
+
+  const response = await http.inject({
+    method: 'POST',
+    url: '/sign-out',
+    headers: { 'content-type': 'application/json' },
+    body,
+  });
+
+  expect(response.statusCode).toBe(expectedStatus);
+});
+
 test('refuses a body of more than 1 MiB', async () => {
   const { http } = await createHttpServer({ logLevel: 'silent' });
   http.post('/items', () => ({}));

@@ -60,10 +60,24 @@ function createFastify({ logLevel, trustedProxies }: HttpOptions) {
   }).withTypeProvider<ZodTypeProvider>();
 }
 
+/** Many clients send `Content-Type: application/json` with every request, even one without a body. */
+function allowEmptyJsonBody(http: HttpServer): void {
+  const parseJson = http.getDefaultJsonParser('error', 'error');
+  http.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, body, done) => {
+      if (body === '') done(null);
+      else void parseJson(request, body, done);
+    },
+  );
+}
+
 /** Creates the Fastify instance with limits, validation, the error format and OpenAPI. */
 export async function createHttpServer(options: HttpOptions): Promise<{ http: HttpServer }> {
   const http = createFastify(options);
 
+  allowEmptyJsonBody(http);
   http.setValidatorCompiler(validatorCompiler);
   // Reply schemas type the handlers and document the API. Replies are not parsed again at runtime.
   http.setSerializerCompiler(() => (body) => JSON.stringify(body));
