@@ -12,7 +12,7 @@ export const tickSchema = z.object({
   /** The day's total, in shares. */
   volume: z.int().nonnegative().nullish(),
   ts: z.iso.datetime({ offset: true, error: 'must be an ISO 8601 timestamp with Z or an offset' }),
-  delayed: z.boolean().optional(),
+  delayed: z.boolean().nullish(),
   /** The day's figures as the source publishes them, which take precedence over computed ones. */
   reference_price: priceSchema.nullish(),
   open: priceSchema.nullish(),

@@ -30,6 +30,14 @@ test('keeps the quote when later ticks have no positive price', async () => {
   expect(await fetchQuote(server, '2330')).toMatchObject({ last: 168, low: 168 });
 });
 
+test('accepts a tick whose optional fields are null', async () => {
+  const server = await startQuoteServer();
+
+  await server.postTicks({ symbol: '2330', last: 168, reference_price: null, delayed: null });
+
+  expect(await fetchQuote(server, '2330')).toMatchObject({ last: 168, delayed: false });
+});
+
 test('reports the index and field of each bad tick, and takes the rest', async () => {
   const server = await startQuoteServer();
 
