@@ -9,6 +9,7 @@ import {
 import { setSubscription } from '@hongpan/dev/server/accounts/testSubscriptions';
 import { randomUUID } from 'node:crypto';
 import { expect, onTestFinished, test, vi } from 'vitest';
+import { startQuoteServer } from '../../test/quoteServer';
 import { startTestServer } from '../../test/testServer';
 import { signInTestUser } from '../../test/testUsers';
 
@@ -178,4 +179,19 @@ test('keeps an extra group and its columns, read-only, after VIP expires', async
 
   expect(listOutcomes(reply)).toEqual(['read_only']);
   expect(reply.groups[2]).toMatchObject({ columns: ['pe', 'pb'], items: [{ symbol: '2891' }] });
+});
+
+test('keeps groups and holdings when the first posted tick deletes the sample data', async () => {
+  const server = await startQuoteServer({ source: 'sample' });
+  const { sendMutations } = await signInDevice(server);
+  await sendMutations(
+    ...createGroupMutations(GROUP_ID, 'Tech', ['2317']),
+    createAddHoldingMutation(GROUP_ID, '2317', { shares: 2000 }),
+  );
+
+  await server.postTicks({ symbol: '2330', last: 168 });
+
+  expect((await sendMutations()).groups).toMatchObject([
+    { name: 'Tech', items: [{ symbol: '2317', holdings: [{ shares: 2000 }] }] },
+  ]);
 });
