@@ -25,7 +25,7 @@ export function registerAuthRoutes(context: ServerContext): void {
   http.post(
     '/auth/request',
     {
-      onRequest: createRateLimitHook(http, CODE_REQUESTS_PER_MINUTE),
+      onRequest: createRateLimitHook(CODE_REQUESTS_PER_MINUTE),
       schema: { body: codeRequestSchema },
     },
     async ({ body }) => {

@@ -1,5 +1,4 @@
 import compress from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
 import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
@@ -95,10 +94,8 @@ export async function createHttpServer(options: HttpOptions): Promise<{ http: Ht
     reply.headers(SECURITY_HEADERS);
     done();
   });
-  // The plugin's global mode counts a request only after its route's guard has queried the session.
-  await http.register(rateLimit, { global: false });
   const { requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE } = options;
-  http.addHook('onRequest', createRateLimitHook(http, requestsPerMinute));
+  http.addHook('onRequest', createRateLimitHook(requestsPerMinute));
   await http.register(compress, { global: false });
   await http.register(swagger, {
     openapi: { info: { title: 'Hongpan API', version: '1' } },

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { startQuoteServer } from '../../test/quoteServer';
 import { createHttpServer } from './createHttpServer';
 
@@ -21,6 +21,21 @@ test('refuses a request past the limit, and says when to retry', async () => {
   expect(response.statusCode).toBe(429);
   expect(response.headers['retry-after']).toMatch(/^\d+$/);
   expect(response.json().error.code).toBe('rate_limited');
+});
+
+test('admits an address again a minute after its first request', async () => {
+  const timeSpy = vi.spyOn(performance, 'now');
+  onTestFinished(() => timeSpy.mockRestore());
+  const { http } = await createHttpServer({ logLevel: 'silent', requestsPerMinute: 1 });
+  http.get('/items', () => []);
+
+  const statusCodes = [];
+  for (const time of [1_000, 59_000, 62_000]) {
+    timeSpy.mockReturnValue(time);
+    statusCodes.push((await http.inject('/items')).statusCode);
+  }
+
+  expect(statusCodes).toEqual([200, 429, 200]);
 });
 
 test('counts each IP address separately', async () => {

@@ -1,23 +1,37 @@
-import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { normalizeIP } from '@fastify/rate-limit';
+import { MINUTE_MS } from '@hongpan/core/dates/durations';
+import type { FastifyReply, FastifyRequest, HookHandlerDoneFunction } from 'fastify';
+import { LRUCache } from 'lru-cache';
 import { HttpError } from './httpError';
 
 /** Thousands of phones can share a carrier's IP address, and they all open the app at 09:00. */
 export const DEFAULT_REQUESTS_PER_MINUTE = 600_000;
 
+const MAX_ADDRESS_COUNT = 10_000;
+
 /**
- * Returns an `onRequest` hook that counts each IP address's requests to this server.
- * A route with `config: { rateLimit: false }` is exempt.
+ * Returns an `onRequest` hook that counts the requests of each IP address, or IPv6 /64 network, to
+ * this server. A route with `config: { rateLimit: false }` is exempt.
  */
-export function createRateLimitHook(http: FastifyInstance, requestsPerMinute: number) {
-  const countRequest = http.createRateLimit({ max: requestsPerMinute, timeWindow: '1 minute' });
+export function createRateLimitHook(requestsPerMinute: number) {
+  // The plugin's own counter is asynchronous, which adds a tenth to a request for quotes.
+  const requestCounts = new LRUCache<string, number>({
+    max: MAX_ADDRESS_COUNT,
+    ttl: MINUTE_MS,
+    ttlResolution: 0,
+    noUpdateTTL: true,
+  });
 
-  return async (request: FastifyRequest, reply: FastifyReply): Promise<void> => {
-    if (request.routeOptions.config.rateLimit === false) return;
+  return (request: FastifyRequest, reply: FastifyReply, done: HookHandlerDoneFunction): void => {
+    if (request.routeOptions.config.rateLimit === false) return done();
 
-    const usage = await countRequest(request);
-    if (usage.isAllowed || !usage.isExceeded) return;
-    reply.header('retry-after', usage.ttlInSeconds);
+    const address = normalizeIP(request.ip);
+    const requestCount = (requestCounts.get(address) ?? 0) + 1;
+    requestCounts.set(address, requestCount);
+    if (requestCount <= requestsPerMinute) return done();
+
+    reply.header('retry-after', Math.ceil(requestCounts.getRemainingTTL(address) / 1000));
     const message = `An IP address can send ${requestsPerMinute} such requests a minute.`;
-    throw new HttpError(429, 'rate_limited', message);
+    done(new HttpError(429, 'rate_limited', message));
   };
 }
