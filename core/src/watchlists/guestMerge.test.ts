@@ -40,6 +40,13 @@ test('plans nothing for a merge that is repeated', () => {
   expect(planGuestMerge(guestGroups, mergedGroups, FREE_CONTEXT, randomUUID)).toEqual([]);
 });
 
+test('leaves nothing unmerged after the account renames a merged group', () => {
+  const guestGroups = createGroups({ name: 'Tech', symbols: ['2330'] });
+  const [mergedGroup] = mergeGroups(guestGroups, []).mergedGroups;
+
+  expect(getUnmergedGroups(guestGroups, [{ ...mergedGroup, name: 'Chips' }])).toEqual([]);
+});
+
 test('leaves the groups and items that exceed the limits unmerged', () => {
   const guestGroups = createGroups(
     { name: 'Tech', symbols: ['2330', '2454'] },

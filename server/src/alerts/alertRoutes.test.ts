@@ -71,6 +71,16 @@ describe('an alert whose condition holds', () => {
     expect(await device.listFiredPrices()).toEqual([101, 103]);
   });
 
+  test('does not fire when it is turned off', async () => {
+    const { server, device } = await startAlertServer();
+    const alert = await device.createAlert('above', 101);
+    await postPrices(server, 101, 103);
+
+    await device.updateAlert(alert, { state: 'off' });
+
+    expect(await device.listFiredPrices()).toEqual([101]);
+  });
+
   test('fires when it is turned on again', async () => {
     const { server, device } = await startAlertServer();
     const alert = await device.createAlert('above', 101);
@@ -105,6 +115,17 @@ test('editing a triggered alert makes it active', async () => {
   const rule = { symbol: '2317', type: 'pct_down', value: 5 };
 
   expect(await device.updateAlert(alert, rule)).toMatchObject({ ...rule, state: 'active' });
+});
+
+test('an alert that is edited after it fired fires on a later tick of the same day', async () => {
+  const { server, device } = await startAlertServer();
+  const alert = await device.createAlert('above', 101);
+  await postPrices(server, 101);
+  await device.updateAlert(alert, { value: 105 });
+
+  await postPrices(server, 105);
+
+  expect(await device.listFiredPrices()).toEqual([101, 105]);
 });
 
 test('accepts exactly 200 of 201 concurrent alerts', async () => {

@@ -97,6 +97,19 @@ describe('a sign-in code', () => {
     expect((await verifyCode(server)).status).toBe(expectedStatus);
   });
 
+  test('is refused after 15 wrong attempts across resends, although it is correct', async () => {
+    const server = await startTestServer();
+    for (const attemptCount of [5, 5, 4, 1]) {
+      await requestCode(server);
+      await enterWrongCodes(server, attemptCount);
+      server.clock.advanceTime(MINUTE_MS);
+    }
+
+    const { status, body } = await verifyCode(server);
+
+    expect([status, body.error?.code]).toEqual([429, 'too_many_failures']);
+  });
+
   test('allows 5 attempts in all when two servers receive them concurrently', async () => {
     const server = await startServerWithCode();
     const otherServer = await startTestServer({ databaseUrl: server.databaseUrl });

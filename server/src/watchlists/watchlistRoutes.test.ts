@@ -121,6 +121,24 @@ test('does not apply a retried mutation again', async () => {
   expect(reply.groups[0].items).toEqual([]);
 });
 
+test('applies a mutation once when one request holds it twice', async () => {
+  const { sendMutations } = await startServerWithGroup();
+  const addItem = createAddItemMutation(GROUP_ID, '2330');
+
+  expect(listOutcomes(await sendMutations(addItem, addItem))).toEqual(['applied', 'applied']);
+});
+
+test("does not take another user's mutation with the same id for a retry", async () => {
+  const server = await startTestServer();
+  const mutations = createGroupMutations(GROUP_ID, 'Tech', ['2330']);
+  await (await signInDevice(server)).sendMutations(...mutations);
+  const { sendMutations } = await signInDevice(server);
+
+  const { groups } = await sendMutations(...mutations);
+
+  expect(getSymbolsByGroup(groups)).toEqual({ Tech: ['2330'] });
+});
+
 test('repeats the rejection of a retried mutation that would now succeed', async () => {
   const { sendMutations } = await startServerWithGroup(createSymbols(20));
   const addItem = createAddItemMutation(GROUP_ID, '2330');
