@@ -19,9 +19,9 @@ interface PublishedPrices {
 const priceColumns: Columns<PublishedPrices> = {
   symbol: securityCode,
   ex_date: column.date('除權息日期', '恢復買賣日期', '資料日期'),
-  previous_close: column.nonEmpty(column.positive('除權息前收盤價', '停止買賣前收盤價格')),
-  adjustedPrice: column.nonEmpty(column.positive('除權息參考價', '恢復買賣參考價')),
-  reference_price: column.nonEmpty(column.positive('開盤競價基準', '開始交易基準價')),
+  previous_close: column.requireValue(column.positive('除權息前收盤價', '停止買賣前收盤價格')),
+  adjustedPrice: column.requireValue(column.positive('除權息參考價', '恢復買賣參考價')),
+  reference_price: column.requireValue(column.positive('開盤競價基準', '開始交易基準價')),
   upper_limit: column.positive('漲停價格', '漲停價'),
   lower_limit: column.positive('跌停價格', '跌停價'),
 };
@@ -45,15 +45,15 @@ function createShareChangeRecords(row: PublishedPrices, priceAfter: number): Row
 const ACTION_TYPES = ['息', '權', '權息', '除息', '除權', '除權息'];
 
 /** The formula's result without the subscription. */
-const dividendReference = column.nonEmpty(column.positive('減除股利參考價'));
+const dividendReference = column.requireValue(column.positive('減除股利參考價'));
 
 export const twseExDateResults = defineReport({
   name: 'TWSE ex-date results',
   source: 'report',
   columns: {
     ...priceColumns,
-    type: column.oneOf(ACTION_TYPES, '權/息'),
-    totalValue: column.nonEmpty(column.number('權值+息值')),
+    type: column.defineChoice(ACTION_TYPES, '權/息'),
+    totalValue: column.requireValue(column.number('權值+息值')),
     dividendReference,
   },
   createRecords: (row) => {
@@ -80,11 +80,11 @@ export const tpexExDateResults = defineReport({
     ...priceColumns,
     dividendReference,
     cash_dividend: column.amount('現金股利'),
-    stockPerThousand: column.nonEmpty(column.amount('每仟股無償配股')),
+    stockPerThousand: column.requireValue(column.amount('每仟股無償配股')),
     subscription_price: column.positive('現金增資認購價'),
-    newShares: column.nonEmpty(column.amount('現金增資股數')),
+    newShares: column.requireValue(column.amount('現金增資股數')),
     holderShares: column.amount('原股東認購股數'),
-    holderSharesPerThousand: column.nonEmpty(column.amount('按持股比例仟股認購')),
+    holderSharesPerThousand: column.requireValue(column.amount('按持股比例仟股認購')),
   },
   createRecords: (row) => {
     // The ratio is published for the shares offered to holders; the formula counts all new shares.
@@ -115,7 +115,7 @@ export const ACTION_REPORTS = [
     columns: {
       symbol: securityCode,
       ex_date: column.date('除權除息日期', '除權息日期', 'ExRrightsExDividendDate', 'Date'),
-      type: column.oneOf(ACTION_TYPES, '除權息', 'Exdividend', 'ExRrightsExDividend'),
+      type: column.defineChoice(ACTION_TYPES, '除權息', 'Exdividend', 'ExRrightsExDividend'),
       cashDividend: column.positive('現金股利', 'CashDividend'),
       stockRatio: column.positive('無償配股率', 'StockDividendRatio'),
       subscription_ratio: column.positive(

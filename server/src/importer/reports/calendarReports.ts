@@ -9,7 +9,7 @@ export const CALENDAR_REPORTS = [
     source: 'report',
     columns: {
       holidayDate: column.date('Date', '日期'),
-      name: column.nonEmpty(column.text('Name', '名稱')),
+      name: column.requireValue(column.text('Name', '名稱')),
       weekday: column.text('Weekday', '星期'),
       description: column.text('Description', '說明'),
     },
@@ -25,7 +25,7 @@ export const CALENDAR_REPORTS = [
     columns: {
       ...dailyKey,
       meetingDate: column.date('股東常(臨時)會日期-日期'),
-      meetingType: column.nonEmpty(column.text('股東常(臨時)會日期-常或臨時')),
+      meetingType: column.requireValue(column.text('股東常(臨時)會日期-常或臨時')),
     },
     createRecords: ({ symbol, meetingDate, meetingType }) => ({
       market_events: [{ symbol, type: 'agm', date: meetingDate, detail: `股東${meetingType}` }],
@@ -36,16 +36,16 @@ export const CALENDAR_REPORTS = [
     source: 'notice',
     columns: {
       symbol: securityCode,
-      name: column.optional(column.text('證券名稱')),
+      name: column.makeOptional(column.text('證券名稱')),
       drawDate: column.date('抽籤日期'),
       detail: column.text('發行市場'),
       subscription_starts_on: column.date('申購開始日'),
       subscription_ends_on: column.date('申購結束日'),
       plannedPrice: column.positive('承銷價(元)'),
-      finalPrice: column.optional(column.positive('實際承銷價(元)')),
+      finalPrice: column.makeOptional(column.positive('實際承銷價(元)')),
       plannedShares: column.count('承銷股數'),
-      finalShares: column.optional(column.count('實際承銷股數')),
-      cancellation: column.optional(column.text('取消公開抽籤')),
+      finalShares: column.makeOptional(column.count('實際承銷股數')),
+      cancellation: column.makeOptional(column.text('取消公開抽籤')),
     },
     createRecords: (row) => {
       if (row.cancellation) return new SkippedRow('cancelled');

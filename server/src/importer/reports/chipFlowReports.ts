@@ -10,7 +10,7 @@ export const CHIP_FLOW_REPORTS = [
     columns: {
       ...dailyKey,
       foreignShares: column.integer('外陸資買賣超股數(不含外資自營商)', '外資買賣超股數'),
-      foreignDealerShares: column.optional(column.integer('外資自營商買賣超股數')),
+      foreignDealerShares: column.makeOptional(column.integer('外資自營商買賣超股數')),
       trust_net_shares: column.integer('投信買賣超股數'),
       dealer_net_shares: column.integer('自營商買賣超股數'),
     },

@@ -11,7 +11,7 @@ import { LRUCache } from 'lru-cache';
 import { collapseWhitespace } from '../../text/normalizeText';
 import { SkippedRow, type Column } from './report';
 
-// Column types, which read like zod's: `column.optional(column.positive('開盤價'))`.
+// Column types and their modifiers: `column.makeOptional(column.positive('開盤價'))`.
 
 type CellParser<Value> = Column<Value>['parseCell'];
 
@@ -90,19 +90,22 @@ export const currency = defineType('a currency code such as USD', (cell) =>
   /^[A-Z]{3}$/i.test(cell) ? cell.toUpperCase() : undefined,
 );
 
-export function oneOf<const Value extends string>(values: readonly Value[], ...headers: string[]) {
+export function defineChoice<const Value extends string>(
+  values: readonly Value[],
+  ...headers: string[]
+) {
   return defineType(`one of ${values.join(', ')}`, (cell) =>
     values.find((value) => value.toLowerCase() === cell.toLowerCase()),
   )(...headers);
 }
 
 /** The file may lack the column, and a cell may be empty. */
-export function optional<Value>(column: Column<Value>): Column<Value | null> {
+export function makeOptional<Value>(column: Column<Value>): Column<Value | null> {
   const { headers, expectation, parseCell } = column;
   return { ...defineNullableType(expectation, parseCell)(...headers), fallback: 'empty_cell' };
 }
 
 /** Every cell must have a value. */
-export function nonEmpty<Value>(column: Column<Value | null>): Column<Value> {
+export function requireValue<Value>(column: Column<Value | null>): Column<Value> {
   return { ...column, parseCell: (cell) => column.parseCell(cell) ?? undefined };
 }

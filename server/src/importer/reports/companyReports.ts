@@ -11,12 +11,12 @@ function defineProfileReport(name: string, market: 'TWSE' | 'TPEX', listingHeade
     source: 'profile',
     columns: {
       ...dailyKey,
-      name: column.nonEmpty(column.text('公司簡稱', 'CompanyAbbreviation')),
-      name_en: column.optional(column.text('英文簡稱', 'Symbol')),
+      name: column.requireValue(column.text('公司簡稱', 'CompanyAbbreviation')),
+      name_en: column.makeOptional(column.text('英文簡稱', 'Symbol')),
       full_name: column.text('公司名稱', 'CompanyName'),
       sector: column.sector('產業別', 'SecuritiesIndustryCode'),
       listed_on: column.date(...listingHeaders),
-      issued_shares: column.optional(
+      issued_shares: column.makeOptional(
         column.count('已發行普通股數或TDR原股發行股數', 'IssueShares'),
       ),
     },
@@ -71,10 +71,10 @@ export const COMPANY_REPORTS = [
       ...dailyKey,
       month: column.month('資料年月'),
       revenue: column.integer('營業收入-當月營收'),
-      lastMonthRevenue: column.optional(column.integer('營業收入-上月營收')),
-      lastYearRevenue: column.optional(column.integer('營業收入-去年當月營收')),
-      revenue_ytd: column.optional(column.integer('累計營業收入-當月累計營收')),
-      lastYearRevenueYtd: column.optional(column.integer('累計營業收入-去年累計營收')),
+      lastMonthRevenue: column.makeOptional(column.integer('營業收入-上月營收')),
+      lastYearRevenue: column.makeOptional(column.integer('營業收入-去年當月營收')),
+      revenue_ytd: column.makeOptional(column.integer('累計營業收入-當月累計營收')),
+      lastYearRevenueYtd: column.makeOptional(column.integer('累計營業收入-去年累計營收')),
     },
     // A comparison figure is 0 where the company did not report that month.
     createRecords: ({ symbol, month, ...row }) => ({
@@ -96,11 +96,11 @@ export const COMPANY_REPORTS = [
     source: 'report',
     columns: {
       ...statementKey,
-      revenue: column.optional(column.integer('營業收入')),
-      gross_profit: column.optional(column.integer('營業毛利(毛損)淨額', '營業毛利(毛損)')),
-      operating_income: column.optional(column.integer('營業利益(損失)')),
+      revenue: column.makeOptional(column.integer('營業收入')),
+      gross_profit: column.makeOptional(column.integer('營業毛利(毛損)淨額', '營業毛利(毛損)')),
+      operating_income: column.makeOptional(column.integer('營業利益(損失)')),
       parentIncome: column.integer('淨利(淨損)歸屬於母公司業主', '淨利(損)歸屬於母公司業主'),
-      totalIncome: column.optional(column.integer('本期淨利(淨損)', '本期稅後淨利(淨損)')),
+      totalIncome: column.makeOptional(column.integer('本期淨利(淨損)', '本期稅後淨利(淨損)')),
       eps: column.number('基本每股盈餘(元)'),
     },
     createRecords: ({ date, parentIncome, totalIncome, ...statement }) => ({
@@ -112,8 +112,8 @@ export const COMPANY_REPORTS = [
     source: 'report',
     columns: {
       ...statementKey,
-      current_assets: column.optional(column.integer('流動資產')),
-      current_liabilities: column.optional(column.integer('流動負債')),
+      current_assets: column.makeOptional(column.integer('流動資產')),
+      current_liabilities: column.makeOptional(column.integer('流動負債')),
       total_assets: column.integer('資產總計', '資產總額'),
       total_liabilities: column.integer('負債總計', '負債總額'),
       parentEquity: column.integer('歸屬於母公司業主之權益合計', '歸屬於母公司業主之權益'),

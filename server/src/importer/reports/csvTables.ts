@@ -19,7 +19,7 @@ function createOptionalColumns<const Header extends string, Value>(
   createColumn: (header: string) => Column<Value>,
   headers: Header[],
 ) {
-  const entries = headers.map((header) => [header, column.optional(createColumn(header))]);
+  const entries = headers.map((header) => [header, column.makeOptional(createColumn(header))]);
   return Object.fromEntries(entries) as Record<Header, Column<Value | null>>;
 }
 
@@ -33,7 +33,7 @@ export const CSV_TABLES = [
       ...dailyKey,
       ...createOptionalColumns(column.positive, ['open', 'high', 'low']),
       close: column.positive('close'),
-      volume: column.optional(column.count('volume')),
+      volume: column.makeOptional(column.count('volume')),
     },
     ({ symbol, date, open, high, low, close, volume }) => {
       if (close === null) return new SkippedRow('no trade');
@@ -49,7 +49,7 @@ export const CSV_TABLES = [
       ...dailyKey,
       pe: column.positive('pe'),
       pb: column.positive('pb'),
-      published_yield_pct: column.optional(column.amount('published_yield_pct')),
+      published_yield_pct: column.makeOptional(column.amount('published_yield_pct')),
     },
     (row) => ({ ratios: [row] }),
   ),
@@ -61,7 +61,7 @@ export const CSV_TABLES = [
       cash_dividend: column.amount('cash_dividend'),
       shares_before: column.positive('shares_before'),
       shares_after: column.positive('shares_after'),
-      payment_date: column.optional(column.date('payment_date')),
+      payment_date: column.makeOptional(column.date('payment_date')),
     },
     (row) => {
       if ((row.shares_before === null) !== (row.shares_after === null)) {
@@ -129,18 +129,21 @@ export const CSV_TABLES = [
     'Events',
     {
       symbol,
-      type: column.oneOf(['agm', 'investor_conf', 'underwriting'], 'type'),
+      type: column.defineChoice(['agm', 'investor_conf', 'underwriting'], 'type'),
       eventDate: column.date('date'),
       ...createOptionalColumns(column.text, ['detail', 'location']),
       ...createOptionalColumns(column.date, ['subscription_starts_on', 'subscription_ends_on']),
-      subscription_price: column.optional(column.positive('subscription_price')),
-      offered_shares: column.optional(column.count('offered_shares')),
+      subscription_price: column.makeOptional(column.positive('subscription_price')),
+      offered_shares: column.makeOptional(column.count('offered_shares')),
     },
     ({ eventDate, ...event }) => ({ market_events: [{ ...event, date: eventDate }] }),
   ),
   defineTable(
     'Market closures',
-    { market: column.oneOf(marketSchema.options, 'market'), closed_on: column.date('closed_on') },
+    {
+      market: column.defineChoice(marketSchema.options, 'market'),
+      closed_on: column.date('closed_on'),
+    },
     ({ market, closed_on }) => ({ market_closures: [{ market, date: closed_on }] }),
   ),
   defineTable(
@@ -157,8 +160,8 @@ export const CSV_TABLES = [
     {
       ...dailyKey,
       nav: column.positive('nav'),
-      price: column.optional(column.positive('price')),
-      unit_count: column.optional(column.count('unit_count')),
+      price: column.makeOptional(column.positive('price')),
+      unit_count: column.makeOptional(column.count('unit_count')),
     },
     (row) => ({ etf_navs: [row] }),
   ),
@@ -167,9 +170,9 @@ export const CSV_TABLES = [
     {
       etf_symbol: column.symbol('etf_symbol'),
       // A fund also holds bonds and futures, whose codes are not symbols of instruments.
-      symbol: column.nonEmpty(column.text('symbol')),
-      weight: column.nonEmpty(column.number('weight')),
-      name: column.optional(column.text('name')),
+      symbol: column.requireValue(column.text('symbol')),
+      weight: column.requireValue(column.number('weight')),
+      name: column.makeOptional(column.text('name')),
     },
     (row) => ({ etf_holdings: [{ ...row, symbol: normalizeSymbol(row.symbol) }] }),
   ),
@@ -177,14 +180,14 @@ export const CSV_TABLES = [
     'Instruments',
     {
       symbol,
-      name: column.nonEmpty(column.text('name')),
-      kind: column.oneOf(instrumentKindSchema.options, 'kind'),
-      market: column.oneOf(marketSchema.options, 'market'),
+      name: column.requireValue(column.text('name')),
+      kind: column.defineChoice(instrumentKindSchema.options, 'kind'),
+      market: column.defineChoice(marketSchema.options, 'market'),
       currency: column.currency('currency'),
-      sector: column.optional(column.sector('sector')),
+      sector: column.makeOptional(column.sector('sector')),
       ...createOptionalColumns(column.text, ['name_en', 'full_name', 'aliases']),
-      listed_on: column.optional(column.date('listed_on')),
-      issued_shares: column.optional(column.count('issued_shares')),
+      listed_on: column.makeOptional(column.date('listed_on')),
+      issued_shares: column.makeOptional(column.count('issued_shares')),
     },
     (row) => ({ instruments: [row] }),
   ),
@@ -193,7 +196,7 @@ export const CSV_TABLES = [
     source: 'symbol_directory',
     columns: {
       symbol: column.symbol('Symbol'),
-      name: column.nonEmpty(column.text('Security Name')),
+      name: column.requireValue(column.text('Security Name')),
     },
     createRecords: ({ symbol, name }) => {
       const kind = /\bETF\b/.test(name) ? 'etf' : 'stock';

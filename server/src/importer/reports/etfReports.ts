@@ -23,7 +23,7 @@ export const ETF_REPORTS = [
     source: 'profile',
     columns: {
       symbols: splitByCurrency(securityCode),
-      names: splitByCurrency(column.nonEmpty(column.text('證券簡稱'))),
+      names: splitByCurrency(column.requireValue(column.text('證券簡稱'))),
       listingDates: splitByCurrency(column.date('上市日期')),
       issuer: column.text('發行人'),
       benchmark: column.text('標的指數'),

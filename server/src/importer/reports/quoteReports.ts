@@ -55,7 +55,7 @@ function createQuoteRecords(market: 'TWSE' | 'TPEX', row: ClosingQuoteRow): RowR
 
 const listedColumns = {
   ...dailyKey,
-  name: column.nonEmpty(column.text('證券名稱', 'Name')),
+  name: column.requireValue(column.text('證券名稱', 'Name')),
   open: column.positive('開盤價', 'OpeningPrice'),
   high: column.positive('最高價', 'HighestPrice'),
   low: column.positive('最低價', 'LowestPrice'),
@@ -73,9 +73,9 @@ const otcColumns = {
   change: createChangeColumn('漲跌', 'Change'),
   volume: column.count('成交股數', 'TradingShares'),
   trade_value: column.amount('成交金額(元)', '成交金額', 'TransactionAmount'),
-  issued_shares: column.optional(column.count('發行股數', 'Capitals')),
-  next_upper_limit: column.optional(column.positive('次日漲停價', 'NextLimitUp')),
-  next_lower_limit: column.optional(column.positive('次日跌停價', 'NextLimitDown')),
+  issued_shares: column.makeOptional(column.count('發行股數', 'Capitals')),
+  next_upper_limit: column.makeOptional(column.positive('次日漲停價', 'NextLimitUp')),
+  next_lower_limit: column.makeOptional(column.positive('次日跌停價', 'NextLimitDown')),
 };
 
 const taiexSymbol: Column<string> = {
@@ -102,13 +102,13 @@ export const QUOTE_REPORTS = [
   defineReport({
     name: 'TPEx closing quotes',
     source: 'report',
-    columns: { ...otcColumns, name: column.nonEmpty(column.text('名稱')) },
+    columns: { ...otcColumns, name: column.requireValue(column.text('名稱')) },
     createRecords: (row) => createQuoteRecords('TPEX', row),
   }),
   defineReport({
     name: 'TPEx closing quotes (open data)',
     source: 'open_data',
-    columns: { ...otcColumns, name: column.nonEmpty(column.text('CompanyName')) },
+    columns: { ...otcColumns, name: column.requireValue(column.text('CompanyName')) },
     createRecords: (row) => createQuoteRecords('TPEX', row),
   }),
   defineReport({
@@ -117,7 +117,7 @@ export const QUOTE_REPORTS = [
     columns: {
       symbol: taiexSymbol,
       date: reportDate,
-      close: column.nonEmpty(column.positive('收盤指數')),
+      close: column.requireValue(column.positive('收盤指數')),
       sign: changeSign,
       change: column.number('漲跌點數'),
     },
