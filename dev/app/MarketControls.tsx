@@ -2,6 +2,7 @@ import { symbolSchema } from '@hongpan/core/instruments/symbols';
 import { createQueryOptions } from '@hongpan/mobile/src/api/useApiQuery';
 import { AppText } from '@hongpan/mobile/src/components/AppText';
 import { Button } from '@hongpan/mobile/src/components/Button';
+import { Card } from '@hongpan/mobile/src/components/Card';
 import { Section } from '@hongpan/mobile/src/components/Section';
 import { TextField } from '@hongpan/mobile/src/components/TextField';
 import { formatTime } from '@hongpan/mobile/src/format/times';
@@ -40,20 +41,27 @@ export function MarketControls() {
     <>
       {error && <AppText color="error">{error.message}</AppText>}
       <Section title="Fake feed">
-        <TextField control={control} name="symbol" label="Symbol" errorMessage="Enter a symbol." />
-        <TextField
-          control={control}
-          name="last"
-          label="Price"
-          inputMode="decimal"
-          errorMessage="Enter a price above 0."
-        />
-        <Button label="Set the price" onPress={() => void submitPrice()} />
-        <Button
-          variant="secondary"
-          label={status?.paused ? 'Resume the feed' : 'Pause the feed'}
-          onPress={() => sendCommand({ path: '/dev/feed', body: { paused: !status?.paused } })}
-        />
+        <Card>
+          <TextField
+            control={control}
+            name="symbol"
+            label="Symbol"
+            errorMessage="Enter a symbol."
+          />
+          <TextField
+            control={control}
+            name="last"
+            label="Price"
+            inputMode="decimal"
+            errorMessage="Enter a price above 0."
+          />
+          <Button label="Set the price" onPress={() => void submitPrice()} />
+          <Button
+            variant="secondary"
+            label={status?.paused ? 'Resume the feed' : 'Pause the feed'}
+            onPress={() => sendCommand({ path: '/dev/feed', body: { paused: !status?.paused } })}
+          />
+        </Card>
       </Section>
       <Section title={`Clock in Taipei ${clockText}`}>
         <Button

@@ -1,6 +1,6 @@
 // `npm run dev`: the API with its stand-ins, and Expo for a phone and the browser preview.
 import { runEntryPoint } from '@hongpan/server/configurationError';
-import { loadSettings, settingsSchema } from '@hongpan/server/settings';
+import { parseSettings, settingsSchema } from '@hongpan/server/settings';
 import getPort, { portNumbers } from 'get-port';
 import { networkInterfaces } from 'node:os';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
@@ -38,7 +38,8 @@ Hongpan is running. Ctrl-C stops it.
 }
 
 await runEntryPoint(async () => {
-  const settings = loadSettings(settingsSchema.pick({ PORT: true }));
+  // `.env` is not read: it names the production database, which test logins must never reach.
+  const settings = parseSettings(settingsSchema.pick({ PORT: true }), process.env);
   const server = await startDevServer({
     databaseUrl: getDatabaseUrl(),
     // A phone reaches the API over the local network.

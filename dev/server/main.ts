@@ -1,5 +1,5 @@
 import { runEntryPoint } from '@hongpan/server/configurationError';
-import { loadSettings, settingsSchema } from '@hongpan/server/settings';
+import { parseSettings, settingsSchema } from '@hongpan/server/settings';
 import { parseArgs } from 'node:util';
 import { getDatabaseUrl } from './devDatabase';
 import { startDevServer } from './startDevServer';
@@ -7,7 +7,7 @@ import { startDevServer } from './startDevServer';
 // Runs the API with the stand-ins and without Expo.
 await runEntryPoint(async () => {
   const { values } = parseArgs({ options: { 'pause-feed': { type: 'boolean' } } });
-  const settings = loadSettings(settingsSchema.pick({ HOST: true, PORT: true }));
+  const settings = parseSettings(settingsSchema.pick({ HOST: true, PORT: true }), process.env);
 
   const server = await startDevServer({
     databaseUrl: getDatabaseUrl(),

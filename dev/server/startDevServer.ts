@@ -85,10 +85,6 @@ export async function startDevServer(options: DevServerOptions): Promise<DevServ
 
   // The browser preview has another origin than the API.
   await http.register(cors, { methods: ['GET', 'HEAD', 'POST', 'PUT', 'PATCH', 'DELETE'] });
-  http.addHook('preHandler', async (_request, reply) => {
-    // The preview shows a sample article in a frame.
-    reply.raw.removeHeader('x-frame-options');
-  });
   registerControlRoutes(context, clock, fakeFeed);
   registerTestLoginRoutes(context, mailServer);
 
