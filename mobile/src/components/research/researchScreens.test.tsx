@@ -89,6 +89,16 @@ test('the financials tab shows a guest 24 months of revenue', async () => {
   expect(screen.getAllByLabelText(/^Month .* YoY .*%$/)).toHaveLength(24);
 });
 
+test('the financials tab dates its ratios and statements', async () => {
+  renderApp({ path: 'stock/2330' });
+
+  fireEvent.press(await screen.findByText('Financials'));
+
+  expect(
+    await screen.findByText(/Close \d{4}\/\d\d\/\d\d.*Statements \d{4}Q\d/s),
+  ).toBeOnTheScreen();
+});
+
 describe('custom columns', () => {
   async function pressCustomColumns(subscription) {
     await renderSignedInApp({ path: 'watchlist', subscription, groups: { Steel: ['2002'] } });

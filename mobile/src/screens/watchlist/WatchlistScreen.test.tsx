@@ -43,6 +43,18 @@ beforeEach(() => {
   AppState.addEventListener.mockClear();
 });
 
+test('a symbol without a quote keeps its row', async () => {
+  await renderWatchlist({ groups: { Tech: ['2330', '9999'] } });
+
+  expect(await screen.findByRole('button', { name: /9999/ })).toHaveTextContent(/No quote yet/);
+});
+
+test('labels sample prices', async () => {
+  await renderWatchlist();
+
+  expect(await screen.findByText('Sample data, not real prices')).toBeOnTheScreen();
+});
+
 test('keeps stored watchlists that cannot be read', async () => {
   const text = '{"version":1,"value":{"guestGroups":[{"name":"Tech"';
   await AsyncStorage.setItem('hongpan.watchlists', text);
