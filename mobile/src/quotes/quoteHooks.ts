@@ -1,4 +1,5 @@
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
+import { BOARD_MARKETS, type Board } from '@hongpan/core/markets/marketSchemas';
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
@@ -37,6 +38,13 @@ export function useInstrument(symbol: string): Instrument | undefined {
 /** Whether the prices of `symbol` are updating or, without one, all prices on screen. */
 export function useIsLive(symbol?: string): boolean {
   return useQuoteStore((state) => state.connection === 'live' && !selectIsStalled(state, symbol));
+}
+
+/** Whether the figures that summarize a whole board are updating. */
+export function useIsBoardLive(board: Board): boolean {
+  return useQuoteStore(
+    (state) => state.connection === 'live' && !state.stalledMarkets.includes(BOARD_MARKETS[board]),
+  );
 }
 
 /** Returns the direction color of `change` while `useIsLive(symbol)` is true, and grey otherwise. */

@@ -7,7 +7,7 @@ import { QueryContent } from '../../components/QueryContent';
 import { SkeletonBlock } from '../../components/Skeleton';
 import { formatNumber } from '../../format/numbers';
 import { formatDate } from '../../format/times';
-import { useQuote } from '../../quotes/quoteHooks';
+import { useIsBoardLive, useQuote } from '../../quotes/quoteHooks';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { useTheme } from '../../theme/useTheme';
 
@@ -22,6 +22,7 @@ export function BreadthBar({ board }: { board: Board }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const breadthQuery = useBreadth(board);
+  const isLive = useIsBoardLive(board);
 
   return (
     <QueryContent query={breadthQuery} skeleton={<SkeletonBlock height={30} />}>
@@ -31,7 +32,10 @@ export function BreadthBar({ board }: { board: Board }) {
             {SEGMENTS.map(({ name, countField, color }) => (
               <View
                 key={name}
-                style={{ flexGrow: breadth[countField], backgroundColor: colors[color] }}
+                style={{
+                  flexGrow: breadth[countField],
+                  backgroundColor: colors[isLive ? color : 'textHint'],
+                }}
               />
             ))}
           </View>
@@ -39,7 +43,7 @@ export function BreadthBar({ board }: { board: Board }) {
             {SEGMENTS.map(({ name, countField, color }) => (
               <AppText key={name} variant="caption" color="textHint">
                 {`${t(`market.breadth.${name}`)} `}
-                <AppText variant="figureCaption" color={color}>
+                <AppText variant="figureCaption" color={isLive ? color : 'textHint'}>
                   {formatNumber(breadth[countField])}
                 </AppText>
               </AppText>

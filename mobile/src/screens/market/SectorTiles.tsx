@@ -11,6 +11,7 @@ import { getDisplayName } from '../../format/names';
 import { formatSignedPercent } from '../../format/numbers';
 import { useLanguage } from '../../i18n/useLanguage';
 import { useStackNavigation } from '../../navigation/routes';
+import { useIsBoardLive } from '../../quotes/quoteHooks';
 import { RADIUS, SPACING } from '../../theme/layout';
 import { createStylesHook, useTheme } from '../../theme/useTheme';
 import { getHeatColor } from './heatColor';
@@ -42,13 +43,15 @@ function SectorTile({ board, summary }: { board: Board; summary: SectorSummary }
   const { colors } = useTheme();
   const language = useLanguage();
   const navigation = useStackNavigation();
+  const isLive = useIsBoardLive(board);
+  const backgroundColor = getHeatColor(isLive ? summary.change_pct : null, colors);
 
   return (
     <Touchable
       onPress={() => navigation.navigate('SectorQuotes', { board, sector: summary.sector })}
       style={styles.cell}
     >
-      <View style={[styles.tile, { backgroundColor: getHeatColor(summary.change_pct, colors) }]}>
+      <View style={[styles.tile, { backgroundColor }]}>
         <AppText variant="label" numberOfLines={1} adjustsFontSizeToFit>
           {getDisplayName(summary, language)}
         </AppText>
