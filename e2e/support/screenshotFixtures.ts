@@ -7,6 +7,9 @@ export { expect };
 
 const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.url));
 
+// A page that plays a video never becomes stable.
+const MAX_CAPTURE_COUNT = 6;
+
 /** Runs in the page. The browser preview has no system text size, so this imitates one. */
 function scaleText(textScale) {
   const elements = [
@@ -31,6 +34,16 @@ function measureHiddenHeight() {
     (element) => getComputedStyle(element).overflowY === 'auto',
   );
   return Math.max(0, ...scrollViews.map((view) => view.scrollHeight - view.clientHeight));
+}
+
+/** Captures until two images in a row are equal, so that none shows a layout in transition. */
+async function captureStablePage(page, options) {
+  let previousImage = await page.screenshot(options);
+  for (let attempt = 1; attempt < MAX_CAPTURE_COUNT; attempt += 1) {
+    const image = await page.screenshot(options);
+    if (image.equals(previousImage)) return;
+    previousImage = image;
+  }
 }
 
 export const test = baseTest.extend({
@@ -60,7 +73,7 @@ export const test = baseTest.extend({
         const height = viewport.height + (await page.evaluate(measureHiddenHeight));
         await page.setViewportSize({ width: viewport.width, height });
       }
-      await page.screenshot({
+      await captureStablePage(page, {
         path: `${OUTPUT_DIRECTORY}/${testInfo.project.name}/${name}.png`,
         animations: 'disabled',
         style: '[data-testid=dev-menu-button] { display: none !important }',
