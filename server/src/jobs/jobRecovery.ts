@@ -23,13 +23,13 @@ export async function unlockOrphanedJobs(pool: pg.Pool): Promise<void> {
 }
 
 /**
- * A live pool also loses its lock until it reconnects after an outage, so a job that it is running
- * can be started again. With this, the second run waits for the first, and can see its result.
+ * Makes a second run with the same payload wait for the first, so that it can see its result. One
+ * starts when a running job is added again, or is unlocked while its pool reconnects after an outage.
  */
 export function preventConcurrentRuns(task: Task): Task {
   return (payload, helpers) =>
     helpers.withPgClient(async (client) => {
-      const lockName = `job:${helpers.job.id}`;
+      const lockName = `${helpers.job.task_identifier}:${JSON.stringify(payload)}`;
       await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
       try {
         await task(payload, helpers);
