@@ -1,6 +1,7 @@
 import type { FastifyBaseLogger } from 'fastify';
-import { runTaskList, type TaskList, type WorkerEvents, type WorkerPool } from 'graphile-worker';
+import { runTaskList, type TaskList, type WorkerEvents } from 'graphile-worker';
 import { EventEmitter } from 'node:events';
+import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type pg from 'pg';
 import { connectPool, SERVER_TIMEOUTS } from '../database/pool';
 import type { HttpServer } from '../http/createHttpServer';
@@ -8,46 +9,53 @@ import { createJobLogger } from './jobLogger';
 import { markWorkerPoolAlive, unlockOrphanedJobs } from './jobRecovery';
 
 const CONCURRENCY_PER_TASK = 4;
-const POLL_INTERVAL_MS = 500;
+const POLL_INTERVAL_MS = 1_000;
 const RECOVERY_INTERVAL_MS = 10_000;
+const FIRST_FETCH_TIMEOUT_MS = 5_000;
+const RESTART_DELAY_MS = 500;
 
-function createWorkerPool(pool: pg.Pool, tasks: TaskList, logger: FastifyBaseLogger): WorkerPool {
+/**
+ * Runs a worker pool until `signal` aborts or the pool loses the database. A pool is not reused
+ * after that: it may have locked jobs whose rows never reached it, and only its end releases them.
+ */
+async function runWorkerPool(
+  pool: pg.Pool,
+  tasks: TaskList,
+  signal: AbortSignal,
+  logger: FastifyBaseLogger,
+): Promise<void> {
   const events: WorkerEvents = new EventEmitter();
-  events.on('pool:listen:success', ({ client, workerPool }) => {
-    // The pool keeps this connection for its lifetime. 'drain' follows its LISTEN query.
-    client.once('drain', () => {
-      markWorkerPoolAlive(client, workerPool.id).catch((error) =>
-        logger.warn(error, 'Marking a worker pool as alive failed'),
-      );
-    });
-  });
   const worker = {
     concurrentJobs: CONCURRENCY_PER_TASK,
     pollInterval: POLL_INTERVAL_MS,
-    localQueue: { size: CONCURRENCY_PER_TASK },
-    // Only batched results are retried while the database is unreachable.
+    // A batched result that cannot be stored stops the pool, and its job is unlocked later.
     completeJobBatchDelay: 0,
     failJobBatchDelay: 0,
     logger: createJobLogger(logger),
     events,
   };
-  return runTaskList({ preset: { worker }, noHandleSignals: true }, tasks, pool);
-}
-
-/** A worker pool exits after a long database outage, so it is replaced until `signal` aborts. */
-async function superviseWorkerPool(
-  createPool: () => WorkerPool,
-  signal: AbortSignal,
-  logger: FastifyBaseLogger,
-): Promise<void> {
+  const workerPool = runTaskList({ preset: { worker }, noHandleSignals: true }, tasks, pool);
   const logError = (error: unknown) => logger.error(error, 'A worker pool failed');
-  while (!signal.aborted) {
-    const workerPool = createPool();
-    const stopPool = () => void Promise.resolve(workerPool.gracefulShutdown()).catch(logError);
-    signal.addEventListener('abort', stopPool);
-    await workerPool.promise.catch(logError);
-    signal.removeEventListener('abort', stopPool);
-  }
+  const stopPool = () => void Promise.resolve(workerPool.gracefulShutdown()).catch(logError);
+
+  events.on('pool:listen:success', ({ client }) => {
+    // The pool keeps this connection for its lifetime. 'drain' follows its LISTEN query.
+    client.once('drain', () => void markWorkerPoolAlive(client, workerPool.id).catch(logError));
+  });
+  // graphile-worker schedules its reconnection after this event, and stopping must cancel that.
+  events.once('pool:listen:error', () => setImmediate(stopPool));
+  // graphile-worker caches the failure of a pool's first query, after which no fetch succeeds.
+  const firstFetchTimer = setTimeout(stopPool, FIRST_FETCH_TIMEOUT_MS);
+  events.once('worker:getJob:empty', () => clearTimeout(firstFetchTimer));
+  events.once('job:start', () => clearTimeout(firstFetchTimer));
+  signal.addEventListener('abort', stopPool);
+
+  const exit = workerPool.promise.catch(logError);
+  await new Promise((resolve) => events.once('pool:gracefulShutdown', resolve));
+  signal.removeEventListener('abort', stopPool);
+  clearTimeout(firstFetchTimer);
+  // A pool that stops during an outage may never exit, so its replacement does not wait for it.
+  if (signal.aborted) await exit;
 }
 
 /**
@@ -66,9 +74,12 @@ export async function startJobWorkers(
   }, RECOVERY_INTERVAL_MS);
 
   const shutdown = new AbortController();
-  const supervisors = Object.entries(tasks).map(([name, task]) => {
-    const createPool = () => createWorkerPool(pool, { [name]: task }, http.log);
-    return superviseWorkerPool(createPool, shutdown.signal, http.log);
+  const { signal } = shutdown;
+  const supervisors = Object.entries(tasks).map(async ([name, task]) => {
+    while (!signal.aborted) {
+      await runWorkerPool(pool, { [name]: task }, signal, http.log);
+      if (!signal.aborted) await waitForDelay(RESTART_DELAY_MS);
+    }
   });
 
   http.addHook('onClose', async () => {
