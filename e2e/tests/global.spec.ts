@@ -68,7 +68,7 @@ test('a Global list loads its next page after a retry', async ({ page, api }) =>
   await page.goto('/global');
   await page.getByRole('radio', { name: 'US', exact: true }).tap();
 
-  await page.getByRole('button', { name: 'Retry' }).first().tap();
+  await page.getByRole('button', { name: 'Retry' }).tap();
 
   await expect(page.getByTestId('quote-0700.HK')).toBeVisible();
 });

@@ -19,7 +19,9 @@ export function createQueryClient(i18n: I18n, showToast: (toast: Toast) => void)
       mutations: { networkMode: 'always' },
     },
     queryCache: new QueryCache({
-      onError(error) {
+      onError(error, query) {
+        // The toast retries only active queries. A list's next page is inactive, and has its own Retry.
+        if (!query.isActive()) return;
         // While the device is offline, the status notice already gives the cause.
         if (!isRetryable(error) || !onlineManager.isOnline()) return;
         showToast({
