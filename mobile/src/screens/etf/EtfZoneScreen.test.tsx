@@ -15,8 +15,8 @@ test('shows the payout frequency in the yield ranking', async () => {
 test('adds adjusted dividends for a fund that has split', async () => {
   await openTab('stock/0050', 'Dividends');
 
-  const [latestRow] = await screen.findAllByRole('row');
-  expect(latestRow).toHaveAccessibleName(/Per unit [\d.]+, After splits [\d.]+$/);
+  const oldestRow = (await screen.findAllByRole('row')).at(-1);
+  expect(oldestRow).toHaveAccessibleName(/Per unit [\d.]+, After splits [\d.]+$/);
 });
 
 test('says that a fund has no dividends on record', async () => {
