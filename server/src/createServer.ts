@@ -14,6 +14,7 @@ import { registerCandleRoutes } from './candles/candleRoutes';
 import { registerChipFlowRoutes } from './chipFlow/chipFlowRoutes';
 import type { Clock } from './clock';
 import { ChannelListener } from './database/channelListener';
+import { trackDatabaseSockets } from './database/databaseSockets';
 import { connectPool, SERVER_TIMEOUTS } from './database/pool';
 import { registerEventRoutes } from './events/eventRoutes';
 import { registerEtfRoutes } from './etfs/etfRoutes';
@@ -67,8 +68,10 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const { databaseUrl, clock, marketFeeds } = dependencies;
 
   const { http } = await createHttpServer(dependencies);
-  const pool = await connectPool(databaseUrl, SERVER_TIMEOUTS);
-  const listener = new ChannelListener(databaseUrl, http.log);
+  const { createSocket, destroySockets } = trackDatabaseSockets();
+  const openPool = () => connectPool(databaseUrl, { ...SERVER_TIMEOUTS, stream: createSocket });
+  const pool = await openPool();
+  const listener = new ChannelListener(databaseUrl, http.log, destroySockets);
   const cacheReloader = new CacheReloader(listener, http.log);
   // onClose hooks run in reverse order, so the modules below stop before the pool ends.
   http.addHook('onClose', async () => {

@@ -1,10 +1,12 @@
 import type { FastifyBaseLogger } from 'fastify';
 import pg from 'pg';
+import { isQueryTimeout } from './connectionErrors';
 import type { Queryable } from './pool';
 
 const RECONNECT_DELAY_MS = 500;
-const HEARTBEAT_INTERVAL_MS = 2_000;
-const RESPONSE_TIMEOUT_MS = 10_000;
+// Their sum is shorter than the app's request timeout, so that the app receives the 503.
+const HEARTBEAT_INTERVAL_MS = 1_000;
+const RESPONSE_TIMEOUT_MS = 7_000;
 
 export interface ChannelSubscriber {
   onMessage(payload: string): void;
@@ -34,6 +36,8 @@ export class ChannelListener {
   constructor(
     private readonly databaseUrl: string,
     private readonly logger: FastifyBaseLogger,
+    /** A heartbeat waits for no lock, so its timeout distinguishes an outage from a slow query. */
+    private readonly onHeartbeatTimeout: () => void,
   ) {}
 
   /** Sets the subscriber of `channel`. Call it before `connect`. */
@@ -84,9 +88,10 @@ export class ChannelListener {
       throw error;
     }
     this.heartbeatTimer = setTimeout(() => {
-      this.listenToChannels(client).catch((error) =>
-        this.logger.warn(error, 'LISTEN heartbeat failed'),
-      );
+      this.listenToChannels(client).catch((error) => {
+        this.logger.warn(error, 'LISTEN heartbeat failed');
+        if (isQueryTimeout(error)) this.onHeartbeatTimeout();
+      });
     }, HEARTBEAT_INTERVAL_MS);
   }
 

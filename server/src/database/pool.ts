@@ -1,10 +1,12 @@
 import pg from 'pg';
 import { ConfigurationError } from '../configurationError';
+import { isConnectionError } from './connectionErrors';
 
 /** A pool, or the client of an open transaction. */
 export type Queryable = pg.Pool | pg.PoolClient;
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+// Shorter than the app's request timeout, so that the app receives the 503.
+const CONNECTION_TIMEOUT_MS = 8_000;
 
 /**
  * A network failure can leave a connection open but silent. With these, a server abandons its
@@ -27,13 +29,13 @@ typeParsers.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).t
 /** Opens a pool and checks the connection. Throws a ConfigurationError if that fails. */
 export async function connectPool(
   databaseUrl: string,
-  timeouts: pg.PoolConfig = {},
+  options: pg.PoolConfig = {},
 ): Promise<pg.Pool> {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types: typeParsers,
-    ...timeouts,
+    ...options,
   });
   // A lost connection rejects its own query, and the pool replaces it. Without these listeners,
   // the 'error' event that pg also emits would end the process.
@@ -52,6 +54,14 @@ export async function connectPool(
   return pool;
 }
 
+/** Returns false if the connection is broken. */
+function rollBackTransaction(client: pg.PoolClient): Promise<boolean> {
+  return client.query('ROLLBACK').then(
+    () => true,
+    () => false,
+  );
+}
+
 /** Commits if `work` resolves, and rolls back if it rejects. */
 export async function runInTransaction<Result>(
   pool: pg.Pool,
@@ -65,11 +75,9 @@ export async function runInTransaction<Result>(
     client.release();
     return result;
   } catch (error) {
-    // A connection that cannot roll back is broken, so it is destroyed instead of reused.
-    await client.query('ROLLBACK').then(
-      () => client.release(),
-      () => client.release(true),
-    );
+    // ROLLBACK would wait behind a query that timed out. Closing the connection also rolls back.
+    const isReusable = !isConnectionError(error) && (await rollBackTransaction(client));
+    client.release(!isReusable);
     throw error;
   }
 }

@@ -1,7 +1,6 @@
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
-import type { ErrorReply } from '@hongpan/core/api/commonSchemas';
-import Fastify, { type FastifyError, type FastifyReply, type FastifyRequest } from 'fastify';
+import Fastify from 'fastify';
 import {
   jsonSchemaTransform,
   validatorCompiler,
@@ -10,6 +9,7 @@ import {
 import { HttpError } from './httpError';
 import { createLogOptions, type LogLevel } from './logOptions';
 import { createRateLimitHook, DEFAULT_REQUESTS_PER_MINUTE } from './rateLimits';
+import { sendError } from './sendError';
 
 export interface HttpOptions {
   logLevel: LogLevel;
@@ -30,24 +30,6 @@ const SECURITY_HEADERS = {
   'strict-transport-security': 'max-age=31536000',
   'x-content-type-options': 'nosniff',
 };
-
-function convertToHttpError(error: FastifyError | HttpError): HttpError {
-  if (error instanceof HttpError) return error;
-
-  const statusCode = error.statusCode ?? 500;
-  if (statusCode >= 500) {
-    return new HttpError(500, 'internal_error', 'The server failed to handle the request.');
-  }
-  return statusCode === 413
-    ? new HttpError(413, 'payload_too_large', error.message)
-    : new HttpError(400, 'invalid_request', error.message);
-}
-
-function sendError(error: FastifyError | HttpError, request: FastifyRequest, reply: FastifyReply) {
-  const { statusCode, code, message } = convertToHttpError(error);
-  if (statusCode >= 500) request.log.error(error);
-  reply.status(statusCode).send({ error: { code, message } } satisfies ErrorReply);
-}
 
 function createFastify({ logLevel, trustedProxies }: HttpOptions) {
   return Fastify({
