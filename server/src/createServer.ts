@@ -131,7 +131,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   await cacheReloader.reloadCaches();
   const notifier = dependencies.createNotifier(context);
   const tasks = { ...createDeliveryTasks(context, notifier), ...registerRetention(context) };
-  await startJobWorkers(http, databaseUrl, tasks);
+  startJobWorkers(http, openPool, tasks);
   for (const feed of marketFeeds) await startMarketFeed(context, feed);
   return context;
 }

@@ -1,9 +1,9 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { drainJobQueue, startAlertServer } from '../../test/alertFixtures';
 import { createDailyBar } from '../../test/seedMarketData';
 import { startServerProcess } from '../../test/serverProcess';
+import { startTcpServer } from '../../test/tcpProxy';
 import { countBlockedQueries, createTestDatabase } from '../../test/testDatabase';
 import { startTestServer } from '../../test/testServer';
 import { writeMarketRecords } from '../marketData/writeMarketRecords';
@@ -22,9 +22,7 @@ async function createDatabaseWithFiredAlert() {
 
 /** Starts a production server, and returns once it waits for an SMTP server that never answers. */
 async function startStalledServer({ databaseUrl }) {
-  const smtpServer = createServer().listen(0, '127.0.0.1');
-  await once(smtpServer, 'listening');
-  onTestFinished(() => smtpServer.close());
+  const smtpServer = await startTcpServer();
   const smtpUrl = `smtp://127.0.0.1:${smtpServer.address().port}`;
   const [serverProcess] = await Promise.all([
     startServerProcess({ DATABASE_URL: databaseUrl, SMTP_URL: smtpUrl }),

@@ -24,17 +24,19 @@ export async function unlockOrphanedJobs(pool: pg.Pool): Promise<void> {
 
 /**
  * Makes a second run with the same payload wait for the first, so that it can see its result. One
- * starts when a running job is added again, or is unlocked while its pool reconnects after an outage.
+ * starts when a running job is added again, or is unlocked because its worker pool was replaced.
  */
 export function preventConcurrentRuns(task: Task): Task {
   return (payload, helpers) =>
     helpers.withPgClient(async (client) => {
       const lockName = `${helpers.job.task_identifier}:${JSON.stringify(payload)}`;
-      await client.query('SELECT pg_advisory_lock(hashtextextended($1, 0))', [lockName]);
+      // PostgreSQL ends an idle transaction, so the lock does not outlast a host that fails.
+      await client.query('BEGIN');
       try {
+        await client.query('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [lockName]);
         await task(payload, helpers);
       } finally {
-        await client.query('SELECT pg_advisory_unlock(hashtextextended($1, 0))', [lockName]);
+        await client.query('ROLLBACK');
       }
     });
 }

@@ -1,91 +1,65 @@
-import type { FastifyBaseLogger } from 'fastify';
-import { runTaskList, type TaskList, type WorkerEvents } from 'graphile-worker';
-import { EventEmitter } from 'node:events';
+import type { TaskList } from 'graphile-worker';
+import { once } from 'node:events';
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 import type pg from 'pg';
-import { connectPool, SERVER_TIMEOUTS } from '../database/pool';
 import type { HttpServer } from '../http/createHttpServer';
-import { createJobLogger } from './jobLogger';
-import { markWorkerPoolAlive, unlockOrphanedJobs } from './jobRecovery';
+import { unlockOrphanedJobs } from './jobRecovery';
+import { startWorkerPool } from './startWorkerPool';
 
-const CONCURRENCY_PER_TASK = 4;
-const POLL_INTERVAL_MS = 1_000;
 const RECOVERY_INTERVAL_MS = 10_000;
-const FIRST_FETCH_TIMEOUT_MS = 5_000;
 const RESTART_DELAY_MS = 500;
 
 /**
- * Runs a worker pool until `signal` aborts or the pool loses the database. A pool is not reused
- * after that: it may have locked jobs whose rows never reached it, and only its end releases them.
- */
-async function runWorkerPool(
-  pool: pg.Pool,
-  tasks: TaskList,
-  signal: AbortSignal,
-  logger: FastifyBaseLogger,
-): Promise<void> {
-  const events: WorkerEvents = new EventEmitter();
-  const worker = {
-    concurrentJobs: CONCURRENCY_PER_TASK,
-    pollInterval: POLL_INTERVAL_MS,
-    // A batched result that cannot be stored stops the pool, and its job is unlocked later.
-    completeJobBatchDelay: 0,
-    failJobBatchDelay: 0,
-    logger: createJobLogger(logger),
-    events,
-  };
-  const workerPool = runTaskList({ preset: { worker }, noHandleSignals: true }, tasks, pool);
-  const logError = (error: unknown) => logger.error(error, 'A worker pool failed');
-  const stopPool = () => void Promise.resolve(workerPool.gracefulShutdown()).catch(logError);
-
-  events.on('pool:listen:success', ({ client }) => {
-    // The pool keeps this connection for its lifetime. 'drain' follows its LISTEN query.
-    client.once('drain', () => void markWorkerPoolAlive(client, workerPool.id).catch(logError));
-  });
-  // graphile-worker schedules its reconnection after this event, and stopping must cancel that.
-  events.once('pool:listen:error', () => setImmediate(stopPool));
-  // graphile-worker caches the failure of a pool's first query, after which no fetch succeeds.
-  const firstFetchTimer = setTimeout(stopPool, FIRST_FETCH_TIMEOUT_MS);
-  events.once('worker:getJob:empty', () => clearTimeout(firstFetchTimer));
-  events.once('job:start', () => clearTimeout(firstFetchTimer));
-  signal.addEventListener('abort', stopPool);
-
-  const exit = workerPool.promise.catch(logError);
-  await new Promise((resolve) => events.once('pool:gracefulShutdown', resolve));
-  signal.removeEventListener('abort', stopPool);
-  clearTimeout(firstFetchTimer);
-  // A pool that stops during an outage may never exit, so its replacement does not wait for it.
-  if (signal.aborted) await exit;
-}
-
-/**
  * Runs the jobs of `tasks` until the server closes. A job that fails is retried with backoff.
- * Each task has its own workers, so that a slow one does not delay the others.
+ * Each task has its own worker pool, so that a slow one does not delay the others.
+ *
+ * After a failed query, all workers and their connections are replaced. A worker pool may have
+ * locked a job whose row never reached it, and graphile-worker caches the failure of a first query.
  */
-export async function startJobWorkers(
+export function startJobWorkers(
   http: HttpServer,
-  databaseUrl: string,
+  openPool: () => Promise<pg.Pool>,
   tasks: TaskList,
-): Promise<void> {
-  const pool = await connectPool(databaseUrl, SERVER_TIMEOUTS);
-  await unlockOrphanedJobs(pool);
-  const recoveryTimer = setInterval(() => {
-    unlockOrphanedJobs(pool).catch((error) => http.log.warn(error, 'Unlocking jobs failed'));
-  }, RECOVERY_INTERVAL_MS);
-
+): void {
   const shutdown = new AbortController();
-  const { signal } = shutdown;
-  const supervisors = Object.entries(tasks).map(async ([name, task]) => {
-    while (!signal.aborted) {
-      await runWorkerPool(pool, { [name]: task }, signal, http.log);
-      if (!signal.aborted) await waitForDelay(RESTART_DELAY_MS);
-    }
-  });
+  const shutdownRequest = once(shutdown.signal, 'abort');
 
-  http.addHook('onClose', async () => {
+  async function runWorkersUntilFailure(): Promise<void> {
+    const pool = await openPool();
+    const recoverJobs = () =>
+      unlockOrphanedJobs(pool).catch((error) => http.log.warn(error, 'Unlocking jobs failed'));
+    await recoverJobs();
+    const recoveryTimer = setInterval(() => void recoverJobs(), RECOVERY_INTERVAL_MS);
+    const workerPools = await Promise.all(
+      Object.entries(tasks).map(([name, task]) =>
+        startWorkerPool(pool, { [name]: task }, http.log),
+      ),
+    );
+
+    const firstFailure = Promise.race(workerPools.map(({ failure }) => failure));
+    // The delay also lets the other fetches fail first. Each would otherwise print a stack trace.
+    await Promise.race([shutdownRequest, firstFailure.then(() => waitForDelay(RESTART_DELAY_MS))]);
+
     clearInterval(recoveryTimer);
-    shutdown.abort();
-    await Promise.all(supervisors);
+    const exits = workerPools.map((workerPool) => workerPool.stopWorkers());
+    if (shutdown.signal.aborted) await Promise.all(exits);
     await pool.end();
+  }
+
+  async function superviseWorkers(): Promise<void> {
+    while (!shutdown.signal.aborted) {
+      try {
+        await runWorkersUntilFailure();
+      } catch (error) {
+        http.log.warn(error, 'Starting the job workers failed');
+        await waitForDelay(RESTART_DELAY_MS);
+      }
+    }
+  }
+
+  const supervision = superviseWorkers();
+  http.addHook('onClose', async () => {
+    shutdown.abort();
+    await supervision;
   });
 }

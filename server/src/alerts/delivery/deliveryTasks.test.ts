@@ -8,6 +8,7 @@ import {
 } from '../../../test/alertFixtures';
 import { openSocket } from '../../../test/openSocket';
 import { createDailyBar, seedMarketData } from '../../../test/seedMarketData';
+import { countBlockedQueries } from '../../../test/testDatabase';
 import { startTestServer } from '../../../test/testServer';
 
 /** Starts a server with a mock `notify`, and a device whose alert is set above 101. */
@@ -128,6 +129,22 @@ describe('an email', () => {
 
     expect(notify).toHaveBeenCalledOnce();
     expect(server.mailServer.messages).toEqual([]);
+  });
+
+  test('is sent once when its push is retried while it is being sent', async () => {
+    const { server, notify } = await startServerWithAlert({ logLevel: 'silent' });
+    const sendMail = vi.spyOn(server.mailer, 'sendMail');
+    const hasSecondRunStarted = async () =>
+      sendMail.mock.calls.length > 1 || (await countBlockedQueries(server.pool)) > 0;
+    sendMail.mockImplementationOnce(async () => await expect.poll(hasSecondRunStarted).toBe(true));
+    notify.mockImplementationOnce(async () => {
+      await expect.poll(() => sendMail).toHaveBeenCalled();
+      throw new Error('connection reset');
+    });
+
+    await fireAndDeliver(server);
+
+    expect(sendMail).toHaveBeenCalledOnce();
   });
 
   test('is retried after the SMTP server refuses it', async () => {
