@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { calculateTargetPrice, findFiringTick } from './alertConditions';
+import { calculateTargetPrice, findFiringTick, isConditionMet } from './alertConditions';
 
 /** Returns the price that fires `alert`. The first of `prices` precedes the ticks. */
 function findFiringPrice(alert, prices, referencePrice = 100) {
@@ -49,4 +49,16 @@ test.each([
   ['below', [99, 101, 97], 97],
 ])('%s 100 that needs a crossing, with prices %j, fires at %s', (type, prices, expected) => {
   expect(findFiringPrice({ type, value: 100, needs_crossing: true }, prices)).toBe(expected);
+});
+
+test('a percent alert waits while the reference price is unknown', () => {
+  expect(findFiringPrice({ type: 'pct_up', value: 3 }, [100, 110], null)).toBeUndefined();
+});
+
+test.each([
+  [103, 100, true],
+  [102.5, 100, false],
+  [103, null, false],
+])('a quote of %d from reference %s meets pct_up 3: %s', (last, reference_price, expected) => {
+  expect(isConditionMet({ type: 'pct_up', value: 3 }, { last, reference_price })).toBe(expected);
 });

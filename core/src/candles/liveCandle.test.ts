@@ -44,6 +44,12 @@ test('a quote without a volume leaves the volume unknown', () => {
   expect(candles).toMatchObject([{ volume: null }]);
 });
 
+test("a candle without a volume takes the quote's", () => {
+  const candles = updateLastCandle(createChartCandles([100], { volume: null }), null, QUOTE);
+
+  expect(candles).toMatchObject([{ volume: 1500 }]);
+});
+
 test.each(['2026-09-10', '2026-09-14'])('a quote of %s changes nothing', (trading_date) => {
   const candles = createChartCandles([100]);
 

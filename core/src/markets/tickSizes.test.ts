@@ -10,7 +10,10 @@ test.each([
   ['2330', 500, 1],
   ['2330', 1000, 5],
   ['0050', 49.99, 0.01],
+  ['0050', 50, 0.05],
   ['0050', 150, 0.05],
+  ['01001T', 15, 0.01],
+  ['020000', 15, 0.01],
 ])('the tick size of %s at %d is %d', (code, price, expectedTickSize) => {
   expect(getTickSize(code, price)).toBe(expectedTickSize);
 });

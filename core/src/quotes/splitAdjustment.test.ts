@@ -10,6 +10,12 @@ test('restates the prices and volume of a bar from before a split', () => {
   ]);
 });
 
+test('doubles a price from before a reverse split of 2 into 1', () => {
+  const reverseSplit = { ...SPLIT, shares_before: 2, shares_after: 1 };
+
+  expect(adjustBars([BAR], [reverseSplit], '2025-06-18')[0].close).toBe(377.3);
+});
+
 test('leaves the ex-date itself unadjusted', () => {
   expect(getAdjustmentFactor([SPLIT], '2025-06-18', '2025-12-31')).toBe(1);
 });
@@ -40,4 +46,19 @@ test('keeps the precision of a very small price', () => {
   const [bar] = adjustBars([{ ...BAR, close: 0.00001234 }], [SPLIT], '2025-06-18');
 
   expect(bar.close).toBe(0.000003085);
+});
+
+test.each([{ previous_close: 40 }, { reference_price: 50 }])(
+  'does not adjust for an action with only %j',
+  (terms) => {
+    const action = { ex_date: '2025-06-18', ...terms };
+
+    expect(getAdjustmentFactor([action], '2025-06-10', '2025-12-31')).toBe(1);
+  },
+);
+
+test('rounds a restated volume to the nearest share', () => {
+  const reverseSplit = { ...SPLIT, shares_before: 3, shares_after: 2 };
+
+  expect(adjustBars([BAR], [reverseSplit], '2025-06-18')[0].volume).toBe(667);
 });

@@ -6,6 +6,7 @@ const YEAR_BARS = createBars([80, ...Array(362).fill(100), 120, 110]);
 
 test.each([
   ['a year', YEAR_BARS, null, { high_52w: 120, low_52w: 80 }],
+  ['its listing day', YEAR_BARS.slice(-1), '2026-12-31', { high_52w: 110, low_52w: 110 }],
   ['two days', YEAR_BARS.slice(-2), null, { high_52w: null, low_52w: null }],
   [
     'two days a year apart',
