@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAction, createHistory, listMonths } from '../../test/stockFixtures';
-import { calculateTrailingDividend } from './dividends';
+import { calculateTrailingDividend, isCashUnknown, isYearReported } from './dividends';
 
 function calculateDividend(actions, asOfDate, records = {}) {
   return calculateTrailingDividend(createHistory({ actions, ...records }), asOfDate);
@@ -44,6 +44,32 @@ test("keeps last year's dividend while this year's is three weeks late", () => {
   expect(calculateDividend(actions, '2026-08-03')).toBe(2);
 });
 
+test.each([
+  ['2025-07-14', 2],
+  ['2026-09-11', 2],
+  ['2026-09-12', null],
+])('on %s, a dividend of 2025-07-14 gives %s', (asOfDate, expectedDividend) => {
+  expect(calculateDividend([createAction('2025-07-14', 2)], asOfDate)).toBe(expectedDividend);
+});
+
+test.each([
+  ['2025-04-15', '2025-07-15'],
+  ['2025-08-07', '2025-11-07'],
+])('a yearly payment replaces the quarterly ones of %s and %s', (...exDates) => {
+  const actions = [
+    ...exDates.map((exDate) => createAction(exDate, 1)),
+    createAction('2026-07-15', 4),
+  ];
+
+  expect(calculateDividend(actions, '2026-07-20')).toBe(4);
+});
+
+test('ignores a future dividend whose amount is unannounced', () => {
+  const actions = [createAction('2026-07-15', 2), createAction('2027-01-15', null)];
+
+  expect(calculateDividend(actions, '2026-12-31')).toBe(2);
+});
+
 test("returns 0 for a company that a year of the market's ex-dates leaves out", () => {
   const actions = [createAction('2025-07-14', 2)];
 
@@ -82,4 +108,22 @@ test('returns null when the terms of a recent action are unknown', () => {
   const action = { ex_date: '2026-07-14', previous_close: 100, reference_price: 90 };
 
   expect(calculateDividend([action], '2026-12-31')).toBeNull();
+});
+
+test.each([
+  ['an ex-date without terms', true, {}],
+  [
+    'a capital reduction that only its prices show',
+    false,
+    { previous_close: 40, reference_price: 50 },
+  ],
+])('%s is a dividend of an unknown amount: %s', (_description, expected, terms) => {
+  expect(isCashUnknown({ ex_date: '2026-07-14', ...terms })).toBe(expected);
+});
+
+test.each([
+  ['2026-12-15', false],
+  ['2026-12-16', true],
+])('the months of 2026 cover the year to %s: %s', (endDate, expected) => {
+  expect(isYearReported({ reported_months: listMonths(2026) }, endDate)).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { createAction, createHistory } from '../../test/stockFixtures';
-import { restateStatements } from './restateStatements';
+import { listSplits, restateStatements } from './restateStatements';
 
 const actions = [createAction('2026-07-24', 0, 2)];
 const firstQuarter = { year: 2026, quarter: 1, net_income: 1000, eps: 10 };
@@ -27,4 +27,21 @@ test('halves the book value of a quarter that ended before the split', () => {
   expect(restateStatements(createHistory({ actions, statements }))[0].book_value_per_share).toBe(
     40,
   );
+});
+
+test.each([
+  { net_income: 1, eps: 0 },
+  { net_income: null, eps: 10 },
+])('a quarter with %j implies no share count', (figures) => {
+  const statements = [
+    { year: 2025, quarter: 4, net_income: 4000, eps: 40 },
+    { year: 2026, quarter: 1, ...figures },
+    { year: 2026, quarter: 2, net_income: 2200, eps: 11 },
+  ];
+
+  expect(listRestatedEps(statements).at(-1)).toBe(11);
+});
+
+test('a cash dividend is no split', () => {
+  expect(listSplits([createAction('2026-07-24', 3)])).toEqual([]);
 });

@@ -14,6 +14,10 @@ test('the moving average starts once it has a full period', () => {
   expect(calculateMovingAverage([10, 20, 30, 70], 3)).toEqual([null, null, 20, 40]);
 });
 
+test('fewer prices than the period have no moving average', () => {
+  expect(calculateMovingAverage([10, 20], 3)).toEqual([null, null]);
+});
+
 describe('RSI', () => {
   test("matches StockCharts' 14-day example", () => {
     const closes = [
@@ -59,6 +63,10 @@ describe('KD', () => {
     expect(series.slice(7)).toEqual([null, { k: 65, d: 55 }]);
   });
 
+  test('does not read a later bar', () => {
+    expect(calculateKd(createFlatBars([...Array(9).fill(10), 20]))[8]).toEqual({ k: 50, d: 50 });
+  });
+
   test('stays at 50 while the range is zero', () => {
     expect(calculateKd(createFlatBars(Array(9).fill(10))).at(-1)).toEqual({ k: 50, d: 50 });
   });
@@ -81,6 +89,10 @@ describe('MACD', () => {
       signal: expect.closeTo(0.6113662036, 6),
       histogram: expect.closeTo(-0.1824696166, 6),
     });
+  });
+
+  test('starts at the 26th bar', () => {
+    expect(calculateMacd(createFlatBars(Array(26).fill(100))).findIndex(Boolean)).toBe(25);
   });
 
   test('weights the close twice against the high and the low', () => {

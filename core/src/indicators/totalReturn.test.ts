@@ -52,3 +52,23 @@ test('returns null across a dividend whose amount is unknown', () => {
 
   expect(calculateTotalReturn(closes, [action], '2026-07-14')).toBeNull();
 });
+
+test.each(['2026-07-01', '2026-07-03'])(
+  'ignores an unknown dividend of %s, outside the period',
+  (ex_date) => {
+    expect(calculateTotalReturn(createCloses(100, 125), [{ ex_date }], '2026-07-01')).toBe(25);
+  },
+);
+
+test.each([
+  ['cash', { cash_dividend: 20 }],
+  ['share ratio', { shares_before: 4, shares_after: 5 }],
+  ['published prices', { previous_close: 100, reference_price: 80 }],
+])(
+  'an action that is known only by its %s offsets the drop on its ex-date',
+  (_description, terms) => {
+    const action = { ex_date: '2026-07-02', ...terms };
+
+    expect(calculateTotalReturn(createCloses(100, 80), [action], '2026-07-01')).toBeCloseTo(0);
+  },
+);

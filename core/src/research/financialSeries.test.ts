@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createAction, createHistory } from '../../test/stockFixtures';
+import { createAction, createHistory, listMonths } from '../../test/stockFixtures';
 import { listDividends, listQuarterResults, listRevenueMonths } from './financialSeries';
 
 const secondQuarter = {
@@ -39,6 +39,32 @@ test('does not show a half year as one quarter', () => {
   expect(listQuarterResults(createHistory({ statements: [secondQuarter] }))).toEqual([]);
 });
 
+test.each([{ eps: 1.1 }, { revenue: 100, net_income: 10 }])(
+  'lists a quarter with only %j',
+  (figures) => {
+    const statements = [{ year: 2026, quarter: 1, ...figures }];
+
+    expect(listQuarterResults(createHistory({ statements }))).toHaveLength(1);
+  },
+);
+
+test('lists the last 12 quarters', () => {
+  const statements = [2022, 2023, 2024, 2025].flatMap((year) =>
+    [1, 2, 3, 4].map((quarter) => ({ year, quarter, eps: 1 })),
+  );
+
+  expect(listQuarterResults(createHistory({ statements }))[0]).toMatchObject({
+    year: 2023,
+    quarter: 1,
+  });
+});
+
+test('lists the last 24 months', () => {
+  const revenues = [2024, 2025, 2026].flatMap(listMonths).map((month) => ({ month, revenue: 100 }));
+
+  expect(listRevenueMonths(createHistory({ revenues }))[0].month).toBe('2025-01');
+});
+
 test('gives each month its own growth', () => {
   const revenues = [
     { month: '2025-12', revenue: 100 },
@@ -65,4 +91,29 @@ test('lists a dividend of cash and shares whose amounts are unknown', () => {
   expect(listDividends(createHistory({ actions: [action] }))).toMatchObject([
     { ex_date: '2026-07-14', cash_dividend: null, stock_ratio: null },
   ]);
+});
+
+test.each([
+  [
+    'cash on the last date of the history',
+    createAction('2026-12-31', 3),
+    { adjusted_cash_dividend: 3 },
+  ],
+  [
+    'one share for three',
+    { ...createAction('2026-07-24', 0, 4), shares_before: 3 },
+    { stock_ratio: 0.333333 },
+  ],
+  ['an unknown amount', createAction('2026-07-24', null), { adjusted_cash_dividend: null }],
+])('lists a dividend of %s', (_description, action, expectedDividend) => {
+  expect(listDividends(createHistory({ actions: [action] }))).toMatchObject([expectedDividend]);
+});
+
+test.each([
+  ['a capital reduction', 0.8],
+  ['a subscription', 1],
+])('does not list %s as a dividend', (_description, sharesAfter) => {
+  const actions = [createAction('2026-07-24', 0, sharesAfter)];
+
+  expect(listDividends(createHistory({ actions }))).toEqual([]);
 });

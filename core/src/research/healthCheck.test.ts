@@ -2,8 +2,8 @@ import { expect, test } from 'vitest';
 import { createStock } from '../../test/stockFixtures';
 import { calculateHealthCheck } from './healthCheck';
 
-function createPeer(values, { sector = '24', isLossMaking = false } = {}) {
-  const { instrument, figures } = createStock({}, { sector });
+function createPeer(values, { isLossMaking = false, ...instrumentOverrides } = {}) {
+  const { instrument, figures } = createStock({}, instrumentOverrides);
   return {
     instrument,
     figures: { ...figures, isLossMaking, values: { ...figures.values, ...values } },
@@ -52,8 +52,32 @@ test('a loss-maker ranks last on PE', () => {
   expect(listScores('pe', stocks)).toEqual([0, 50, 100]);
 });
 
-test('a missing value has no score and is no peer', () => {
-  expect(listScores('roe_pct', createPeers('roe_pct', [null, 10, 20]))).toEqual([null, 0, 100]);
+test("a loss-maker's other metrics rank by their values", () => {
+  const stocks = [createPeer({ pb: 0.5 }, { isLossMaking: true }), createPeer({ pb: 2 })];
+
+  expect(listScores('pb', stocks)).toEqual([100, 0]);
+});
+
+test.each([
+  ['roe_pct', [null, 0, 100]],
+  ['debt_ratio_pct', [null, 100, 0]],
+])('a missing %s has no score and is no peer', (key, expectedScores) => {
+  expect(listScores(key, createPeers(key, [null, 10, 20]))).toEqual(expectedScores);
+});
+
+test('a metric without peers has not enough data', () => {
+  const stock = createPeer({ roe_pct: 9 });
+
+  expect(getMetric('roe_pct', stock, [stock])).toMatchObject({
+    value: 9,
+    reason: 'not_enough_data',
+  });
+});
+
+test('stocks without a sector rank within the whole market', () => {
+  const stocks = createPeers('roe_pct', [5, 4, 3, 2, 1], { sector: null });
+
+  expect(getMetric('roe_pct', stocks[0], stocks).peers.scope).toBe('market');
 });
 
 test('ranks within the sector when it has five stocks', () => {
@@ -113,3 +137,19 @@ test("a financial company's profitability needs half of its three applicable met
 
   expect(calculateHealthCheck(bank, [bank, peer]).dimensions[0].score).toBe(100);
 });
+
+test('a financial company is no peer on a metric that does not apply to it', () => {
+  const bank = createPeer({ debt_ratio_pct: 93 }, { sector: '17' });
+  const stocks = [...createPeers('debt_ratio_pct', [20, 60]), bank];
+
+  expect(listScores('debt_ratio_pct', stocks)).toEqual([100, 0, null]);
+});
+
+test.each([{ kind: 'etf' }, { market: 'US' }])(
+  'does not apply to an instrument with %j',
+  (overrides) => {
+    const instrumentFigures = createPeer({ roe_pct: 9 }, overrides);
+
+    expect(calculateHealthCheck(instrumentFigures, []).reason).toBe('not_applicable');
+  },
+);

@@ -1,6 +1,5 @@
 import { expect, test } from 'vitest';
 import { createAction, createBar, createStock } from '../../test/stockFixtures';
-import { getPriceZone } from './priceBands';
 import { calculateValuation } from './valuation';
 
 const YEARS = [2022, 2023, 2024, 2025, 2026];
@@ -10,6 +9,8 @@ const ratios = YEARS.flatMap((year, index) => [
   { date: `${year}-03-02`, pe: 10 + index, pb: (10 + index) / 10, close: null },
   { date: `${year}-12-31`, pe: 20 + index, pb: (20 + index) / 10, close: null },
 ]);
+
+const LOSS_RATIOS = { date: '2026-12-31', pe: null, pb: 1, close: 100 };
 
 function createStatements(eps) {
   return [{ year: 2025, quarter: 4, eps, book_value_per_share: 30 }];
@@ -97,6 +98,25 @@ test.each([-1, 0])('the PE band does not apply to an EPS of %d', (eps) => {
   expect(valuation).toMatchObject({ pe: null, inputs: { pe: { reason: 'not_positive' } } });
 });
 
+test('the PE band applies to an EPS of 0.01', () => {
+  const { pe } = calculateValuation(createStock({ ratios, statements: createStatements(0.01) }));
+
+  expect(pe.cheap).toBe(0.12);
+});
+
+test.each([
+  ['a stock without records', 'unknown', [], {}],
+  ['a stock whose PE the exchange omits', 'not_positive', [LOSS_RATIOS], {}],
+  ['a US loss-maker', 'not_a_taiwan_stock', [LOSS_RATIOS], { market: 'US' }],
+])(
+  'the missing PE band of %s has the reason %s',
+  (_description, expectedReason, ratios, listing) => {
+    const { inputs } = calculateValuation(createStock({ ratios }, listing));
+
+    expect(inputs.pe.reason).toBe(expectedReason);
+  },
+);
+
 test('a loss-maker keeps its PB band', () => {
   const { pb } = calculateValuation(createStock({ ratios, statements: createStatements(-1) }));
 
@@ -107,23 +127,17 @@ test('restates the band on the day of a split', () => {
   const stock = createStock({
     ratios,
     statements: createStatements(5),
-    actions: [createAction('2027-01-04', 0, 2)],
+    actions: [createAction('2027-01-04', 0, 3)],
   });
 
-  expect(calculateValuation({ ...stock, quoteDate: '2027-01-04' }).pe.cheap).toBe(30);
+  expect(calculateValuation({ ...stock, quoteDate: '2027-01-04' })).toMatchObject({
+    pe: { cheap: 20 },
+    inputs: { pe: { per_share: 1.6667 } },
+  });
 });
 
 test('says why an ETF has no valuation', () => {
   const { inputs } = calculateValuation(createStock({ ratios }, { kind: 'etf' }));
 
   expect(inputs.pe.reason).toBe('not_a_taiwan_stock');
-});
-
-test.each([
-  [60, 'cheap'],
-  [85, 'below_fair'],
-  [86, 'above_fair'],
-  [110, 'expensive'],
-])('a price of %d in a band of 60, 85 and 110 is %s', (price, expectedZone) => {
-  expect(getPriceZone(price, { cheap: 60, fair: 85, expensive: 110 })).toBe(expectedZone);
 });

@@ -9,10 +9,12 @@ const trades = createBars(Array(20).fill(100)).map(({ date }) => ({
 }));
 
 test('converts the latest net shares to lots', () => {
-  expect(calculateValues({ trades })).toMatchObject({
-    foreign_net_lots: 1.5,
-    trust_net_lots: -0.7,
-    dealer_net_lots: 0.2,
+  const lastSession = { foreign_net_shares: 1234, trust_net_shares: -900, dealer_net_shares: 5000 };
+
+  expect(calculateValues({ trades: [...trades, lastSession] })).toMatchObject({
+    foreign_net_lots: 1.234,
+    trust_net_lots: -0.9,
+    dealer_net_lots: 5,
   });
 });
 
@@ -21,6 +23,12 @@ test('counts consecutive sessions of net buying', () => {
     foreign_consecutive_buy_days: 20,
     trust_consecutive_buy_days: 0,
   });
+});
+
+test('net buying of one share extends a streak', () => {
+  const values = calculateValues({ trades: [...trades, { foreign_net_shares: 1 }] });
+
+  expect(values.foreign_consecutive_buy_days).toBe(21);
 });
 
 test('one stored day of buying gives no streak', () => {
@@ -44,4 +52,10 @@ test('divides the margin balance by its limit, and the short balance by the marg
     margin_utilization_pct: 20,
     short_to_margin_pct: 5,
   });
+});
+
+test('gives the latest foreign holding', () => {
+  const foreign_holdings = [{ foreign_holding_pct: 70 }, { foreign_holding_pct: 72.5 }];
+
+  expect(calculateValues({ foreign_holdings }).foreign_holding_pct).toBe(72.5);
 });

@@ -53,3 +53,34 @@ test('one stored year of dividends gives no streak', () => {
 
   expect(values.consecutive_dividend_years).toBeNull();
 });
+
+test.each([
+  ['only shares', 2, createAction('2024-07-15', 0, 1.1)],
+  ['an unknown amount of cash', 3, createAction('2024-07-15', null)],
+])(
+  'a dividend of %s before two years of cash gives a streak of %d',
+  (_description, expectedYears, action) => {
+    const values = calculateValues({
+      actions: [action, ...createYearlyDividends([2025, 2026])],
+      reported_months: [2023, 2024].flatMap(listMonths),
+    });
+
+    expect(values.consecutive_dividend_years).toBe(expectedYears);
+  },
+);
+
+test.each([
+  ['2026-07-14', 2],
+  ['2026-07-15', 3],
+])(
+  'on %s, a third dividend with an ex-date of 2026-07-15 gives a streak of %d',
+  (date, expectedYears) => {
+    const values = calculateValues({
+      date,
+      actions: createYearlyDividends([2024, 2025, 2026]),
+      reported_months: listMonths(2023),
+    });
+
+    expect(values.consecutive_dividend_years).toBe(expectedYears);
+  },
+);

@@ -45,6 +45,15 @@ test('infers EPS and book value from published ratios when no statement gives th
   expect(calculateValues({ ratios })).toMatchObject({ eps: 4, book_value_per_share: 50 });
 });
 
+test('derives book value from equity, which is stored in thousands', () => {
+  const values = calculateValues({
+    statements: [{ year: 2025, quarter: 4, equity: 500 }],
+    issued_shares: 10_000,
+  });
+
+  expect(values.book_value_per_share).toBe(50);
+});
+
 test('a loss-maker has no PE', () => {
   expect(calculateValues({ statements: [{ year: 2025, quarter: 4, eps: -1 }] }).pe).toBeNull();
 });

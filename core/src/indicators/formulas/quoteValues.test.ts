@@ -26,3 +26,9 @@ test("uses the published trade value once the quote's day is imported", () => {
 
   expect(calculateQuoteValues(quote, { issuedShares: null, lastBar }).trade_value).toBe(102_500);
 });
+
+test('rounds amounts to whole units of the currency', () => {
+  const values = calculateQuoteValues({ ...quote, last: 10.05, volume: 3 }, { issuedShares: 7 });
+
+  expect(values).toMatchObject({ trade_value: 30, market_cap: 70 });
+});

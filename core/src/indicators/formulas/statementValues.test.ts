@@ -34,10 +34,10 @@ const statements = [
   },
 ];
 
-/** Returns year-to-date statements that earn 10 a quarter, except for a loss in each second quarter. */
+/** Returns year-to-date statements whose quarters earn 1, −5, 0 and 10. */
 function createQuarterlyStatements(years) {
   return years.flatMap((year) =>
-    [10, 5, 15, 25].map((net_income, index) => ({ year, quarter: index + 1, net_income })),
+    [1, -4, -4, 6].map((net_income, index) => ({ year, quarter: index + 1, net_income })),
   );
 }
 
@@ -86,10 +86,21 @@ test('cash flow ratios use operating cash flow', () => {
   });
 });
 
-test('a ratio comes from an earlier quarter when the latest statement omits its input', () => {
-  const laterStatement = { year: 2026, quarter: 1, current_liabilities: 1000 };
+test.each([1, 2, 3])(
+  "a ratio comes from last year's statement when quarter %d omits its input",
+  (quarter) => {
+    const laterStatement = { year: 2026, quarter, current_liabilities: 1000 };
 
-  expect(calculateValues({ statements: [...statements, laterStatement] }).cash_ratio_pct).toBe(50);
+    expect(calculateValues({ statements: [...statements, laterStatement] }).cash_ratio_pct).toBe(
+      50,
+    );
+  },
+);
+
+test('a ratio comes from the latest statement that has its input', () => {
+  const laterStatement = { year: 2026, quarter: 1, cash: 100, current_liabilities: 1000 };
+
+  expect(calculateValues({ statements: [...statements, laterStatement] }).cash_ratio_pct).toBe(10);
 });
 
 test('growth from a loss is null', () => {
@@ -108,7 +119,7 @@ test('counts the profitable quarters of five years, each on its own', () => {
     statements: createQuarterlyStatements([2021, 2022, 2023, 2024, 2025]),
   });
 
-  expect(values.profitable_quarter_count).toBe(15);
+  expect(values.profitable_quarter_count).toBe(10);
 });
 
 test('gives no count of profitable quarters for four years of statements', () => {
