@@ -51,3 +51,25 @@ test('reports the part of the ETFs whose holdings are not known', () => {
 
   expect(calculateUntracedValue(HOLDINGS, exposures).toFixed()).toBe('142500');
 });
+
+test('a cryptocurrency is no foreign stock', () => {
+  const holdings = [createHolding('BTC-USD', 30_000, { kind: 'crypto', market: 'CRYPTO' })];
+
+  expect(allocateBySector(holdings)).toMatchObject([{ category: { assetClass: 'other' } }]);
+});
+
+test('leaves out only a category without any value', () => {
+  const holdings = [createHolding('0050', 0), createHolding('INTC', 0.5)];
+
+  expect(allocateBySector(holdings)).toMatchObject([{ category: { assetClass: 'foreignStock' } }]);
+});
+
+test('leaves out the companies of an ETF that has no value', () => {
+  expect(calculateExposures([], CONSTITUENTS)).toEqual([]);
+});
+
+test('an ADR that is held alone keeps its own symbol', () => {
+  const holdings = [createHolding('TSM', 30_000, { kind: 'adr' })];
+
+  expect(calculateExposures(holdings, [])).toMatchObject([{ symbol: 'TSM' }]);
+});

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createDividend } from '../../test/portfolioFixtures';
+import { createDividend, createSplit } from '../../test/portfolioFixtures';
 import { areHistoriesCurrent, restatePrice } from './corporateActions';
 
 const HISTORIES = { as_of: '2026-09-11', data_version: 3 };
@@ -16,10 +16,14 @@ test('a later import outdates histories', () => {
   expect(areHistoriesCurrent(HISTORIES, '2026-09-11', 4)).toBe(false);
 });
 
-test('a quote from before an ex-date is restated without the dividend', () => {
+test.each([
+  ["today's dividend of 5", '95', createDividend('2026-09-16', 5)],
+  ["today's split of 5 into 4", '125', createSplit('2026-09-16', 5, 4)],
+  ["today's dividend of an unknown amount", '100', createDividend('2026-09-16', null)],
+  ["yesterday's dividend", '100', createDividend('2026-09-15', 5)],
+  ["tomorrow's dividend", '100', createDividend('2026-09-17', 5)],
+])("%s restates yesterday's quote of 100 as %s", (_description, expectedPrice, action) => {
   const quote = { last: 100, trading_date: '2026-09-15' };
 
-  const price = restatePrice(quote, [createDividend('2026-09-16', 5)], '2026-09-16');
-
-  expect(price.toFixed()).toBe('95');
+  expect(restatePrice(quote, [action], '2026-09-16').toFixed()).toBe(expectedPrice);
 });

@@ -1,5 +1,11 @@
 import { expect, test } from 'vitest';
-import { createPosition, createPurchase, createSale, TODAY } from '../../test/portfolioFixtures';
+import {
+  createDividend,
+  createPosition,
+  createPurchase,
+  createSale,
+  TODAY,
+} from '../../test/portfolioFixtures';
 import { calculateDayProfit } from './dayProfit';
 
 const QUOTE = { last: 105, change: 5, trading_date: TODAY };
@@ -18,3 +24,18 @@ test('the profit is unknown without a reference price', () => {
 
   expect(calculateDayProfit(position, { ...QUOTE, change: null })).toBeNull();
 });
+
+test('shares bought today need no reference price', () => {
+  const position = createPosition('2317', [createPurchase(TODAY, 1000, 104)]);
+
+  expect(calculateDayProfit(position, { ...QUOTE, change: null }).toFixed()).toBe('1000');
+});
+
+test.each(['2026-07-01', TODAY, '2027-01-04'])(
+  "an ex-date of %s does not outdate today's quote",
+  (exDate) => {
+    const position = createPosition('2317', [OLD_PURCHASE, createDividend(exDate, 2)]);
+
+    expect(calculateDayProfit(position, QUOTE).toFixed()).toBe('5000');
+  },
+);

@@ -41,6 +41,31 @@ test('a dividend is upcoming until its payment date', () => {
   });
 });
 
+test.each([
+  [TODAY, '5000'],
+  ['2025-12-31', '0'],
+])("a dividend paid on %s adds %s to the last year's total", (date, expectedTotal) => {
+  const position = createPosition('2330', [
+    createPurchase('2025-01-02', 1000, 1000),
+    createDividend(date, 5),
+  ]);
+
+  const totals = summarizePayments(listPayments([position], RATES), TODAY);
+
+  expect(totals.receivedInLastYear.toFixed()).toBe(expectedTotal);
+});
+
+test('a dividend without an amount has no value in TWD and no premium', () => {
+  const position = createPosition('2330', [
+    createPurchase('2025-01-02', 1000, 1000),
+    createDividend('2026-09-16', null),
+  ]);
+
+  expect(serializeDecimals(listPayments([position], RATES))).toMatchObject([
+    { homeAmount: null, premium: '0' },
+  ]);
+});
+
 test('months are newest first, with their totals in TWD', () => {
   const months = groupPaymentsByMonth(listPayments(POSITIONS, RATES));
 
@@ -60,6 +85,7 @@ test.each([
   ['at the threshold', '2330', 20_000, '2026-07-01', 422],
   ['over the ceiling', '2330', 15_000_000, '2026-07-01', 211_000],
   ['at the rate of its own year', '2330', 20_000, '2020-12-31', 382],
+  ['at the lower threshold of its own year', '2330', 5_000, '2015-12-31', 100],
   ['from before the premium existed', '2330', 20_000, '2012-12-31', 0],
   ['from a foreign stock', 'INTC', 20_000, '2026-07-01', 0],
   ['from a bond ETF', '00679B', 20_000, '2026-07-01', 0],

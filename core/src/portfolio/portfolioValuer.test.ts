@@ -17,6 +17,10 @@ const US_POSITION = createPosition('INTC', [createPurchase('2025-01-02', 1, 20)]
 const POSITIONS = [TAIWAN_POSITION, US_POSITION];
 const LAST_PRICES = { 2330: 2100, INTC: 30, USDTWD: 32 };
 
+function createValuer(positions) {
+  return new PortfolioValuer(positions, { brokerDiscount: 1, markets: [] });
+}
+
 test("1,000 shares of 0050 from before its split show the split's shares, gain and dividends", () => {
   const position = createPosition('0050', [
     createPurchase('2025-01-02', 1000, 194.05),
@@ -45,6 +49,22 @@ describe('totals', () => {
     });
   });
 
+  test('convert purchases, sales and dividends to TWD', () => {
+    const position = createPosition('INTC', [
+      createPurchase('2025-01-02', 10, 20),
+      createDividend('2025-05-07', 0.5),
+      createSale('2025-06-02', 10, 30),
+    ]);
+
+    const { totals } = valuePortfolio([position], LAST_PRICES);
+
+    expect(serializeDecimals(totals)).toMatchObject({
+      investment: '6400',
+      realizedProfit: '3200',
+      dividendIncome: '160',
+    });
+  });
+
   test.each([
     ['price', { 2330: 2100, USDTWD: 32 }],
     ['rate', { 2330: 2100, INTC: 30 }],
@@ -53,6 +73,14 @@ describe('totals', () => {
       totals: { cost: '20000', unrealizedProfit: '1000' },
       unpricedSymbols: ['INTC'],
     });
+  });
+
+  test('flag a position whose instrument is not loaded', () => {
+    const { quotes } = createPrices([TAIWAN_POSITION], LAST_PRICES);
+
+    const value = createValuer([TAIWAN_POSITION]).getValue({ quotes, instruments: {} });
+
+    expect(value.unpricedSymbols).toEqual(['2330']);
   });
 
   test('are unknown if no position has a price', () => {
@@ -68,12 +96,15 @@ describe('totals', () => {
     expect(valuePortfolio([position], {}).totals.realizedProfit.toFixed()).toBe('3000');
   });
 
-  test("leave a quote from an earlier session out of today's profit", () => {
-    const markets = [{ market: 'TWSE', latest_trading_date: '2027-01-04' }];
+  test.each([
+    ['count a quote of the latest session in', TODAY, '42'],
+    ['leave a quote of an earlier session out of', '2027-01-04', '32'],
+  ])("%s today's profit", (_description, latest_trading_date, expectedProfit) => {
+    const markets = [{ market: 'TWSE', latest_trading_date }];
 
-    expect(valuePortfolio(POSITIONS, LAST_PRICES, { markets }).totals.dayProfit.toFixed()).toBe(
-      '32',
-    );
+    const { totals } = valuePortfolio(POSITIONS, LAST_PRICES, { markets });
+
+    expect(totals.dayProfit.toFixed()).toBe(expectedProfit);
   });
 });
 
@@ -109,9 +140,6 @@ describe('fees and tax', () => {
 });
 
 describe('as prices change', () => {
-  const createValuer = (positions) =>
-    new PortfolioValuer(positions, { brokerDiscount: 1, markets: [] });
-
   test('a quote from before a split is restated in the new shares', () => {
     const position = createPosition('0050', [
       createPurchase('2025-01-02', 1000, 180),
@@ -123,6 +151,40 @@ describe('as prices change', () => {
     const { totals } = createValuer([position]).getValue(prices);
 
     expect(serializeDecimals(totals)).toMatchObject({ unrealizedProfit: '8000', dayProfit: null });
+  });
+
+  test('the same prices give the same object', () => {
+    const valuer = createValuer(POSITIONS);
+    const prices = createPrices(POSITIONS, LAST_PRICES);
+    const before = valuer.getValue(prices);
+
+    expect(valuer.getValue(prices)).toBe(before);
+  });
+
+  test('a new quote revalues its position', () => {
+    const valuer = createValuer([TAIWAN_POSITION]);
+    const { quotes, instruments } = createPrices([TAIWAN_POSITION], LAST_PRICES);
+    valuer.getValue({ quotes, instruments });
+
+    const { totals } = valuer.getValue({
+      quotes: { 2330: { ...quotes[2330], last: 2200 } },
+      instruments,
+    });
+
+    expect(totals.marketValue.toFixed()).toBe('22000');
+  });
+
+  test('a changed instrument replaces that of its position', () => {
+    const valuer = createValuer([TAIWAN_POSITION]);
+    const { quotes, instruments } = createPrices([TAIWAN_POSITION], LAST_PRICES);
+    valuer.getValue({ quotes, instruments });
+
+    const { positionValues } = valuer.getValue({
+      quotes,
+      instruments: { 2330: { ...instruments[2330], sector: '24' } },
+    });
+
+    expect(positionValues[0].instrument.sector).toBe('24');
   });
 
   test('a new exchange rate revalues only the positions in that currency', () => {

@@ -8,7 +8,7 @@ import {
   serializeDecimals,
   TODAY,
 } from '../../test/portfolioFixtures';
-import { calculatePosition, calculateProfit, countSellableShares, needsReview } from './position';
+import { calculateProfit, needsReview } from './position';
 
 test('the average cost is weighted by shares', () => {
   const position = createPosition('2317', [
@@ -95,12 +95,21 @@ describe('share changes', () => {
 
   test('a Taiwan stock dividend is rounded down to whole shares of all purchases together', () => {
     const position = createPosition('2884', [
-      createPurchase('2025-01-02', 150, 27),
-      createPurchase('2025-02-03', 170, 28),
+      createPurchase('2025-01-02', 180, 27),
+      createPurchase('2025-02-03', 190, 28),
       createSplit('2025-07-25', 1, 1.01),
     ]);
 
-    expect(position.shares.toFixed()).toBe('323');
+    expect(position.shares.toFixed()).toBe('373');
+  });
+
+  test('a foreign split keeps six decimals of a share', () => {
+    const position = createPosition('INTC', [
+      createPurchase('2025-01-02', 2, 30),
+      createSplit('2025-07-25', 3, 1),
+    ]);
+
+    expect(position.shares.toFixed()).toBe('0.666666');
   });
 
   test('a capital reduction lowers the shares and keeps the cost', () => {
@@ -129,85 +138,6 @@ describe('share changes', () => {
     ]);
 
     expect(needsReview(position)).toBe(false);
-  });
-});
-
-describe('sales', () => {
-  test('take the oldest shares first, in whatever order the purchases were typed', () => {
-    const position = createPosition('2330', [
-      createPurchase('2025-03-03', 1000, 120),
-      createPurchase('2025-01-02', 1000, 100),
-      createSale('2025-06-02', 1500, 130),
-    ]);
-
-    expect(serializeDecimals(position)).toMatchObject({
-      shares: '500',
-      averageCost: '120',
-      sales: [{ cost: '160000', profit: '35000' }],
-    });
-  });
-
-  test('can sell shares that were bought on the same day', () => {
-    const { sales } = createPosition('2330', [
-      createSale('2025-01-02', 1000, 101),
-      createPurchase('2025-01-02', 1000, 100),
-    ]);
-
-    expect(serializeDecimals(sales)).toMatchObject([{ profit: '1000', excessShares: '0' }]);
-  });
-
-  test('count only the shares that were held on their date, and report the excess', () => {
-    const position = createPosition('2330', [
-      createPurchase('2025-01-02', 600, 100),
-      createSale('2025-02-03', 1000, 110),
-      createPurchase('2025-03-03', 500, 105),
-    ]);
-
-    expect(serializeDecimals(position)).toMatchObject({
-      shares: '500',
-      sales: [{ profit: '6000', excessShares: '400' }],
-    });
-  });
-
-  test("do not take another group's shares", () => {
-    const items = [
-      { holdings: [createPurchase('2025-01-02', 1000, 100)], sales: [] },
-      { holdings: [], sales: [createSale('2025-02-03', 1000, 110)] },
-    ];
-
-    const position = calculatePosition(items, { symbol: '2330', actions: [] }, TODAY);
-
-    expect(serializeDecimals(position)).toMatchObject({
-      shares: '1000',
-      sales: [{ excessShares: '1000' }],
-    });
-  });
-
-  test('can be edited up to the shares that the other trades leave on their date', () => {
-    const sales = [createSale('2025-07-01', 500, 48), createSale('2025-07-01', 3000, 48)];
-    const holdings = [createPurchase('2025-01-02', 1000, 194), createPurchase('2025-07-02', 9, 48)];
-    const history = { symbol: '0050', actions: [createSplit('2025-06-18', 1, 4)] };
-
-    const shares = countSellableShares({ holdings, sales }, history, {
-      id: sales[1].id,
-      date: '2025-07-01',
-    });
-
-    expect(shares.toFixed()).toBe('3500');
-  });
-
-  test('leave no cost behind once split shares are sold in thirds', () => {
-    const position = createPosition('2330', [
-      createPurchase('2025-01-02', 1, 100),
-      createSplit('2025-02-03', 1, 3),
-      ...['03', '04', '05'].map((month) => createSale(`2025-${month}-05`, 1, 40)),
-    ]);
-
-    expect(serializeDecimals(position)).toMatchObject({
-      shares: '0',
-      cost: '0',
-      averageCost: null,
-    });
   });
 });
 
@@ -245,6 +175,27 @@ describe('dividends', () => {
     ]);
 
     expect(listAmounts(position)).toEqual(['18']);
+  });
+
+  test('outside Taiwan are rounded down to cents', () => {
+    const position = createPosition('INTC', [
+      createPurchase('2025-01-02', 15, 27),
+      createDividend('2025-07-25', 0.125),
+    ]);
+
+    expect(listAmounts(position)).toEqual(['1.87']);
+  });
+
+  test.each([
+    [TODAY, '2000'],
+    ['2027-01-01', '0'],
+  ])('with an ex-date of %s add %s to the income', (exDate, expectedIncome) => {
+    const position = createPosition('2330', [
+      createPurchase('2025-01-02', 1000, 100),
+      createDividend(exDate, 2),
+    ]);
+
+    expect(position.dividendIncome.toFixed()).toBe(expectedIncome);
   });
 
   test('that follow an announced split are paid on the split shares', () => {

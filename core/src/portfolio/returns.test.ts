@@ -77,3 +77,23 @@ test('a return of fewer than 30 days is not annualized', () => {
 
   expect(calculateAnnualizedReturn(positionValues)).toBeNull();
 });
+
+test('a return of 30 days is annualized', () => {
+  const position = createPosition('2317', [createPurchase('2026-12-01', 1, 100)]);
+
+  const { positionValues } = valuePortfolio([position], { 2317: 101 });
+
+  // 1.01 ** (365 / 30) = 1.1287
+  expect(calculateAnnualizedReturn(positionValues)).toBeCloseTo(12.87, 2);
+});
+
+test("a sold-out position's period ends at its sale", () => {
+  const position = createPosition('2317', [
+    createPurchase('2026-01-05', 1000, 100),
+    createSale('2026-01-30', 1000, 101),
+  ]);
+
+  const { positionValues } = valuePortfolio([position], { 2317: 110 });
+
+  expect(calculateAnnualizedReturn(positionValues)).toBeNull();
+});

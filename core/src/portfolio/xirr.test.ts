@@ -54,6 +54,12 @@ test.each([
   expect(calculateXirr(createCashFlows(amounts))).toBeCloseTo(expectedRate, digitCount);
 });
 
+test('does not overflow on cash flows that are 50 years apart', () => {
+  const amounts = { '1974-01-01': -100, '1975-01-01': 110, '2025-01-01': -100, '2026-01-01': 110 };
+
+  expect(calculateXirr(createCashFlows(amounts))).toBeCloseTo(0.1, 8);
+});
+
 test.each([
   ['no cash flows', {}],
   ['payments only', { '2025-01-02': -100, '2026-01-02': -100 }],
