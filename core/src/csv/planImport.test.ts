@@ -10,7 +10,7 @@ import {
 import { createGroups, FREE_CONTEXT, getSymbolsByGroup } from '../../test/watchlistFixtures';
 import { applyMutations } from '../watchlists/applyMutation';
 import { listHoldings } from '../watchlists/watchlistQueries';
-import { planImport } from './planImport';
+import { countRows, listLookupSymbols, planImport } from './planImport';
 import { readImportText } from './readImportText';
 import { writeWatchlistCsv } from './writeWatchlistCsv';
 
@@ -25,11 +25,14 @@ const LOOKUP = {
   histories: [{ symbol: '0050', actions: [createSplit('2025-06-18', 1, 4)] }],
 };
 
+function readRows(lines) {
+  return readImportText(lines.join('\n'), { today: TODAY, quantityUnit: 'shares' }).rows;
+}
+
 /** Returns the plan for `lines`, and the groups after its mutations. */
 function importLines(lines, groups = []) {
-  const { rows } = readImportText(lines.join('\n'), { today: TODAY, quantityUnit: 'shares' });
   const context = { ...FREE_CONTEXT, defaultGroupName: 'Main', today: TODAY, createId: randomUUID };
-  const plan = planImport(rows, LOOKUP, groups, context);
+  const plan = planImport(readRows(lines), LOOKUP, groups, context);
   return { ...plan, groups: applyMutations(groups, plan.mutations, context).groups };
 }
 
@@ -48,6 +51,22 @@ describe('duplicates', () => {
     const { groups } = importLines(lines, createGroups({ name: 'Tech', symbols: [] }));
 
     expect(importLines(lines, groups).mutations).toEqual([]);
+  });
+
+  test('a symbol that its group already has is a duplicate', () => {
+    expect(countRows(importLines(['2330', '2330']).rows)).toEqual({
+      new: 1,
+      duplicate: 1,
+      invalid: 0,
+      rejected: 0,
+    });
+  });
+
+  test('a duplicate has no warnings', () => {
+    const lines = ['Symbol,Shares,Price', '6208,1000,50'];
+    const { groups } = importLines(lines);
+
+    expect(importLines(lines, groups).rows).toMatchObject([{ status: 'duplicate', warnings: [] }]);
   });
 
   test('three identical purchases in one file are three rows', () => {
@@ -72,6 +91,19 @@ describe('duplicates', () => {
 });
 
 describe('symbols', () => {
+  test('instruments are looked up for every code, and actions only for those that are sold', () => {
+    const rows = readRows([HEADER, 'INTC,Buy,2025-01-02,10,20', '50,Sell,2025-07-01,500,48']);
+
+    expect(listLookupSymbols(rows)).toEqual({
+      symbols: ['INTC', '50', '0050'],
+      soldSymbols: ['50', '0050'],
+    });
+  });
+
+  test('an index can be watched', () => {
+    expect(getSymbolsByGroup(importLines(['^TWII']).groups)).toEqual({ Main: ['^TWII'] });
+  });
+
   test('a list of codes fills the default group, with the zeros that a spreadsheet dropped', () => {
     const { groups } = importLines(['2330 50 878']);
 
@@ -95,6 +127,18 @@ describe('problems', () => {
       { rowNumber: 4, problem: { reason: 'not_tradable' } },
       { rowNumber: 2, status: 'new' },
     ]);
+  });
+
+  test('include a row that cannot be read', () => {
+    const { rows } = importLines([HEADER, '2330,Buy,2025-01-02,1000,free']);
+
+    expect(rows).toMatchObject([{ status: 'invalid', problem: { reason: 'invalid_price' } }]);
+  });
+
+  test('include a warning for a purchase without a date', () => {
+    const { rows } = importLines([HEADER, PURCHASE_LINE, '2330,Buy,,1000,900']);
+
+    expect(rows[0]).toMatchObject({ rowNumber: 3, status: 'new', warnings: ['no_date'] });
   });
 
   test('include the row that exceeds the holding limit', () => {
@@ -126,6 +170,16 @@ describe('an export', () => {
       `'=SUM(A1),"=""0050""",元大台灣50,Sell,2025-07-01,500,48.3`,
       `'=SUM(A1),2330,台積電,,,,`,
     ]);
+  });
+
+  test("has a symbol's only trade", () => {
+    const text = writeWatchlistCsv(
+      createGroups({ name: 'Tech', symbols: ['2330'], holdingCount: 1 }),
+      'en',
+      getName,
+    );
+
+    expect(text.split('\r\n')[1]).toBe('Tech,2330,台積電,Buy,2024-08-15,1000,500');
   });
 
   test.each(['en', 'zh-TW'])(

@@ -34,6 +34,19 @@ describe('tables', () => {
       'title and total rows',
       ['庫存明細', '', '代號,日期,股數,均價', '2330,2025/1/2,2000,1065.5', '合計,,2000,'],
     ],
+    [
+      'a table under a title that is also a column title',
+      ['股票', HEADER, '2330,Buy,2025-01-02,2000,1065.5'],
+    ],
+    [
+      'a table whose header is in row 20',
+      [...Array(19).fill('庫存明細'), HEADER, '2330,Buy,2025-01-02,2000,1065.5'],
+    ],
+    ['a table that repeats its header', [HEADER, '2330,Buy,2025-01-02,2000,1065.5', HEADER]],
+    [
+      'a dated table with market values',
+      ['Symbol,Date,Shares,Price,Market Value', '2330,2025-01-02,2000,1065.5,4300000'],
+    ],
   ])('reads a purchase from %s', (_name, lines) => {
     expect(readLines(...lines).rows).toMatchObject([
       {
@@ -60,6 +73,12 @@ describe('tables', () => {
     const { rows } = readLines('代號,張,股,價格', `2330,${lots},${shares},1100`);
 
     expect(rows[0].record.trade.shares).toBe(expectedShares);
+  });
+
+  test('does not take a group named Total for a total row', () => {
+    expect(readLines('Group,Symbol', 'Total,2330').rows).toMatchObject([
+      { record: { groupName: 'Total' } },
+    ]);
   });
 
   test('asks for the unit of a quantity column that names none', () => {
@@ -130,6 +149,7 @@ describe('tables', () => {
 describe('lists of codes', () => {
   test.each([
     ['2330 0050 aapl'],
+    ['2330', '', '0050', 'AAPL'],
     ['2330、0050，AAPL'],
     ['２３３０ 台積電', '0050元大台灣50', 'AAPL'],
   ])('reads %s', (...lines) => {
@@ -149,6 +169,7 @@ describe('lists of codes', () => {
 test.each([
   ['empty', [HEADER]],
   ['no_header', ['2330,2025/1/2,1000,2317']],
+  ['no_header', ['2330,1000,985.5']],
   ['no_price_column', ['Symbol,Shares,Cost', '2330,1000,985000']],
   ['no_price_column', ['Symbol,Qty,Price,Market Value,Cost Basis', 'INTC,10,40,400,215']],
   ['no_price_column', ['代號,股數,成交價,參考市值,投資成本', '2330,1000,2150,2150000,985000']],
@@ -157,6 +178,14 @@ test.each([
   ['sale_columns', ['代號,股數,買進價,賣出價', '2330,1000,985,1100']],
   ['unclosed_quote', [HEADER, '2330,Buy,2025-01-02,1000,"1,0']],
   ['too_large', Array(5001).fill('2330')],
+  ['too_large', ['2330'.padEnd(1_000_001)]],
 ])('rejects a whole text as %s', (fileProblem, lines) => {
   expect(readLines(...lines)).toEqual({ fileProblem });
+});
+
+test.each([
+  ['5,000 rows', Array(5000).fill('2330'), 5000],
+  ['1,000,000 characters', ['2330'.padEnd(1_000_000)], 1],
+])('reads a text at the limit of %s', (_limit, lines, expectedRowCount) => {
+  expect(readLines(...lines).rows).toHaveLength(expectedRowCount);
 });

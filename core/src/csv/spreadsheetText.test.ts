@@ -13,3 +13,7 @@ test.each([
 test('restores text that starts with its own apostrophe', () => {
   expect(unescapeText(escapeText("'=A1"))).toBe("'=A1");
 });
+
+test.each(["'90s", 'A-list', "A-list's"])('does not unescape %s, which is not escaped', (cell) => {
+  expect(unescapeText(cell)).toBe(cell);
+});

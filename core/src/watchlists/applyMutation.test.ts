@@ -3,6 +3,7 @@ import { describe, expect, test } from 'vitest';
 import {
   createAddHoldingMutation,
   createAddItemMutation,
+  createAddSaleMutation,
   createGroups,
   createMutation,
   FREE_CONTEXT,
@@ -118,6 +119,20 @@ describe('holdings', () => {
     expect(outcome.groups[0].items[0].holdings).toEqual([{ id: holdingKey.holding_id, ...fields }]);
   });
 
+  test("updates one of an item's two holdings", () => {
+    const [group] = createGroups({ symbols: ['2330'], holdingCount: 2 });
+    const holding_id = group.items[0].holdings[1].id;
+    const mutation = createMutation('update_holding', group.id, {
+      symbol: '2330',
+      holding_id,
+      ...fields,
+    });
+
+    const outcome = applyMutation([group], mutation, FREE_CONTEXT);
+
+    expect(outcome.groups[0].items[0].holdings).toMatchObject([{ shares: 1000 }, { shares: 250 }]);
+  });
+
   test('removes a holding', () => {
     const mutation = createMutation('remove_holding', tech.id, holdingKey);
 
@@ -132,6 +147,7 @@ describe('a target that is gone', () => {
     createMutation('remove_group', randomUUID()),
     createMutation('remove_item', etfs.id, { symbol: '2330' }),
     createMutation('remove_holding', etfs.id, holdingKey),
+    createMutation('remove_sale', etfs.id, { symbol: '2330', sale_id: randomUUID() }),
   ])('accepts $type', (mutation) => {
     expect(applyMutation(groups, mutation, FREE_CONTEXT)).toEqual({ status: 'applied', groups });
   });
@@ -139,6 +155,8 @@ describe('a target that is gone', () => {
   test.each([
     createAddItemMutation(randomUUID(), '2330'),
     createAddHoldingMutation(etfs.id, '2330'),
+    createAddSaleMutation(etfs.id, '2330'),
+    createMutation('move_item', tech.id, { symbol: '0050', after_symbol: null }),
     createMutation('move_group', tech.id, { after_group_id: randomUUID() }),
     createMutation('move_item', tech.id, { symbol: '2330', after_symbol: '0050' }),
     createMutation('update_holding', tech.id, { symbol: '2330', holding_id: randomUUID() }),

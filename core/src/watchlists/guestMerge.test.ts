@@ -98,3 +98,9 @@ test('merges the remainder after an upgrade', () => {
   expect(listHoldings(secondMerge.mergedGroups)).toHaveLength(7);
   expect(secondMerge.unmergedGroups).toEqual([]);
 });
+
+test('merges an empty group', () => {
+  const { mergedGroups } = mergeGroups(createGroups({ name: 'Ideas' }), []);
+
+  expect(getSymbolsByGroup(mergedGroups)).toEqual({ Ideas: [] });
+});

@@ -48,6 +48,16 @@ test.each([
   );
 });
 
+test("updates one of an item's two sales", () => {
+  const [group] = createGroups({ symbols: ['2330'], saleCount: 2 });
+  const fields = { sale_id: listSales([group])[1].id, shares: 700 };
+  const mutation = { ...createAddSaleMutation(group.id, '2330', fields), type: 'update_sale' };
+
+  const outcome = applyMutation([group], mutation, FREE_CONTEXT);
+
+  expect(listSales(outcome.groups)).toMatchObject([{ shares: 400 }, { shares: 700 }]);
+});
+
 test('rejects the update of a sale that is gone', () => {
   const mutation = {
     ...createAddSaleMutation(groupId, '2330', { sale_id: randomUUID() }),
