@@ -3,7 +3,7 @@ import { calculateMean, calculatePercent, calculateRatio } from '../indicators/a
 import { calculateTrailingDividend } from '../indicators/dividends';
 import { getFilingDeadline } from '../indicators/filingDates';
 import { FiscalQuarter } from '../indicators/fiscalQuarter';
-import { restateStatements } from '../indicators/restateStatements';
+import { listSplits, restateStatements } from '../indicators/restateStatements';
 import type { StockHistory } from '../indicators/stockHistory';
 import { adjustBars } from '../quotes/splitAdjustment';
 import type { RatioRange } from './valuationSchemas';
@@ -50,7 +50,9 @@ function calculatePriceRatios(history: StockHistory, field: 'pe' | 'pb'): RatioP
       pb: statement.book_value_per_share,
     }))
     .reverse();
-  return adjustBars(history.bars, history.actions, history.date).map(({ date, close }) => {
+  // Closes are restated by the same actions as the statements are.
+  const bars = adjustBars(history.bars, listSplits(history.actions), history.date);
+  return bars.map(({ date, close }) => {
     const denominators = filingsNewestFirst.find((filing) => filing.date <= date);
     return { date, value: calculateRatio(close, denominators?.[field]) };
   });
