@@ -50,6 +50,12 @@ test('margins divide by revenue', () => {
   });
 });
 
+test('capital expenditure that is stored as a negative flow still lowers free cash flow', () => {
+  const statement = { ...statements.at(-1), capital_expenditure: -120 };
+
+  expect(calculateValues({ statements: [statement] }).free_cash_flow_margin_pct).toBe(18);
+});
+
 test("returns and turnovers use the average of this year's and last year's balance", () => {
   expect(calculateValues({ statements })).toMatchObject({
     roe_pct: 30,

@@ -90,9 +90,13 @@ function calculateInventoryDays(quarter: FiscalQuarter): number | null {
 }
 
 function calculateFreeCashFlowMargin(quarter: FiscalQuarter): number | null {
+  // A cash flow statement prints this outflow as negative, and many data vendors as positive.
+  const capitalExpenditure = quarter.getTrailingFlow('capital_expenditure');
+  if (capitalExpenditure === null) return null;
+
   const freeCashFlow = calculateDifference(
     quarter.getTrailingFlow('operating_cash_flow'),
-    quarter.getTrailingFlow('capital_expenditure'),
+    Math.abs(capitalExpenditure),
   );
   return calculatePercent(freeCashFlow, quarter.getTrailingFlow('revenue'));
 }
