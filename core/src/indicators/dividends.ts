@@ -1,5 +1,5 @@
 import Big from 'big.js';
-import { addToDate, countDays, getYearMonth } from '../dates/calendarDates';
+import { addToDate, addToYearMonth, countDays, getYearMonth } from '../dates/calendarDates';
 import { DAYS_PER_YEAR, MONTHS_PER_YEAR } from '../dates/durations';
 import { isFundCode } from '../markets/taiwanCodes';
 import {
@@ -40,7 +40,7 @@ export function isYearReported({ reported_months }: DividendHistory, endDate: st
   if (reported_months.length < MONTHS_PER_YEAR) return false;
 
   const lastMonth = getYearMonth(addToDate(endDate, { days: -15 }));
-  const firstMonth = getYearMonth(addToDate(`${lastMonth}-01`, { months: 1 - MONTHS_PER_YEAR }));
+  const firstMonth = addToYearMonth(lastMonth, 1 - MONTHS_PER_YEAR);
   const months = reported_months.filter((month) => firstMonth <= month && month <= lastMonth);
   return months.length === MONTHS_PER_YEAR;
 }
