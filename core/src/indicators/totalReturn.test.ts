@@ -43,15 +43,14 @@ test('returns null when the history starts after the start date', () => {
   expect(calculateTotalReturn(createCloses(100, 110), [], '2026-06-30')).toBeNull();
 });
 
-test('returns null across a dividend whose amount is unknown', () => {
-  const closes = [
-    { date: '2026-07-14', close: 100 },
-    { date: '2026-07-15', close: 95 },
-  ];
-  const action = { ex_date: '2026-07-15', cash_dividend: null, shares_before: 1, shares_after: 1 };
+test.each([{}, { reference_price: 95 }])(
+  'returns null across a dividend of an unknown amount, with prices %j',
+  (prices) => {
+    const action = { ex_date: '2026-07-02', shares_before: 1, shares_after: 1, ...prices };
 
-  expect(calculateTotalReturn(closes, [action], '2026-07-14')).toBeNull();
-});
+    expect(calculateTotalReturn(createCloses(100, 95), [action], '2026-07-01')).toBeNull();
+  },
+);
 
 test.each(['2026-07-01', '2026-07-03'])(
   'ignores an unknown dividend of %s, outside the period',

@@ -41,7 +41,7 @@ export function calculateGrowthFactors(
  * Returns the return in percent from the last close on or before `startDate` to the latest close,
  * with each dividend reinvested at the first close from its ex-date. `closes` and `actions` are
  * oldest first. Returns null if `closes` does not reach both sides of `startDate`, or if a
- * dividend of the period has neither an amount nor a reference price.
+ * dividend of the period has no amount, and no price factor that makes up for it.
  */
 export function calculateTotalReturn(
   closes: readonly DatedClose[],
@@ -55,7 +55,7 @@ export function calculateTotalReturn(
   const lastDate = closes.at(-1)?.date ?? startDate;
   const hasUnknownDividend = actions
     .filter(({ ex_date }) => firstDate < ex_date && ex_date <= lastDate)
-    .some((action) => isCashUnknown(action) && !action.reference_price);
+    .some((action) => isCashUnknown(action) && getActionFactor(action) === 1);
   if (hasUnknownDividend) return null;
 
   const factors = calculateGrowthFactors(closes.slice(startIndex), actions);

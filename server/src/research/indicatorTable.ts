@@ -1,3 +1,4 @@
+import { indexBySymbol } from '@hongpan/core/collections/indexBySymbol';
 import {
   calculateClosingFigures,
   type ClosingFigures,
@@ -15,6 +16,7 @@ import { Screener } from './screener';
 export class IndicatorTable {
   readonly taiwanStocks: InstrumentFigures[];
   readonly screener: Screener;
+  private readonly instrumentsBySymbol: ReadonlyMap<string, Instrument>;
 
   constructor(
     readonly closeDate: string,
@@ -22,6 +24,7 @@ export class IndicatorTable {
     private readonly figuresBySymbol: ReadonlyMap<string, ClosingFigures>,
     private readonly quotes: QuoteCache,
   ) {
+    this.instrumentsBySymbol = indexBySymbol(instruments);
     this.taiwanStocks = instruments
       .filter(isTaiwanStock)
       .map((instrument) => ({ instrument, figures: this.getFigures(instrument.symbol) }));
@@ -38,6 +41,8 @@ export class IndicatorTable {
 
   getValues(symbol: string): IndicatorValues {
     const figures = this.getFigures(symbol);
-    return { ...calculateQuoteValues(this.quotes.findQuote(symbol), figures), ...figures.values };
+    const kind = this.instrumentsBySymbol.get(symbol)?.kind;
+    const quoteValues = calculateQuoteValues(this.quotes.findQuote(symbol), figures, kind);
+    return { ...quoteValues, ...figures.values };
   }
 }

@@ -32,3 +32,10 @@ test('rounds amounts to whole units of the currency', () => {
 
   expect(values).toMatchObject({ trade_value: 30, market_cap: 70 });
 });
+
+test.each(['index', 'commodity'])(
+  'estimates no trade value for an instrument of kind %s',
+  (kind) => {
+    expect(calculateQuoteValues(quote, { issuedShares: null }, kind).trade_value).toBeNull();
+  },
+);
