@@ -20,10 +20,13 @@ test('sums the last 5 and 20 sessions of each investor', () => {
   ]);
 });
 
-test('four sessions have no 5-day sum', () => {
-  const [foreign] = summarizeNetBuying(createSessions([1, 2, 3, 4]));
+test.each([
+  [[1, 2, 3, 4], null],
+  [[1, 2, 3, 4, 5], 15],
+])('net shares of %j have a 5-day sum of %s', (netShares, expectedSum) => {
+  const [foreign] = summarizeNetBuying(createSessions(netShares));
 
-  expect(foreign.net_shares_5d).toBeNull();
+  expect(foreign.net_shares_5d).toBe(expectedSum);
 });
 
 test.each([

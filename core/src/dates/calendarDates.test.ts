@@ -1,5 +1,6 @@
+import { DateTime } from 'luxon';
 import { expect, test } from 'vitest';
-import { addToDate, isWeekend } from './calendarDates';
+import { addToDate, formatIsoDate, isWeekend } from './calendarDates';
 
 test.each([
   ['2026-12-31', { days: 1 }, '2027-01-01'],
@@ -15,4 +16,8 @@ test('the weekend is Saturday and Sunday', () => {
   const fridayToMonday = ['2026-09-11', '2026-09-12', '2026-09-13', '2026-09-14'];
 
   expect(fridayToMonday.map(isWeekend)).toEqual([false, true, true, false]);
+});
+
+test('formatIsoDate rejects an invalid date', () => {
+  expect(() => formatIsoDate(DateTime.utc(2026, 2, 30))).toThrow('dateTime is invalid');
 });

@@ -31,9 +31,15 @@ describe('payout', () => {
   });
 
   test('gives the yield when divided by the price', () => {
+    const actions = [createDividend('2025-07-21', 2), createDividend('2026-07-21', 3.333)];
+
+    expect(calculatePayoutFigures(createHistory({ actions }), QUOTE).yield_pct).toBe(6.67);
+  });
+
+  test('gives no yield without a quote', () => {
     const actions = [createDividend('2025-07-21', 2), createDividend('2026-07-21', 3)];
 
-    expect(calculatePayoutFigures(createHistory({ actions }), QUOTE).yield_pct).toBe(6);
+    expect(calculatePayoutFigures(createHistory({ actions }), undefined).yield_pct).toBeNull();
   });
 
   test('is unknown without dividend records', () => {
@@ -74,6 +80,12 @@ describe('performance', () => {
     expect(calculateLiveReturn(createHistory({ closes }), QUOTE, 'YTD')).toBe(25);
   });
 
+  test('is unknown without a quote', () => {
+    const history = createHistory({ closes: [{ date: '2025-09-11', close: 40 }] });
+
+    expect(calculateLiveReturn(history, undefined, '1Y')).toBeNull();
+  });
+
   test.each([
     ['the fund is younger than the period', '2026-01-05'],
     ['the history has a gap at the start of the period', '2025-06-02'],
@@ -94,6 +106,10 @@ describe('premium', () => {
     expect(calculatePremium({ date: '2026-09-11' })).toBe(25);
   });
 
+  test('is unknown without a NAV', () => {
+    expect(calculateNavFigures(createHistory({}), QUOTE).premium_pct).toBeNull();
+  });
+
   test('prefers the price that was published with the NAV', () => {
     expect(calculatePremium({ date: '2026-09-11', price: 40.2 })).toBe(0.5);
   });
@@ -105,4 +121,10 @@ describe('premium', () => {
   test("is unknown without a price from the NAV's day", () => {
     expect(calculatePremium({ date: '2026-09-10' })).toBeNull();
   });
+});
+
+test("a fund's assets are its NAV × its units, in whole dollars", () => {
+  const latest_nav = { date: '2026-09-11', nav: 40.25, unit_count: 1003 };
+
+  expect(calculateNavFigures(createHistory({ latest_nav }), QUOTE).aum).toBe(40_371);
 });

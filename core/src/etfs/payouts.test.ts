@@ -49,9 +49,15 @@ describe('inferPayoutFrequency', () => {
     expect(inferPayoutFrequency(createDividends(['2026-08-18']), '2026-09-11')).toBeNull();
   });
 
-  test('returns null for a fund that has stopped paying', () => {
-    const dividends = createDividends(['2025-01-17', '2025-02-18']);
+  test.each([
+    [90, 'monthly', '2026-07-30'],
+    [91, null, '2026-07-31'],
+  ])(
+    '%d days after the last of two payments 30 days apart, returns %s',
+    (_days, expected, date) => {
+      const dividends = createDividends(['2026-04-01', '2026-05-01']);
 
-    expect(inferPayoutFrequency(dividends, '2026-09-11')).toBeNull();
-  });
+      expect(inferPayoutFrequency(dividends, date)).toBe(expected);
+    },
+  );
 });

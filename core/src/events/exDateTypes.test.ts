@@ -29,6 +29,11 @@ test.each([
   ['a subscription', { subscription_ratio: 0.1 }, ['ex_rights']],
   ['a subscription whose terms are unknown', {}, ['ex_rights']],
   ['cash and stock', { cash_dividend: 5, shares_after: 1.05 }, ['ex_dividend', 'ex_rights']],
+  [
+    'cash and a subscription',
+    { cash_dividend: 5, subscription_ratio: 0.1 },
+    ['ex_dividend', 'ex_rights'],
+  ],
   ['an undivided result', { ...PRICES_ONLY, reference_price: 90 }, ['ex_dividend', 'ex_rights']],
   ['a capital reduction', { ...PRICES_ONLY, reference_price: 120 }, []],
   ['a reverse split', { shares_before: 4 }, []],
@@ -38,5 +43,5 @@ test.each([
 });
 
 test('calculates the stock dividend ratio in decimal', () => {
-  expect(calculateStockDividendRatio({ shares_before: 1, shares_after: 1.03 })).toBe(0.03);
+  expect(calculateStockDividendRatio({ shares_before: 1000, shares_after: 1030 })).toBe(0.03);
 });

@@ -7,6 +7,7 @@ test.each([
   ['０', 0],
   ['41,39', null],
   ['-5', null],
+  ['100,000,000,000', 1e11],
   ['100,000,000,001', null],
 ])('parses the amount "%s" as %s', (text, expectedAmount) => {
   expect(parseAmount(text)).toBe(expectedAmount);

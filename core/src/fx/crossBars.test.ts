@@ -60,3 +60,14 @@ test('swaps the high and the low of a reciprocal', () => {
     { date: '2026-09-10', open: 0.032, high: 0.04, low: 0.025, close: 0.03125, volume: null },
   ]);
 });
+
+test('the range of a cross of two legs runs from its open to its close', () => {
+  const usdTwdBar = { date: '2026-09-10', open: 40, high: 50, low: 25, close: 32, volume: 1 };
+
+  const bars = calculateCrossBars([
+    { source: [usdTwdBar], isInverted: true },
+    { source: createBars({ '2026-09-10': 0.8 }), isInverted: false },
+  ]);
+
+  expect(bars).toMatchObject([{ open: 0.02, high: 0.025, low: 0.02, close: 0.025 }]);
+});

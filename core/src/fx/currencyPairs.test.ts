@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { createPairInstrument, listKnownCurrencies, replaceCurrency } from './currencyPairs';
 
 test('knows each currency that is paired with USD, the most used first', () => {
-  const codes = listKnownCurrencies(['USDNOK', 'EURUSD', 'USDEUR', 'USDTWD', 'GBPJPY', '2330']);
+  const codes = listKnownCurrencies(['USDNOK', 'EURUSD', 'USDEUR', 'USDTWD', 'GBPJPY', 'USDU']);
 
   expect(codes).toEqual(['TWD', 'USD', 'EUR', 'NOK']);
 });

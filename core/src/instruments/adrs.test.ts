@@ -13,8 +13,17 @@ test('measures the premium of an ADR per Taiwan share', () => {
   expect(comparison).toEqual({ convertedPrice: 2640, premiumPercent: 10 });
 });
 
-test('returns null without an exchange rate', () => {
-  expect(compareAdrPrice({ ...QUOTES, usdTwd: undefined }, ADR_TERMS.get('TSM'))).toBeNull();
+test.each([
+  ['UMC', '2303', 5],
+  ['ASX', '3711', 2],
+  ['CHT', '2412', 10],
+  ['IMOS', '8150', 20],
+])('%s represents %s at %d shares each', (symbol, homeSymbol, sharesPerAdr) => {
+  expect(ADR_TERMS.get(symbol)).toEqual({ homeSymbol, sharesPerAdr });
+});
+
+test.each(['adr', 'homeStock', 'usdTwd'])('returns null without the %s quote', (key) => {
+  expect(compareAdrPrice({ ...QUOTES, [key]: undefined }, ADR_TERMS.get('TSM'))).toBeNull();
 });
 
 test('returns null for an outdated ADR price', () => {

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { createSymbols } from '../../test/watchlistFixtures';
 import { normalizeSymbol, symbolListSchema, symbolSchema } from './symbols';
 
 test.each([
@@ -20,4 +21,11 @@ test('symbolSchema rejects text that is not a symbol', () => {
 
 test('a symbol list holds each symbol once', () => {
   expect(symbolListSchema.parse('2330,intc,2330.TW')).toEqual(['2330', 'INTC']);
+});
+
+test.each([
+  [200, true],
+  [201, false],
+])('a list of %d symbols is valid: %s', (symbolCount, expected) => {
+  expect(symbolListSchema.safeParse(createSymbols(symbolCount).join()).success).toBe(expected);
 });
