@@ -28,10 +28,9 @@ export const symbolParamsSchema = z.object({ symbol: symbolSchema });
 export const symbolListSchema = z
   .string()
   .transform((text) => [...new Set(text.split(',').map(normalizeSymbol))])
-  .pipe(
-    z
-      .array(z.string())
-      .max(MAX_SYMBOLS_PER_REQUEST, `must list at most ${MAX_SYMBOLS_PER_REQUEST} symbols`),
+  .refine(
+    (symbols) => symbols.length <= MAX_SYMBOLS_PER_REQUEST,
+    `must list at most ${MAX_SYMBOLS_PER_REQUEST} symbols`,
   );
 
 /** Also rejects a malformed symbol, for a list that reaches PostgreSQL instead of a cache. */
