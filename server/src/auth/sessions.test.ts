@@ -12,6 +12,12 @@ async function getProfileStatus(server, token) {
   return (await server.sendRequest('GET', '/me', { token })).status;
 }
 
+test('a token has 256 bits', async () => {
+  const { token } = await signInTestUser(await startTestServer());
+
+  expect(Buffer.from(token, 'base64url')).toHaveLength(32);
+});
+
 test('does not store a token in plain text', async () => {
   const server = await startTestServer();
   const { token } = await signInTestUser(server);

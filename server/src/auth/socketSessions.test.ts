@@ -49,6 +49,15 @@ test("announces an edit to the user's socket on another server", async () => {
   await expect(announcement).resolves.toEqual([]);
 });
 
+test("announces the start of VIP to the user's socket", async () => {
+  const { server, socket, token } = await connectToSecondServer();
+  const announcement = once(socket, 'account_changed');
+
+  await server.sendRequest('POST', '/billing/trial', { token });
+
+  await expect(announcement).resolves.toEqual([]);
+});
+
 test.each([
   ['POST', '/auth/sign-out'],
   ['DELETE', '/me'],

@@ -107,6 +107,27 @@ describe('a receipt', () => {
     expect(body.vip_expires_at).toBe('2026-10-25T02:00:00.000Z');
   });
 
+  test('starts its period now if VIP has expired', async () => {
+    const { server, token } = await startBillingServer();
+    const [code] = await issueActivationCodes(server.pool, 'monthly', 1);
+    await startTrial(server, token);
+    server.clock.setTime('2026-10-15T02:00:00Z');
+
+    const { body } = await submitReceipt(server, token, code);
+
+    expect(body.vip_expires_at).toBe('2026-11-15T02:00:00.000Z');
+  });
+
+  test("counts its month on Taipei's calendar", async () => {
+    const { server, token } = await startBillingServer();
+    const [code] = await issueActivationCodes(server.pool, 'monthly', 1);
+    server.clock.setTime('2026-10-01T01:00:00+08:00');
+
+    const { body } = await submitReceipt(server, token, code);
+
+    expect(body.vip_expires_at).toBe('2026-10-31T17:00:00.000Z');
+  });
+
   test('adds nothing when its owner submits it again in another spelling', async () => {
     const { server, token } = await startBillingServer();
     const [code] = await issueActivationCodes(server.pool, 'monthly', 1);

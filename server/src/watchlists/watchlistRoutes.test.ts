@@ -1,6 +1,7 @@
 import {
   createAddHoldingMutation,
   createAddItemMutation,
+  createAddSaleMutation,
   createGroupMutations,
   createMutation,
   createSymbols,
@@ -67,6 +68,15 @@ test('returns groups with their items and holdings', async () => {
   ]);
 });
 
+test('stores a sale', async () => {
+  const { sendMutations } = await startServerWithGroup(['2330']);
+  const fields = { shares: 250, sale_price: 612.5, sold_on: '2025-01-02' };
+
+  const { groups } = await sendMutations(createAddSaleMutation(GROUP_ID, '2330', fields));
+
+  expect(groups[0].items[0].sales).toMatchObject([fields]);
+});
+
 test.each(['Asia/Taipei', 'America/Los_Angeles'])('keeps bought_on in %s', async (timeZone) => {
   vi.stubEnv('TZ', timeZone);
   onTestFinished(() => vi.unstubAllEnvs());
@@ -77,6 +87,18 @@ test.each(['Asia/Taipei', 'America/Los_Angeles'])('keeps bought_on in %s', async
   );
 
   expect(groups[0].items[0].holdings[0].bought_on).toBe('2024-08-15');
+});
+
+test('stores the new order of groups that only moved', async () => {
+  const { sendMutations } = await startServerWithGroup();
+  const etfGroupId = randomUUID();
+  await sendMutations(...createGroupMutations(etfGroupId, 'ETFs'));
+
+  const { groups } = await sendMutations(
+    createMutation('move_group', etfGroupId, { after_group_id: null }),
+  );
+
+  expect(groups.map((group) => group.name)).toEqual(['ETFs', 'Tech']);
 });
 
 test('keeps the contents of a group that changes position', async () => {
