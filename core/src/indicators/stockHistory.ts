@@ -40,7 +40,7 @@ export interface MonthlyRevenue {
 }
 
 /** The exchange's figures for a day, with that day's close. A loss-maker has no PE. */
-export interface PublishedRatios {
+interface PublishedRatios {
   date: string;
   pe: number | null;
   pb: number | null;

@@ -4,7 +4,7 @@ import { createListSchema, dateSchema } from '../api/commonSchemas';
 export const rankingOrderSchema = z.enum(['volume', 'gainers', 'losers']);
 export type RankingOrder = z.infer<typeof rankingOrderSchema>;
 
-export const breadthSchema = z.object({
+const breadthSchema = z.object({
   advancer_count: z.number(),
   unchanged_count: z.number(),
   decliner_count: z.number(),

@@ -21,7 +21,7 @@ export interface SampleBar {
   reference_price: number;
 }
 
-export interface SampleAction {
+interface SampleAction {
   symbol: string;
   ex_date: string;
   cash_dividend: number;

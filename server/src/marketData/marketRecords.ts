@@ -1,3 +1,4 @@
+import type { MonthlyRevenue, Statement } from '@hongpan/core/indicators/stockHistory';
 import type { InstrumentKind } from '@hongpan/core/instruments/instrumentSchemas';
 import type { Market } from '@hongpan/core/markets/marketSchemas';
 import type { MarketClosure } from '@hongpan/core/markets/tradingCalendar';
@@ -64,7 +65,7 @@ export type CorporateActionRecord = { symbol: string; ex_date: string } & Option
 
 export type RatioRecord = DailyKey & OptionalColumns<'pe' | 'pb' | 'published_yield_pct', number>;
 
-export type InstitutionalTradeRecord = DailyKey &
+type InstitutionalTradeRecord = DailyKey &
   OptionalColumns<'foreign_net_shares' | 'trust_net_shares' | 'dealer_net_shares', number>;
 
 export type MarginBalanceRecord = DailyKey &
@@ -72,32 +73,9 @@ export type MarginBalanceRecord = DailyKey &
 
 export type ForeignHoldingRecord = DailyKey & OptionalColumns<'foreign_holding_pct', number>;
 
-export interface MonthlyRevenueRecord {
-  symbol: string;
-  month: string;
-  revenue: number | null;
-  revenue_ytd?: number | null;
-}
+type MonthlyRevenueRecord = MonthlyRevenue & { symbol: string };
 
-export type StatementRecord = { symbol: string; year: number; quarter: number } & OptionalColumns<
-  | 'revenue'
-  | 'gross_profit'
-  | 'operating_income'
-  | 'net_income'
-  | 'eps'
-  | 'total_assets'
-  | 'total_liabilities'
-  | 'current_assets'
-  | 'current_liabilities'
-  | 'equity'
-  | 'book_value_per_share'
-  | 'operating_cash_flow'
-  | 'capital_expenditure'
-  | 'cash'
-  | 'receivables'
-  | 'inventory',
-  number
->;
+export type StatementRecord = Statement & { symbol: string };
 
 export type MarketEventRecord = DailyKey & {
   type: 'agm' | 'investor_conf' | 'underwriting';
@@ -118,9 +96,9 @@ export type EtfHoldingRecord = {
   weight: number;
 } & OptionalColumns<'name', string>;
 
-export type NewsItemRecord = Omit<NewsItem, 'symbols'>;
+type NewsItemRecord = Omit<NewsItem, 'symbols'>;
 
-export interface NewsSymbolRecord {
+interface NewsSymbolRecord {
   news_id: string;
   symbol: string;
   published_at: string;
