@@ -1,8 +1,9 @@
 import { findFiringTick } from '@hongpan/core/alerts/alertConditions';
 import type pg from 'pg';
 import type { Clock } from '../clock';
-import type { AcceptedTick, TickObserver } from '../quotes/tickObserver';
+import type { TickObserver } from '../quotes/tickObserver';
 import { lockAlertsForEvaluation } from './alertLocks';
+import { selectSeriesToSearch, upsertThresholds } from './alertThresholds';
 import { fireAlerts, type FiringTick } from './fireAlerts';
 import { reactivateAlerts } from './reactivateAlerts';
 import { selectCandidates } from './selectCandidates';
@@ -11,9 +12,8 @@ import { groupIntoSeries, type TickSeries } from './tickSeries';
 /** Returns the first tick that fires each alert, by alert id. */
 async function findFiringTicks(
   client: pg.PoolClient,
-  ticks: readonly AcceptedTick[],
+  allSeries: readonly TickSeries[],
 ): Promise<Map<string, FiringTick>> {
-  const allSeries = groupIntoSeries(ticks);
   const firingTicks = new Map<string, FiringTick>();
   for (const candidate of await selectCandidates(client, allSeries)) {
     const series = allSeries[candidate.series_index] as TickSeries;
@@ -28,7 +28,11 @@ export function createAlertObserver(clock: Clock): TickObserver {
   return async (client, ticks, origin) => {
     await lockAlertsForEvaluation(client);
     await reactivateAlerts(client, ticks);
-    const firingTicks = await findFiringTicks(client, ticks);
+    const seriesToSearch = await selectSeriesToSearch(client, groupIntoSeries(ticks));
+    if (seriesToSearch.length === 0) return;
+
+    const firingTicks = await findFiringTicks(client, seriesToSearch);
     await fireAlerts(client, firingTicks, { time: clock.getTime(), origin });
+    await upsertThresholds(client, seriesToSearch);
   };
 }

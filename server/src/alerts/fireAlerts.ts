@@ -23,8 +23,9 @@ export async function fireAlerts(
     ts,
     trading_date,
   }));
-  const { rows } = await client.query<{ id: number }>(
-    `WITH fired_alerts AS (
+  const { rows } = await client.query<{ id: number }>({
+    name: 'fire-alerts',
+    text: `WITH fired_alerts AS (
        UPDATE alerts SET state = 'triggered', fired_on = trading_date, last_fired_at = $2
        FROM json_to_recordset($1) AS firing (
          id uuid, last numeric, reference_price numeric, ts timestamptz, trading_date date
@@ -36,8 +37,8 @@ export async function fireAlerts(
        (user_id, alert_id, symbol, type, value, last, reference_price, ts, fired_at, is_sample)
      SELECT *, $2, $3 FROM fired_alerts ORDER BY ts
      RETURNING id`,
-    [JSON.stringify(firings), new Date(time), origin === 'sample'],
-  );
+    values: [JSON.stringify(firings), new Date(time), origin === 'sample'],
+  });
   await addPushJobs(
     client,
     rows.map((notification) => notification.id),

@@ -13,10 +13,11 @@ export async function reactivateAlerts(
     if (trading_date > (latestDates.get(market) ?? '')) latestDates.set(market, trading_date);
   }
   for (const [market, date] of latestDates) {
-    await client.query(
-      "UPDATE alerts SET state = 'active' WHERE state = 'triggered' AND market = $1 AND fired_on < $2",
-      [market, date],
-    );
+    await client.query({
+      name: 'reactivate-alerts',
+      text: "UPDATE alerts SET state = 'active' WHERE state = 'triggered' AND market = $1 AND fired_on < $2",
+      values: [market, date],
+    });
   }
 }
 

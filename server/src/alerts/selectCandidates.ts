@@ -7,8 +7,8 @@ export interface Candidate extends ActiveAlert {
   series_index: number;
 }
 
-// Widens the percentage bounds by more than their floating-point error.
-const TOLERANCE = 1 + 1e-12;
+/** Widens a bound that comes from a percentage by more than its floating-point error. */
+export const PERCENT_TOLERANCE = 1 + 1e-12;
 
 // OFFSET 0 keeps the subquery from being flattened into a join, which would read every alert of a
 // symbol instead of one range of the index.
@@ -22,8 +22,8 @@ const SELECT_CANDIDATES = `
     ('below', false, min_last, 'Infinity'),
     ('above', true, least(previous_last, min_last), max_last),
     ('below', true, min_last, greatest(previous_last, max_last)),
-    ('pct_up', false, 0, 100 * (max_last * ${TOLERANCE} / nullif(reference_price, 0) - 1)),
-    ('pct_down', false, 0, 100 * (1 - min_last / ${TOLERANCE} / nullif(reference_price, 0)))
+    ('pct_up', false, 0, 100 * (max_last * ${PERCENT_TOLERANCE} / nullif(reference_price, 0) - 1)),
+    ('pct_down', false, 0, 100 * (1 - min_last / ${PERCENT_TOLERANCE} / nullif(reference_price, 0)))
   ) AS bounds (type, needs_crossing, min_value, max_value)
   CROSS JOIN LATERAL (
     SELECT id, type, value, needs_crossing FROM alerts

@@ -14,12 +14,13 @@ const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
 /** The jobs commit with the client's transaction. */
 export async function addPushJobs(client: pg.PoolClient, notificationIds: number[]): Promise<void> {
-  await client.query(
-    `SELECT graphile_worker.add_job($1, json_build_object('notification_ids', array_agg(id)))
+  await client.query({
+    name: 'add-push-jobs',
+    text: `SELECT graphile_worker.add_job($1, json_build_object('notification_ids', array_agg(id)))
      FROM unnest($2::bigint[]) WITH ORDINALITY AS notification (id, position)
      GROUP BY position / $3`,
-    [PUSH_TASK, notificationIds, NOTIFICATIONS_PER_PUSH_JOB],
-  );
+    values: [PUSH_TASK, notificationIds, NOTIFICATIONS_PER_PUSH_JOB],
+  });
 }
 
 /** An email waits for an acknowledgement only if the user has a device that could send one. */
