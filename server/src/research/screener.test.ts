@@ -24,6 +24,22 @@ test('PE max 15 includes 15 and leaves out the loss-maker, largest company first
   });
 });
 
+test('PE min 15 includes 15 and leaves out the loss-maker', async () => {
+  const server = await startResearchServer();
+  const request = { rules: [{ indicator: 'pe', min: 15 }], sort_by: 'pe' };
+
+  expect(await fetchSymbols(server, request)).toEqual(['1103', '1102']);
+});
+
+test('total counts only the stocks that meet every rule', async () => {
+  const server = await startResearchServer();
+  const rules = [...LOW_PE_RULES, { indicator: 'pe', min: 15 }];
+
+  const { body } = await server.sendVipRequest('POST', '/screen', { rules });
+
+  expect(body.total).toBe(1);
+});
+
 test('joins rules by AND', async () => {
   const server = await startResearchServer();
   const rules = [...LOW_PE_RULES, { indicator: 'eps', min: 5, max: 10 }];
@@ -55,6 +71,18 @@ test('a quote indicator follows the live price', async () => {
   await server.postTicks({ symbol: '1103', last: 156 });
 
   await expect.poll(() => fetchSymbols(server, { rules })).toEqual(['1103']);
+});
+
+test('a tick changes the order and the value of a match', async () => {
+  const server = await startResearchServer();
+  const request = { rules: [], sort_by: 'change_pct', limit: 1 };
+  await server.postTicks({ symbol: '1103', last: 153 });
+  await fetchSymbols(server, { ...request, limit: 4 });
+
+  await server.postTicks({ symbol: '1102', last: 156 });
+
+  const { body } = await server.sendVipRequest('POST', '/screen', request);
+  expect(body.items).toMatchObject([{ symbol: '1102', values: { change_pct: 4 } }]);
 });
 
 test('an import refreshes a running server', async () => {

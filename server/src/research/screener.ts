@@ -1,7 +1,12 @@
 import type { InstrumentFigures } from '@hongpan/core/indicators/closingFigures';
 import { calculateQuoteValues } from '@hongpan/core/indicators/formulas/quoteValues';
 import { isQuoteIndicatorKey, type IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
-import { DEFAULT_SORT_KEY, type ScreenRequest } from '@hongpan/core/research/screenerSchemas';
+import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
+import {
+  DEFAULT_SORT_KEY,
+  type ScreenRequest,
+  type ScreenRule,
+} from '@hongpan/core/research/screenerSchemas';
 import type { QuoteCache } from '../quotes/quoteCache';
 import { ScreenerColumn } from './screenerColumn';
 
@@ -10,37 +15,42 @@ function convertToByteString(text: string): string {
   return Buffer.from(text).toString('latin1');
 }
 
-/** Filters and sorts stocks in memory. A column is built on first use and kept until it changes. */
+/** Appends to a comma-separated list. Unlike `join`, concatenation copies no characters. */
+function appendItem(list: string, item: string): string {
+  return list === '' ? item : `${list},${item}`;
+}
+
+/** Filters and sorts stocks in memory. A column is built on first use, and then follows the quotes. */
 export class Screener {
-  private readonly closingColumns = new Map<IndicatorKey, ScreenerColumn>();
-  private readonly quoteColumns = new Map<IndicatorKey, ScreenerColumn>();
-  /** Each stock's JSON without its braces, serialized once because that costs more than screening. */
-  private readonly instrumentFields: string[];
-  private quoteVersion = 0;
+  private readonly columns = new Map<IndicatorKey, ScreenerColumn>();
+  /** Each stock's JSON up to its values, serialized once because that costs more than screening. */
+  private readonly itemPrefixes: string[];
+  /** Each stock's quote at `quoteVersion`. */
+  private readonly stockQuotes: (Quote | undefined)[];
+  private quoteVersion: number;
 
   constructor(
     private readonly stocks: readonly InstrumentFigures[],
     private readonly quotes: Pick<QuoteCache, 'findQuote' | 'version'>,
   ) {
-    this.instrumentFields = stocks.map(({ instrument }) =>
-      convertToByteString(JSON.stringify(instrument).slice(1, -1)),
+    this.itemPrefixes = stocks.map(({ instrument }) =>
+      convertToByteString(`${JSON.stringify(instrument).slice(0, -1)},"values":{`),
     );
+    this.stockQuotes = stocks.map(({ instrument }) => quotes.findQuote(instrument.symbol));
+    this.quoteVersion = quotes.version;
   }
 
   /** Returns a ScreenReply as JSON. */
   screenStocks({ rules, sort_by, order, limit, cursor }: ScreenRequest): Buffer {
-    const matchFlags = new Uint8Array(this.stocks.length).fill(1);
-    let total = this.stocks.length;
-    for (const { indicator, min, max } of rules) {
-      total = this.getColumn(indicator).applyBounds(matchFlags, min ?? -Infinity, max ?? Infinity);
-    }
+    if (this.quoteVersion !== this.quotes.version) this.applyChangedQuotes();
+    const { metRuleCounts, total } = this.applyRules(rules);
 
     const pageStart = Number(cursor ?? 0);
     const pageEnd = pageStart + limit;
     const matchIndexes: number[] = [];
     for (const index of this.getColumn(sort_by ?? DEFAULT_SORT_KEY).getSortedIndexes(order)) {
       if (matchIndexes.length === pageEnd) break;
-      if (matchFlags[index]) matchIndexes.push(index);
+      if (metRuleCounts[index] === rules.length) matchIndexes.push(index);
     }
 
     const keys = new Set(rules.map((rule) => rule.indicator).concat(sort_by ?? []));
@@ -50,34 +60,56 @@ export class Screener {
     return Buffer.from(byteString, 'latin1');
   }
 
+  /** Counts the rules that each stock meets. `total` is the number of stocks that meet them all. */
+  private applyRules(rules: ScreenRule[]): { metRuleCounts: Uint8Array; total: number } {
+    const metRuleCounts = new Uint8Array(this.stocks.length);
+    let total = rules.length === 0 ? this.stocks.length : 0;
+    for (const { indicator, min, max } of rules) {
+      const indexes = this.getColumn(indicator).findIndexes(min ?? -Infinity, max ?? Infinity);
+      for (const index of indexes) {
+        const metRuleCount = (metRuleCounts[index] as number) + 1;
+        metRuleCounts[index] = metRuleCount;
+        if (metRuleCount === rules.length) total++;
+      }
+    }
+    return { metRuleCounts, total };
+  }
+
   private serializeMatches(stockIndexes: number[], keys: IndicatorKey[]): string {
     const columns = keys.map((key) => this.getColumn(key));
-    const matches = stockIndexes.map((index) => {
-      const values = columns.map((column) => column.serializeField(index));
-      return `{${this.instrumentFields[index]},"values":{${values.join(',')}}}`;
+    let items = '';
+    for (const index of stockIndexes) {
+      let fields = '';
+      for (const column of columns) fields = appendItem(fields, column.serializeField(index));
+      items = appendItem(items, `${this.itemPrefixes[index]}${fields}}}`);
+    }
+    return items;
+  }
+
+  private applyChangedQuotes(): void {
+    this.quoteVersion = this.quotes.version;
+    const quoteKeys = [...this.columns.keys()].filter(isQuoteIndicatorKey);
+    this.stocks.forEach(({ instrument, figures }, index) => {
+      const quote = this.quotes.findQuote(instrument.symbol);
+      if (quote === this.stockQuotes[index]) return;
+
+      this.stockQuotes[index] = quote;
+      const values = calculateQuoteValues(quote, figures);
+      for (const key of quoteKeys) this.getColumn(key).setValue(index, values[key]);
     });
-    return matches.join(',');
   }
 
   private getColumn(key: IndicatorKey): ScreenerColumn {
-    if (this.quoteVersion !== this.quotes.version) {
-      this.quoteVersion = this.quotes.version;
-      this.quoteColumns.clear();
-    }
-    const columns = isQuoteIndicatorKey(key) ? this.quoteColumns : this.closingColumns;
-    let column = columns.get(key);
+    let column = this.columns.get(key);
     if (!column) {
-      column = new ScreenerColumn(
-        key,
-        this.stocks.map((stock) => this.readValue(stock, key)),
+      const values = this.stocks.map(({ figures }, index) =>
+        isQuoteIndicatorKey(key)
+          ? calculateQuoteValues(this.stockQuotes[index], figures)[key]
+          : figures.values[key],
       );
-      columns.set(key, column);
+      column = new ScreenerColumn(key, values);
+      this.columns.set(key, column);
     }
     return column;
-  }
-
-  private readValue({ instrument, figures }: InstrumentFigures, key: IndicatorKey): number | null {
-    if (!isQuoteIndicatorKey(key)) return figures.values[key];
-    return calculateQuoteValues(this.quotes.findQuote(instrument.symbol), figures)[key];
   }
 }

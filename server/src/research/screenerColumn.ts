@@ -1,11 +1,15 @@
 import type { IndicatorKey } from '@hongpan/core/indicators/indicatorCatalog';
 import type { SortOrder } from '@hongpan/core/research/screenerSchemas';
+import { bisector, range } from 'd3-array';
 
 /** One indicator's value for every stock. An unknown value is NaN, which fails every comparison. */
 export class ScreenerColumn {
   private readonly values: Float64Array;
-  private readonly sortedIndexes: Partial<Record<SortOrder, number[]>> = {};
   private readonly jsonFields: (string | undefined)[];
+  private readonly indexesByOrder: Partial<Record<SortOrder, number[]>> = {};
+  /** The orders whose indexes have been sorted since a value last changed. */
+  private readonly sortedOrders = new Set<SortOrder>();
+  private readonly valueBisector = bisector((index: number) => this.values[index]);
 
   constructor(
     private readonly key: IndicatorKey,
@@ -15,36 +19,40 @@ export class ScreenerColumn {
     this.jsonFields = values.map(() => undefined);
   }
 
+  setValue(index: number, value: number | null): void {
+    this.values[index] = value ?? NaN;
+    this.jsonFields[index] = undefined;
+    this.sortedOrders.clear();
+  }
+
   /** Returns a stock's value as a JSON field, such as `"pe":12.5`. JSON writes NaN as null. */
   serializeField(index: number): string {
     return (this.jsonFields[index] ??= `"${this.key}":${JSON.stringify(this.values[index])}`);
   }
 
-  /** Clears the flag of each stock that is out of bounds, and returns how many flags stay set. */
-  applyBounds(matchFlags: Uint8Array, min: number, max: number): number {
-    const { values } = this;
-    let matchCount = 0;
-    for (let index = 0; index < values.length; index++) {
-      const value = values[index] as number;
-      // `&` instead of `&&` avoids a branch that the CPU would mispredict half of the time.
-      const flag = (matchFlags[index] as number) & +(value >= min) & +(value <= max);
-      matchFlags[index] = flag;
-      matchCount += flag;
-    }
-    return matchCount;
+  /** Returns the indexes of the stocks whose values are from `min` to `max`, inclusive. */
+  findIndexes(min: number, max: number): number[] {
+    const indexes = this.getSortedIndexes('asc');
+    const { valueBisector } = this;
+    return indexes.slice(valueBisector.left(indexes, min), valueBisector.right(indexes, max));
   }
 
   /** Unknown values come last in either order, and ties stay in symbol order. */
   getSortedIndexes(order: SortOrder): number[] {
-    return (this.sortedIndexes[order] ??= this.sortIndexes(order === 'asc' ? 1 : -1));
+    // A tick moves few stocks, so the previous order is nearly sorted and sorts quickly.
+    const indexes = (this.indexesByOrder[order] ??= range(this.values.length));
+    if (!this.sortedOrders.has(order)) this.sortIndexes(indexes, order === 'asc' ? 1 : -1);
+    this.sortedOrders.add(order);
+    return indexes;
   }
 
-  private sortIndexes(direction: number): number[] {
+  private sortIndexes(indexes: number[], direction: number): void {
     const sortKeys = this.values.map((value) =>
       Number.isNaN(value) ? Number.MAX_VALUE : direction * value,
     );
-    return [...sortKeys.keys()].sort(
-      (first, second) => (sortKeys[first] as number) - (sortKeys[second] as number),
+    indexes.sort(
+      (first, second) =>
+        (sortKeys[first] as number) - (sortKeys[second] as number) || first - second,
     );
   }
 }
