@@ -16,13 +16,9 @@ function memoizeByQuote<Result>(calculate: (quote: Quote) => Result): (quote: Qu
   };
 }
 
-const serializeQuote = memoizeByQuote((quote) => JSON.stringify(quote));
-const encodeAfterComma = memoizeByQuote((quote) => Buffer.from(`,${serializeQuote(quote)}`));
-
-/** Returns comma-separated JSON. */
-export function serializeQuotes(quotes: Quote[]): string {
-  return quotes.map(serializeQuote).join(',');
-}
+/** Returns a comma and the JSON of `quote`. */
+export const serializeAfterComma = memoizeByQuote((quote) => `,${JSON.stringify(quote)}`);
+const encodeAfterComma = memoizeByQuote((quote) => Buffer.from(serializeAfterComma(quote)));
 
 /** Returns the JSON of `{ items: quotes }`. Joining bytes is cheaper than encoding joined text. */
 export function encodeQuoteList(quotes: Quote[]): Buffer {

@@ -1,6 +1,6 @@
 import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { Encoder, PacketType, type Packet } from 'socket.io-parser';
-import { serializeQuotes } from '../quotes/serializeQuotes';
+import { serializeAfterComma } from '../quotes/serializeQuotes';
 
 /** Writes socket.io's standard format, reusing the JSON of each quote across clients. */
 export class QuoteEncoder extends Encoder {
@@ -9,6 +9,11 @@ export class QuoteEncoder extends Encoder {
 
     const [eventName, ...quotes] = packet.data as [string, ...Quote[]];
     if (eventName !== 'quote') return super.encode(packet);
-    return [`${PacketType.EVENT}["quote",${serializeQuotes(quotes)}]`];
+
+    // Concatenation copies no characters. A joined copy would stay reachable from engine.io's
+    // discarded write buffer, so the garbage collector would move every frame to the old generation.
+    let frame = `${PacketType.EVENT}["quote"`;
+    for (const quote of quotes) frame += serializeAfterComma(quote);
+    return [`${frame}]`];
   }
 }
