@@ -50,11 +50,11 @@ export async function selectSeriesToSearch(
   client: pg.PoolClient,
   allSeries: readonly TickSeries[],
 ): Promise<TickSeries[]> {
-  const { rows } = await client.query<Thresholds>({
-    name: 'select-alert-thresholds',
-    text: 'SELECT * FROM alert_thresholds WHERE symbol = ANY($1)',
-    values: [allSeries.map((series) => series.symbol)],
-  });
+  // Not a prepared statement, whose generic plan can compare every row with every symbol.
+  const { rows } = await client.query<Thresholds>(
+    'SELECT * FROM alert_thresholds WHERE symbol = ANY($1)',
+    [allSeries.map((series) => series.symbol)],
+  );
   const thresholdsBySymbol = indexBySymbol(rows);
   return allSeries.filter(
     (series) => !isBetweenThresholds(series, thresholdsBySymbol.get(series.symbol)),
