@@ -39,6 +39,13 @@ export function createDatabase(databaseUrl: string): Promise<void> {
   return runMaintenanceStatement(databaseUrl, statement);
 }
 
+/** Nothing may be connected to the database at `templateUrl`. */
+export function copyDatabase(templateUrl: string, databaseUrl: string): Promise<void> {
+  const identifier = getDatabaseIdentifier(databaseUrl);
+  const statement = `CREATE DATABASE ${identifier} TEMPLATE ${getDatabaseIdentifier(templateUrl)}`;
+  return runMaintenanceStatement(databaseUrl, statement);
+}
+
 export function dropDatabase(databaseUrl: string): Promise<void> {
   const statement = `DROP DATABASE IF EXISTS ${getDatabaseIdentifier(databaseUrl)} WITH (FORCE)`;
   return runMaintenanceStatement(databaseUrl, statement);

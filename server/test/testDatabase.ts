@@ -1,22 +1,20 @@
 import {
-  createDatabase,
+  copyDatabase,
   dropDatabase,
   generateTestDatabaseUrl,
 } from '@hongpan/dev/server/devDatabase';
-import { onTestFinished } from 'vitest';
-import { migrateDatabase } from '../src/database/migrateDatabase';
+import { inject, onTestFinished } from 'vitest';
 import { connectPool } from '../src/database/pool';
 
 /** Creates a migrated database, which is dropped when the current test finishes. */
 export async function createTestDatabase() {
   const databaseUrl = generateTestDatabaseUrl();
-  await createDatabase(databaseUrl);
+  await copyDatabase(inject('templateDatabaseUrl'), databaseUrl);
   const pool = await connectPool(databaseUrl);
   onTestFinished(async () => {
     await pool.end();
     await dropDatabase(databaseUrl);
   });
-  await migrateDatabase(pool);
   return { databaseUrl, pool };
 }
 
