@@ -2,7 +2,7 @@ import { createDevApi } from '@hongpan/dev/test/devApi';
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { fileURLToPath } from 'node:url';
-import { expect, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { FEED_TOKEN } from './testServer';
 
 const ENTRY_PATH = fileURLToPath(new URL('../src/main.ts', import.meta.url));
@@ -34,7 +34,13 @@ export async function startServerProcess(settings) {
     return { exitCode, output };
   }
   onTestFinished(() => stopProcess('SIGKILL'));
-  await expect.poll(() => output, { timeout: 50_000 }).toMatch(LISTENING_LINE);
-  const { url, sendRequest } = createDevApi(LISTENING_LINE.exec(output)[1]);
-  return { url, sendRequest, stopProcess };
+
+  const url = await new Promise((resolve, reject) => {
+    child.stdout.on('data', () => {
+      const match = LISTENING_LINE.exec(output);
+      if (match) resolve(match[1]);
+    });
+    child.on('close', () => reject(new Error(`The server exited before it listened:\n${output}`)));
+  });
+  return { url, sendRequest: createDevApi(url).sendRequest, stopProcess };
 }

@@ -1,7 +1,8 @@
 import { once } from 'node:events';
 import { describe, expect, onTestFinished, test, vi } from 'vitest';
+import { drainJobQueue, signInAlertDevice } from '../alertFixtures';
 import { openSocket } from '../openSocket';
-import { startQuoteServer } from '../quoteServer';
+import { fetchQuote, startQuoteServer } from '../quoteServer';
 import { startTcpProxy } from '../tcpProxy';
 import { createTestDatabase } from '../testDatabase';
 import { signInTestUser } from '../testUsers';
@@ -50,10 +51,13 @@ describe('while PostgreSQL is down', () => {
 });
 
 describe('8 s after the connections to PostgreSQL go silent', () => {
-  function startServerWithFakeTimers() {
+  async function startServerWithFakeTimers() {
     vi.useFakeTimers({ toFake: ['setTimeout', 'clearTimeout'] });
     onTestFinished(() => vi.useRealTimers());
-    return startServerWithVip();
+    const fixture = await startServerWithVip();
+    // The server can wait for a timer as it closes.
+    onTestFinished(() => vi.setTimerTickMode('interval'));
+    return fixture;
   }
 
   test('a request that waits for its query gets 503', async () => {
@@ -78,5 +82,30 @@ describe('8 s after the connections to PostgreSQL go silent', () => {
     await vi.advanceTimersByTimeAsync(8_000);
 
     expect((await requestScreen()).status).toBeOneOf([401, 503]);
+  });
+
+  test('a price that changed meanwhile is loaded', async () => {
+    const { pool, proxy, server } = await startServerWithFakeTimers();
+    proxy.freezeConnections();
+    await pool.query('UPDATE quotes SET last = 103');
+
+    await vi.advanceTimersByTimeAsync(8_000);
+    vi.setTimerTickMode('interval');
+
+    await expect.poll(() => fetchQuote(server, '2330')).toMatchObject({ last: 103 });
+  });
+
+  test('alerts are delivered again', async () => {
+    const { pool, proxy, server } = await startServerWithFakeTimers();
+    await (await signInAlertDevice(server)).createAlert('above', 101);
+    proxy.freezeConnections();
+    await vi.advanceTimersByTimeAsync(8_000);
+    vi.setTimerTickMode('interval');
+    await expect.poll(() => server.listener.isListening).toBe(true);
+
+    await server.postTicks({ symbol: '2330', last: 102 });
+    await drainJobQueue({ pool });
+
+    expect(server.mailServer.messages).toHaveLength(1);
   });
 });

@@ -1,6 +1,6 @@
 import { once } from 'node:events';
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { expect, test } from 'vitest';
+import { openSocket } from '../openSocket';
 import { startQuoteServer } from '../quoteServer';
 import {
   formatAsText,
@@ -11,10 +11,8 @@ import {
 
 // An exception in a socket handler is uncaught, which fails the test run.
 
-function openSocket(server, auth = {}) {
-  const socket = io(server.url, { auth, forceNew: true, transports: ['websocket'] });
-  onTestFinished(() => socket.disconnect());
-  return socket;
+function openWebSocket(server, auth = {}) {
+  return openSocket(server, { auth, transports: ['websocket'] });
 }
 
 /** Resolves with the price of 2317 once the server has handled every earlier event of `socket`. */
@@ -28,7 +26,7 @@ function requestPrice(socket) {
 test.each(['subscribe', 'unsubscribe', 'error', 'unknown'])(
   'a socket keeps working after malformed %s events',
   async (eventName) => {
-    const socket = openSocket(await startQuoteServer());
+    const socket = openWebSocket(await startQuoteServer());
 
     for (const payload of [...listMalformedCopies(['2330']), Buffer.from([0]), () => undefined]) {
       socket.emit(eventName, payload);
@@ -42,7 +40,7 @@ test('a malformed handshake is accepted as a guest or refused as unauthorized', 
   const server = await startQuoteServer();
 
   const outcomes = listMalformedFields({ token: '', batch: true }).map((auth) => {
-    const socket = openSocket(server, auth);
+    const socket = openWebSocket(server, auth);
     return new Promise((resolve) => {
       socket.on('connect', () => resolve('connected'));
       socket.on('connect_error', (error) => resolve(error.message));
@@ -60,11 +58,11 @@ test('a malformed packet affects no other socket', async () => {
   );
 
   for (const packet of packets) {
-    const socket = openSocket(server);
+    const socket = openWebSocket(server);
     await once(socket, 'connect');
     socket.io.engine.write(packet);
     socket.disconnect();
   }
 
-  expect(await requestPrice(openSocket(server))).toBe(50);
+  expect(await requestPrice(openWebSocket(server))).toBe(50);
 });
