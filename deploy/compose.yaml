@@ -13,7 +13,8 @@ services:
       HOST: 0.0.0.0
       PORT: 3000
     ports:
-      # On loopback only, for the reverse proxy on this host.
+      # On loopback only, for the reverse proxy on this host. The server sees that proxy at the
+      # gateway address of the Docker network, so TRUSTED_PROXIES must name that address.
       - 127.0.0.1:3000:3000
     depends_on:
       database:

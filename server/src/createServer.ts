@@ -83,7 +83,7 @@ export async function createServer(dependencies: ServerDependencies): Promise<Se
   const marketStatus = cacheReloader.addCache(new MarketStatusCache(pool));
   const context: ServerContext = {
     http,
-    io: createSocketServer(http),
+    io: createSocketServer(http, dependencies),
     pool,
     clock,
     mailer: createMailer(dependencies.smtpUrl, dependencies.mailFrom),

@@ -1,5 +1,7 @@
-import { io } from 'socket.io-client';
-import { expect, onTestFinished, test } from 'vitest';
+import { once } from 'node:events';
+import { connect } from 'node:net';
+import { describe, expect, test } from 'vitest';
+import { openSocket } from '../../test/openSocket';
 import { startQuoteServer } from '../../test/quoteServer';
 import { createDailyBar, createInstrument, seedMarketData } from '../../test/seedMarketData';
 import { startTestServer } from '../../test/testServer';
@@ -10,8 +12,7 @@ function waitForEvent(socket, eventName) {
 }
 
 async function subscribeClient(server, symbols, options = {}) {
-  const socket = io(server.url, { forceNew: true, ...options });
-  onTestFinished(() => socket.disconnect());
+  const socket = openSocket(server, options);
   socket.emit('subscribe', symbols);
   return { socket, initialQuotes: await waitForEvent(socket, 'quote') };
 }
@@ -31,8 +32,7 @@ test('splits 150 quotes into events that a batching client accepts', async () =>
     instruments: symbols.map((symbol) => createInstrument(symbol)),
     daily_bars: symbols.map((symbol) => createDailyBar(symbol, '2026-09-10', 100)),
   });
-  const socket = io(server.url, { forceNew: true, auth: { batch: true } });
-  onTestFinished(() => socket.disconnect());
+  const socket = openSocket(server, { auth: { batch: true } });
   const receivedSymbols = new Set();
   socket.on('quote', (...quotes) => quotes.forEach((quote) => receivedSymbols.add(quote.symbol)));
 
@@ -102,4 +102,67 @@ test('closes a socket that sends a message of more than 100,000 bytes', async ()
   socket.emit('subscribe', ['x'.repeat(100_000)]);
 
   expect(await waitForEvent(socket, 'disconnect')).toContain('transport close');
+});
+
+test.each([
+  [3_100, 1],
+  [3_101, 0],
+])(
+  'with %i events queued for its client, %i sockets stay open',
+  async (queuedCount, expectedCount) => {
+    const server = await startQuoteServer();
+    await subscribeClient(server, ['2330'], { transports: ['websocket'] });
+
+    // The first event is written at once, and the others wait until that write completes.
+    for (let index = 0; index <= queuedCount; index++) server.io.emit('account_changed');
+
+    expect(server.io.engine.clientsCount).toBe(expectedCount);
+  },
+);
+
+test('keeps running after a client resets its connection during the handshake', async () => {
+  const server = await startQuoteServer();
+  const connection = connect(server.http.server.address().port, '127.0.0.1');
+  await Promise.all([once(connection, 'connect'), once(server.http.server, 'connection')]);
+
+  connection.write('GET /socket.io/?EIO=4&transport=polling HTTP/1.1\r\nHost: test\r\n\r\n');
+  connection.resetAndDestroy();
+
+  expect((await subscribeClient(server, ['2330'])).initialQuotes).toHaveLength(1);
+});
+
+describe('with a limit of one new socket a minute', () => {
+  /** Opens a socket for each of `addresses` as a proxy would, and returns the last response. */
+  async function sendHandshakes(addresses, trustedProxies) {
+    const server = await startTestServer({ requestsPerMinute: 10, trustedProxies });
+    let response;
+    for (const address of addresses) {
+      const headers = { 'x-forwarded-for': address };
+      response = await fetch(`${server.url}/socket.io/?EIO=4&transport=polling`, { headers });
+    }
+    return response;
+  }
+
+  test('refuses the second, whatever its X-Forwarded-For', async () => {
+    const response = await sendHandshakes(['192.0.2.1', '192.0.2.2']);
+
+    expect(response.status).toBe(403);
+    expect(await response.text()).toContain('An IP address can open 1 sockets a minute.');
+  });
+
+  test("counts each of a trusted proxy's clients separately", async () => {
+    const response = await sendHandshakes(['192.0.2.1', '192.0.2.2'], ['127.0.0.1']);
+
+    expect(response.status).toBe(200);
+  });
+
+  test('leaves a refused client reconnecting', async () => {
+    const server = await startQuoteServer({ requestsPerMinute: 10 });
+    await subscribeClient(server, ['2330']);
+
+    const socket = openSocket(server, { transports: ['websocket'] });
+    await waitForEvent(socket, 'connect_error');
+
+    expect(socket.active).toBe(true);
+  });
 });

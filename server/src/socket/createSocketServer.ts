@@ -1,8 +1,13 @@
-import type { ClientToServerEvents, ServerToClientEvents } from '@hongpan/core/api/socketEvents';
+import {
+  MAX_SYMBOLS_PER_SOCKET,
+  type ClientToServerEvents,
+  type ServerToClientEvents,
+} from '@hongpan/core/api/socketEvents';
 import type { Duplex } from 'node:stream';
 import { Server, type Socket } from 'socket.io';
 import { Decoder } from 'socket.io-parser';
-import type { HttpServer } from '../http/createHttpServer';
+import type { HttpOptions, HttpServer } from '../http/createHttpServer';
+import { createHandshakeRateLimit, DEFAULT_REQUESTS_PER_MINUTE } from '../http/rateLimits';
 import { QuoteEncoder } from './quoteEncoder';
 
 export type SocketServer = Server<ClientToServerEvents, ServerToClientEvents>;
@@ -10,6 +15,10 @@ export type ClientSocket = Socket<ClientToServerEvents, ServerToClientEvents>;
 
 const MAX_MESSAGE_BYTES = 100_000;
 const MAX_EVENTS_PER_MINUTE = 10_000;
+/** Above one flush of unbatched quotes. */
+const MAX_QUEUED_PACKET_COUNT = MAX_SYMBOLS_PER_SOCKET + 100;
+/** The limit on an IP address's new sockets is its limit on requests divided by this. */
+const REQUESTS_PER_SOCKET = 10;
 
 function limitEventRate(socket: ClientSocket): void {
   let eventCount = 0;
@@ -23,13 +32,26 @@ function limitEventRate(socket: ClientSocket): void {
   });
 }
 
+/** Quotes wait for a client that stops reading, but socket.io queues every other packet. */
+function limitSendQueue(connection: ClientSocket['conn']): void {
+  let queuedPacketCount = 0;
+  connection.on('flush', () => (queuedPacketCount = 0));
+  connection.on('packetCreate', () => {
+    if (++queuedPacketCount > MAX_QUEUED_PACKET_COUNT) connection.close(true);
+  });
+}
+
 /** Serves socket.io on the port of `http`. To reach other servers' sockets, use `emitToRoom`. */
-export function createSocketServer(http: HttpServer): SocketServer {
+export function createSocketServer(http: HttpServer, options: HttpOptions): SocketServer {
+  const { requestsPerMinute = DEFAULT_REQUESTS_PER_MINUTE, trustedProxies } = options;
+  const socketsPerMinute = Math.ceil(requestsPerMinute / REQUESTS_PER_SOCKET);
   const io: SocketServer = new Server(http.server, {
     parser: { Encoder: QuoteEncoder, Decoder },
     maxHttpBufferSize: MAX_MESSAGE_BYTES,
     serveClient: false,
+    allowRequest: createHandshakeRateLimit(socketsPerMinute, trustedProxies),
   });
+  io.engine.on('connection', limitSendQueue);
   io.on('connection', limitEventRate);
 
   const connections = new Set<Duplex>();
