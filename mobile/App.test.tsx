@@ -3,15 +3,13 @@ import { focusManager } from '@tanstack/react-query';
 import { fireEvent, screen, waitFor, within } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { AppState, Modal } from 'react-native';
+import { failRequests } from './test/interceptRequests';
 import { renderApp } from './test/renderApp';
 import { pressButton, typeText } from './test/userActions';
 
 jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
-afterEach(() => {
-  jest.clearAllMocks();
-  globalThis.fetch = globalThis.nodeFetch;
-});
+afterEach(() => jest.clearAllMocks());
 
 test('the splash screen stays until the first screen is ready', async () => {
   renderApp({ path: 'disclaimer' });
@@ -67,7 +65,7 @@ test("Android's back closes a dialog and leaves its sheet open", async () => {
 test('a toast is shown over an open sheet', async () => {
   renderApp({ path: 'alerts' });
   await pressButton('New alert');
-  globalThis.fetch = () => Promise.reject(new TypeError('fetch failed'));
+  failRequests('/search');
 
   fireEvent.changeText(await screen.findByRole('searchbox'), '2330');
 

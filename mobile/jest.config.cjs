@@ -36,5 +36,7 @@ module.exports = {
   globalSetup: '<rootDir>/test/startServers.ts',
   globalTeardown: '<rootDir>/test/stopServers.ts',
   maxWorkers: 2,
+  // V8 collects finished files late, and a worker with a larger heap misses Jest's 500 ms to exit.
+  workerIdleMemoryLimit: '700MB',
   testTimeout: 120_000,
 };

@@ -3,6 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import * as quoteStoreModule from './src/quotes/quoteStore';
+import { suspendRequests } from './test/interceptRequests';
 import { api, renderApp } from './test/renderApp';
 import { renderSignedInApp } from './test/renderSignedInApp';
 
@@ -58,10 +59,6 @@ async function layOutChart(testId, chartName) {
 function storeOnDevice(key, value) {
   return AsyncStorage.setItem(key, JSON.stringify({ version: 1, value }));
 }
-
-afterEach(() => {
-  globalThis.fetch = globalThis.nodeFetch;
-});
 
 test("a tick re-renders only its symbol's row of the watchlist", async () => {
   await renderWatchlist();
@@ -126,7 +123,7 @@ test('the watchlist shows a cached price before any request returns', async () =
   });
   const guestGroups = createGroups({ symbols: [symbol] });
   await storeOnDevice('hongpan.watchlists', { guestGroups, snapshot: null, queues: {} });
-  globalThis.fetch = () => new Promise(() => undefined);
+  suspendRequests();
 
   renderApp({ path: 'watchlist' });
 

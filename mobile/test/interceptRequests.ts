@@ -15,4 +15,20 @@ export function failRequests(path) {
   });
 }
 
+/** Leaves every request without a reply, until the test ends. */
+export function suspendRequests() {
+  globalThis.fetch = () => new Promise(() => undefined);
+}
+
+/** Returns a list to which each later request adds its `path` and the promise of its `response`. */
+export function recordRequests() {
+  const requests = [];
+  globalThis.fetch = (url, options) => {
+    const response = globalThis.nodeFetch(url, options);
+    requests.push({ path: new URL(url).pathname, response });
+    return response;
+  };
+  return requests;
+}
+
 afterEach(restoreRequests);

@@ -1,4 +1,5 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 /** Presses the last button with this name, which is the one in an open sheet or dialog. */
 export async function pressButton(name) {
@@ -8,4 +9,14 @@ export async function pressButton(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Sends the event of Android's back, or of a swipe-back that the top screen prevents on iOS. */
+export function goBack() {
+  if (Platform.OS === 'android') {
+    act(() => DeviceEventEmitter.emit('hardwareBackPress'));
+  } else {
+    const [guardedScreen] = screen.UNSAFE_getAllByProps({ preventNativeDismiss: true });
+    fireEvent(guardedScreen, 'nativeDismissCancelled', { nativeEvent: { dismissCount: 1 } });
+  }
 }

@@ -2,6 +2,7 @@ import { countUnacknowledged, createAlerts } from '@hongpan/dev/test/testAlerts'
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
 import notifee, { AuthorizationStatus, EventType } from 'react-native-notify-kit';
+import { recordRequests } from '../../../test/interceptRequests';
 import { api } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { pressButton, typeText } from '../../../test/userActions';
@@ -18,16 +19,16 @@ afterEach(() => jest.clearAllMocks());
 /** Renders the app with the production push service, over the library's own mock. */
 async function renderWithPermission(authorizationStatus, path = 'alerts') {
   notifee.getNotificationSettings.mockResolvedValue({ authorizationStatus });
-  const fetchSpy = jest.spyOn(globalThis, 'fetch');
+  const requests = recordRequests();
   const presses = new NotificationPresses();
   const createPushService = (socket, i18n) => createSystemPushService(socket, i18n, presses);
   await api.setPrice('2330', 2400);
   const account = await renderSignedInApp({ path, services: { createPushService } });
 
   // The request for missed notifications follows the registration of the push token.
-  const findCallIndex = () => fetchSpy.mock.calls.findIndex(([url]) => /unacknowledged/.test(url));
-  await waitFor(() => expect(findCallIndex()).not.toBe(-1));
-  await fetchSpy.mock.results[findCallIndex()].value;
+  const findRequest = () => requests.find((request) => request.path === '/notifications');
+  await waitFor(() => expect(findRequest()).toBeDefined());
+  await findRequest().response;
   return account;
 }
 
@@ -36,6 +37,7 @@ test('a push becomes a system notification and is acknowledged', async () => {
 
   await createAlerts(api, account, RULE);
 
+  await waitFor(() => expect(notifee.displayNotification).toHaveBeenCalled());
   await waitFor(async () => expect(await countUnacknowledged(api, account)).toBe(0));
   expect(notifee.displayNotification.mock.calls).toMatchObject([
     [{ title: 'TSMC (2330) is at or above 2,399', data: { symbol: '2330' } }],

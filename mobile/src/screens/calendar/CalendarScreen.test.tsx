@@ -6,6 +6,8 @@ import { renderSignedInApp } from '../../../test/renderSignedInApp';
 
 test('lists the event of a watched symbol on its marked day', async () => {
   await renderSignedInApp({ path: 'calendar', groups: { Income: ['00929'] } });
+  // The notice arrives with the server's time, whose month can differ from the device's.
+  await screen.findByText('Sample data, not real prices');
   fireEvent.press(await screen.findByRole('checkbox', { name: 'My watchlist only' }));
 
   fireEvent.press(await screen.findByLabelText(/· 1 event/));
