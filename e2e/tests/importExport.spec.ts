@@ -15,7 +15,7 @@ async function pickFile(page, file) {
   await (await fileChooser).setFiles(file);
 }
 
-test("pasted codes fill a guest's watchlist", async ({ page }) => {
+test("pasted symbols fill a guest's watchlist", async ({ page }) => {
   await previewText(page, '2330、50 aapl');
 
   await page.getByRole('button', { name: 'Import 3 items' }).tap();
@@ -44,6 +44,15 @@ test('cancelling a preview saves nothing', async ({ page }) => {
 
   await page.goto('/watchlist');
   await expect(page.getByText('Add your first stock')).toBeVisible();
+});
+
+test('Back leaves pasted text after a confirmation', async ({ page }) => {
+  await previewText(page, '2330');
+  await page.getByLabel(/back$/).tap();
+
+  await page.getByRole('button', { name: 'Discard' }).tap();
+
+  await expect(page).toHaveURL('/more');
 });
 
 test('importing an exported file adds nothing', async ({ page, api }) => {

@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { RADIUS, SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/useTheme';
 import { AppText } from './AppText';
-import { ConfirmDialog } from './ConfirmDialog';
+import { DiscardDialog } from './DiscardDialog';
 import { IconButton } from './IconButton';
 import { ModalOverlay } from './ModalOverlay';
 
@@ -30,13 +30,7 @@ export function Sheet({ title, onClose, footer, dialog, hasUnsavedChanges, child
   const requestClose = hasUnsavedChanges ? () => setIsConfirming(true) : onClose;
 
   const discardDialog = (
-    <ConfirmDialog
-      title={t('common.discard.title')}
-      message={t('common.discard.message')}
-      confirmLabel={t('common.discard.action')}
-      onConfirm={onClose}
-      onCancel={() => setIsConfirming(false)}
-    />
+    <DiscardDialog onConfirm={onClose} onCancel={() => setIsConfirming(false)} />
   );
 
   return (
@@ -55,7 +49,7 @@ export function Sheet({ title, onClose, footer, dialog, hasUnsavedChanges, child
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={[styles.content, styles.footer]}>{footer}</View>}
       </View>
     </ModalOverlay>
   );
@@ -78,4 +72,5 @@ const useStyles = createStylesHook((colors) => ({
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  footer: { paddingTop: SPACING.sm },
 }));

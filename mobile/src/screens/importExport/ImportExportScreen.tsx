@@ -1,100 +1,36 @@
-import FolderOpen from 'lucide-react-native/icons/folder-open';
-import Share from 'lucide-react-native/icons/share';
-import { useState } from 'react';
-import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { AppText } from '../../components/AppText';
-import { AppTextInput } from '../../components/AppTextInput';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { FormField } from '../../components/FormField';
-import { MenuCard } from '../../components/MenuCard';
-import { ScreenScrollView } from '../../components/ScreenScrollView';
-import { Section } from '../../components/Section';
-import { useRuntime } from '../../runtime/RuntimeContext';
-import { SPACING } from '../../theme/layout';
-import { MONO_FONT } from '../../theme/typography';
-import { useShowToast } from '../../toasts/useShowToast';
+import { useEffect, useState } from 'react';
+import type { ScreenProps } from '../../navigation/routes';
+import { UnsavedChangesGuard } from '../../navigation/UnsavedChangesGuard';
+import { ImportExportForm } from './ImportExportForm';
 import { ImportPreview } from './ImportPreview';
-import { readPickedFile, type ImportSource } from './readPickedFile';
-import { useExportCsv } from './useExportCsv';
+import type { ImportSource } from './readPickedFile';
 
-export function ImportExportScreen() {
-  const { t } = useTranslation();
-  const { fileService } = useRuntime().services;
-  const showToast = useShowToast();
-  const exportCsv = useExportCsv();
+export function ImportExportScreen({ navigation }: ScreenProps<'ImportExport'>) {
   const [pastedText, setPastedText] = useState('');
   const [source, setSource] = useState<ImportSource | null>(null);
+  const [isSaved, setIsSaved] = useState(false);
 
-  async function pickFile() {
-    try {
-      const file = await fileService.pickFile();
-      if (file) setSource(await readPickedFile(file));
-    } catch {
-      showToast({ message: t('importExport.openFailed') });
-    }
-  }
+  // The guard allows the removal only once it has rendered without unsaved changes.
+  useEffect(() => {
+    if (isSaved) navigation.goBack();
+  }, [isSaved, navigation]);
 
-  if (source) return <ImportPreview source={source} onCancel={() => setSource(null)} />;
   return (
-    <ScreenScrollView>
-      <Section title={t('importExport.import')}>
-        <MenuCard
-          rows={[
-            {
-              icon: FolderOpen,
-              title: t('importExport.pickFile'),
-              hint: t('importExport.pickFileHint'),
-              onPress: () => void pickFile(),
-            },
-          ]}
+    <>
+      {source ? (
+        <ImportPreview
+          source={source}
+          onCancel={() => setSource(null)}
+          onSaved={() => setIsSaved(true)}
         />
-      </Section>
-      <Card>
-        <FormField label={t('importExport.paste')}>
-          <AppTextInput
-            aria-label={t('importExport.paste')}
-            multiline
-            autoCapitalize="none"
-            autoCorrect={false}
-            placeholder={t('importExport.pasteExample')}
-            value={pastedText}
-            onChangeText={setPastedText}
-            style={styles.input}
-          />
-        </FormField>
-        <Button
-          label={t('importExport.preview')}
-          isDisabled={pastedText.trim() === ''}
-          onPress={() => setSource({ text: pastedText })}
+      ) : (
+        <ImportExportForm
+          pastedText={pastedText}
+          onChangeText={setPastedText}
+          onPreview={setSource}
         />
-        <AppText variant="caption" color="textHint">
-          {t('importExport.formatHint')}
-        </AppText>
-      </Card>
-      <Section title={t('importExport.export')}>
-        <MenuCard
-          rows={[
-            {
-              icon: Share,
-              title: t('importExport.exportCsv'),
-              hint: t('importExport.exportHint'),
-              onPress: exportCsv,
-            },
-          ]}
-        />
-      </Section>
-    </ScreenScrollView>
+      )}
+      <UnsavedChangesGuard hasUnsavedChanges={pastedText.trim() !== '' && !isSaved} />
+    </>
   );
 }
-
-const styles = StyleSheet.create({
-  input: {
-    height: 112,
-    paddingVertical: SPACING.sm,
-    fontFamily: MONO_FONT,
-    fontSize: 14,
-    textAlignVertical: 'top',
-  },
-});

@@ -12,7 +12,6 @@ import { FormField } from '../../components/FormField';
 import { ListSection } from '../../components/ListSection';
 import { ScreenList } from '../../components/ScreenList';
 import { useBottomPadding } from '../../components/ScreenScrollView';
-import { useStackNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { useShowToast } from '../../toasts/useShowToast';
@@ -21,17 +20,17 @@ import { useSelectedGroup, useWatchGroups } from '../../watchlists/useWatchlists
 import { PreviewRow } from './PreviewRow';
 import { useImportPlan } from './useImportPlan';
 
-interface ImportPlanListProps extends PropsWithChildren {
+export interface ImportPlanListProps extends PropsWithChildren {
   rows: ImportRow[];
   lookup: ImportLookup;
   onCancel: () => void;
+  onSaved: () => void;
 }
 
 /** Lists each row with its outcome, over the button that saves them. `children` are options. */
-export function ImportPlanList({ rows, lookup, onCancel, children }: ImportPlanListProps) {
+export function ImportPlanList({ rows, lookup, onCancel, onSaved, children }: ImportPlanListProps) {
   const styles = useStyles();
   const { t } = useTranslation();
-  const navigation = useStackNavigation();
   const bottomPadding = useBottomPadding();
   const editWatchlists = useEditWatchlists();
   const showToast = useShowToast();
@@ -48,7 +47,7 @@ export function ImportPlanList({ rows, lookup, onCancel, children }: ImportPlanL
 
   function saveRows() {
     if (!editWatchlists(...plan.mutations)) return;
-    navigation.goBack();
+    onSaved();
     showToast({ message: t('importExport.imported', { count: counts.new }) });
   }
 

@@ -1,8 +1,7 @@
-import type { ImportRow } from '@hongpan/core/csv/importRows';
 import { readImportText } from '@hongpan/core/csv/readImportText';
 import { QUANTITY_UNITS, type QuantityUnit } from '@hongpan/core/markets/lots';
 import FileX from 'lucide-react-native/icons/file-x';
-import { useMemo, useState, type PropsWithChildren } from 'react';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useImportLookup } from '../../api/useImportLookup';
 import { ChipGroup } from '../../components/ChipGroup';
@@ -10,17 +9,17 @@ import { EmptyState } from '../../components/EmptyState';
 import { FormField } from '../../components/FormField';
 import { QueryContent } from '../../components/QueryContent';
 import { useActionHistories } from '../../portfolio/useActionHistories';
-import { ImportPlanList } from './ImportPlanList';
+import { ImportPlanList, type ImportPlanListProps } from './ImportPlanList';
 import type { ImportSource } from './readPickedFile';
 
-/** Shows what importing `source` would do. Nothing is saved until the user confirms. */
-export function ImportPreview({
-  source,
-  onCancel,
-}: {
+interface ImportPreviewProps {
   source: ImportSource;
   onCancel: () => void;
-}) {
+  onSaved: () => void;
+}
+
+/** Shows what importing `source` would do. Nothing is saved until the user confirms. */
+export function ImportPreview({ source, onCancel, onSaved }: ImportPreviewProps) {
   const { t } = useTranslation();
   const { today } = useActionHistories();
   const [quantityUnit, setQuantityUnit] = useState<QuantityUnit>('shares');
@@ -40,7 +39,7 @@ export function ImportPreview({
     );
   }
   return (
-    <CheckedRows rows={result.rows} onCancel={onCancel}>
+    <CheckedRows rows={result.rows} onCancel={onCancel} onSaved={onSaved}>
       {result.needsUnit && (
         <FormField label={t('importExport.quantityUnit')}>
           <ChipGroup
@@ -55,7 +54,7 @@ export function ImportPreview({
   );
 }
 
-function CheckedRows(props: PropsWithChildren<{ rows: ImportRow[]; onCancel: () => void }>) {
+function CheckedRows(props: Omit<ImportPlanListProps, 'lookup'>) {
   const lookupQuery = useImportLookup(props.rows);
   return (
     <QueryContent query={lookupQuery}>

@@ -1,9 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { failRequests } from '../../../test/interceptRequests';
-import { api } from '../../../test/renderApp';
+import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
-import { pressButton } from '../../../test/userActions';
+import { goBack, pressButton, typeText } from '../../../test/userActions';
 
 // A sample action splits 0050 from 1 share into 4 after this purchase.
 const ACCOUNT = {
@@ -48,4 +48,14 @@ test('hands the CSV to the share sheet', async () => {
     expect.stringMatching(/^hongpan-[\d-]{10}\.csv$/),
     expect.stringContaining('Yuanta Taiwan Top 50,Buy,2020-01-02,1000,200'),
   );
+});
+
+test('pasted text is kept when the user cancels going back', async () => {
+  renderApp({ path: 'import-export' });
+  await typeText(/paste a table/, '2330');
+  goBack();
+
+  await pressButton('Cancel');
+
+  expect(screen.getByLabelText(/paste a table/)).toHaveDisplayValue('2330');
 });

@@ -11,6 +11,7 @@ import { VipGate } from '../../components/research/VipGate';
 import { ScreenScrollView, useBottomPadding } from '../../components/ScreenScrollView';
 import { Section } from '../../components/Section';
 import { useStackNavigation } from '../../navigation/routes';
+import { UnsavedChangesGuard } from '../../navigation/UnsavedChangesGuard';
 import { SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { RulesSection } from './RulesSection';
@@ -31,12 +32,19 @@ function RuleEditor() {
   const navigation = useStackNavigation();
   const bottomPadding = useBottomPadding();
   const [rules, setRules] = useState<ScreenRule[]>([]);
+  // The last rules that were loaded from a preset or a strategy, or saved as a strategy.
+  const [savedRules, setSavedRules] = useState(rules);
   const [isSaving, setIsSaving] = useState(false);
   const matchCount = useMatchCount(rules);
 
-  function runRules(newRules: ScreenRule[]) {
+  function loadRules(newRules: ScreenRule[]) {
     setRules(newRules);
-    navigation.navigate('ScreenResults', { rules: newRules });
+    setSavedRules(newRules);
+  }
+
+  function runStrategy(strategyRules: ScreenRule[]) {
+    loadRules(strategyRules);
+    navigation.navigate('ScreenResults', { rules: strategyRules });
   }
 
   return (
@@ -50,13 +58,13 @@ function RuleEditor() {
                 role="radio"
                 label={t(`screener.presetNames.${key}`)}
                 isSelected={rules === SCREENER_PRESETS[key]}
-                onPress={() => setRules(SCREENER_PRESETS[key])}
+                onPress={() => loadRules(SCREENER_PRESETS[key])}
               />
             ))}
           </View>
         </Section>
         <RulesSection rules={rules} onChange={setRules} />
-        <StrategiesSection onRun={runRules} />
+        <StrategiesSection onRun={runStrategy} />
       </ScreenScrollView>
 
       <View style={[styles.footer, bottomPadding]}>
@@ -73,11 +81,18 @@ function RuleEditor() {
               ? t('screener.run')
               : t('screener.runWithCount', { count: matchCount })
           }
-          onPress={() => runRules(rules)}
+          onPress={() => navigation.navigate('ScreenResults', { rules })}
           style={styles.runButton}
         />
       </View>
-      {isSaving && <StrategySheet rules={rules} onClose={() => setIsSaving(false)} />}
+      {isSaving && (
+        <StrategySheet
+          rules={rules}
+          onSaved={() => setSavedRules(rules)}
+          onClose={() => setIsSaving(false)}
+        />
+      )}
+      <UnsavedChangesGuard hasUnsavedChanges={rules.length > 0 && rules !== savedRules} />
     </>
   );
 }

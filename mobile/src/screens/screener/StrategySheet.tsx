@@ -22,10 +22,11 @@ import { useShowToast } from '../../toasts/useShowToast';
 interface StrategySheetProps {
   rules?: ScreenRule[];
   strategy?: Strategy;
+  onSaved?: () => void;
   onClose: () => void;
 }
 
-export function StrategySheet({ rules, strategy, onClose }: StrategySheetProps) {
+export function StrategySheet({ rules, strategy, onSaved, onClose }: StrategySheetProps) {
   const { t } = useTranslation();
   const showToast = useShowToast();
   const saveMutation = useSaveStrategy();
@@ -56,6 +57,7 @@ export function StrategySheet({ rules, strategy, onClose }: StrategySheetProps) 
     }
     const onSuccess = () => {
       onClose();
+      onSaved?.();
       showToast({ message: t('screener.strategies.saved', { name }) });
     };
     const id = (strategy ?? sameNameStrategy)?.id;
