@@ -18,7 +18,7 @@ test('alerts', async ({ page, api, t, captureScreen }) => {
   const account = await createAccount(api);
   await createAlerts(api, account, ...RULES);
   await openSignedIn(page, account, '/alerts');
-  await expect(page.getByTestId('push-banner')).toBeVisible();
+  await expect(page.getByRole('button', { name: t('alerts.dismiss') })).toBeVisible();
   await captureScreen('alerts-missed');
 
   await page.getByRole('button', { name: t('alerts.dismiss') }).tap();

@@ -1,36 +1,41 @@
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import X from 'lucide-react-native/icons/x';
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { Icon } from '../components/Icon';
 import { IconButton } from '../components/IconButton';
 import { Touchable } from '../components/Touchable';
-import { RADIUS, SPACING } from '../theme/layout';
+import { useStackNavigation } from '../navigation/routes';
+import { useOpenInstrument } from '../navigation/useOpenInstrument';
+import { useRuntime } from '../runtime/RuntimeContext';
+import { SPACING } from '../theme/layout';
 import { createStylesHook } from '../theme/useTheme';
+import { usePushSummary } from './usePushSummary';
 
-interface PushBannerProps {
-  title: string;
-  body: string;
-  onPress: () => void;
-  onDismiss: () => void;
-}
-
-/** Unlike a toast, it stays until it is opened or dismissed, because no email follows it. */
-export function PushBanner({ title, body, onPress, onDismiss }: PushBannerProps) {
+/**
+ * Stays until it is opened or dismissed, because no email follows it. It therefore takes a row of
+ * its own under each screen's header, where it covers no control.
+ */
+export function PushBanner() {
   const styles = useStyles();
-  const insets = useSafeAreaInsets();
   const { t } = useTranslation();
+  const navigation = useStackNavigation();
+  const openInstrument = useOpenInstrument();
+  const { clearItems } = useRuntime().pushBannerStore.getState();
+  const summary = usePushSummary();
+  if (!summary) return null;
+  const { title, body, symbol } = summary;
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  function openItems() {
+    clearItems();
+    if (symbol) openInstrument(symbol);
+    else navigation.navigate('Alerts', { tab: 'history' });
+  }
 
   return (
-    <View testID="push-banner" style={[styles.banner, { top: insets.top + SPACING.xs }]}>
-      <Touchable onPress={onPress} style={styles.message}>
+    <View testID="push-banner" style={styles.banner}>
+      <Touchable onPress={openItems} style={styles.message}>
         <Icon icon={BellRing} color="warning" size={20} />
         <View style={styles.texts}>
           <AppText variant="label" numberOfLines={3}>
@@ -41,31 +46,26 @@ export function PushBanner({ title, body, onPress, onDismiss }: PushBannerProps)
           </AppText>
         </View>
       </Touchable>
-      <IconButton icon={X} label={t('alerts.dismiss')} onPress={onDismiss} />
+      <IconButton icon={X} label={t('alerts.dismiss')} onPress={clearItems} />
     </View>
   );
 }
 
 const useStyles = createStylesHook((colors) => ({
   banner: {
-    position: 'absolute',
-    left: SPACING.sm,
-    right: SPACING.sm,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingRight: SPACING.sm,
-    borderRadius: RADIUS.card,
-    borderWidth: 1,
-    borderColor: colors.outline,
-    backgroundColor: colors.inputBackground,
-    boxShadow: `0 4px 16px ${colors.backdrop}`,
+    gap: SPACING.sm,
+    paddingLeft: SPACING.lg,
+    paddingRight: SPACING.md,
+    backgroundColor: colors.selectionBackground,
   },
   message: {
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
 }));

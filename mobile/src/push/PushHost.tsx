@@ -1,38 +1,21 @@
 import { useEffect, useEffectEvent } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useStore } from 'zustand';
-import { useStackNavigation } from '../navigation/routes';
+import { AccessibilityInfo } from 'react-native';
 import { useOpenInstrument } from '../navigation/useOpenInstrument';
 import { useRuntime } from '../runtime/RuntimeContext';
-import { PushBanner } from './PushBanner';
+import { usePushSummary } from './usePushSummary';
 
-/** Shows the in-app banner, and opens the instrument of a tapped notification of either kind. */
+/** Opens the instrument of a tapped system notification, and announces each new banner once. */
 export function PushHost() {
-  const { t } = useTranslation();
-  const { pushService, pushBannerStore } = useRuntime();
-  const { items, clearItems } = useStore(pushBannerStore);
-  const navigation = useStackNavigation();
+  const { pushService } = useRuntime();
   const openInstrument = useOpenInstrument();
+  const bannerTitle = usePushSummary()?.title;
 
   const handleSystemPress = useEffectEvent(openInstrument);
   useEffect(() => pushService.onPress(({ symbol }) => handleSystemPress(symbol)), [pushService]);
 
-  const [firstItem] = items;
-  if (!firstItem) return null;
-  const singlePush = items.length === 1 && 'title' in firstItem ? firstItem : null;
+  useEffect(() => {
+    if (bannerTitle) AccessibilityInfo.announceForAccessibility(bannerTitle);
+  }, [bannerTitle]);
 
-  function openItems() {
-    clearItems();
-    if (singlePush) openInstrument(singlePush.symbol);
-    else navigation.navigate('Alerts', { tab: 'history' });
-  }
-
-  return (
-    <PushBanner
-      title={singlePush?.title ?? t('alerts.triggeredCount', { count: items.length })}
-      body={singlePush?.body ?? [...new Set(items.map((item) => item.symbol))].join(' · ')}
-      onPress={openItems}
-      onDismiss={clearItems}
-    />
-  );
+  return null;
 }

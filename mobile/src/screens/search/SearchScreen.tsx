@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SearchInput } from '../../components/SearchInput';
 import { TextButton } from '../../components/TextButton';
 import type { ScreenProps } from '../../navigation/routes';
+import { PushBanner } from '../../push/PushBanner';
 import { SPACING } from '../../theme/layout';
 import { createStylesHook } from '../../theme/useTheme';
 import { SearchResults } from './SearchResults';
@@ -30,6 +31,7 @@ export function SearchScreen({ navigation }: ScreenProps<'Search'>) {
         </View>
         <TextButton label={t('common.close')} onPress={() => navigation.goBack()} />
       </View>
+      <PushBanner />
       {searchText ? <SearchResults searchText={searchText} /> : <SearchSuggestions />}
     </>
   );
