@@ -3,7 +3,7 @@ import { z } from 'zod';
 import type { Runtime } from '../runtime/createRuntime';
 import { GUEST_SESSION } from './sessionStore';
 
-type AccountRuntime = Pick<Runtime, 'apiClient' | 'sessionStore' | 'watchlistReplica'>;
+type AccountRuntime = Pick<Runtime, 'apiClient' | 'sessionStore' | 'socket' | 'watchlistReplica'>;
 
 export async function requestSignInCode(
   { apiClient }: AccountRuntime,
@@ -44,10 +44,17 @@ export async function signOut({ apiClient, sessionStore }: AccountRuntime): Prom
 }
 
 export async function deleteAccount(
-  { apiClient, sessionStore, watchlistReplica }: AccountRuntime,
+  { apiClient, sessionStore, socket, watchlistReplica }: AccountRuntime,
   userId: string,
 ): Promise<void> {
-  await apiClient.sendRequest({ method: 'DELETE', path: '/me', replySchema: z.unknown() });
+  // Otherwise the server closes the socket before it replies, which reads as an expired session.
+  socket.disconnect();
+  try {
+    await apiClient.sendRequest({ method: 'DELETE', path: '/me', replySchema: z.unknown() });
+  } catch (error) {
+    socket.connect();
+    throw error;
+  }
   sessionStore.setState(GUEST_SESSION);
   watchlistReplica.discardQueue(userId);
 }

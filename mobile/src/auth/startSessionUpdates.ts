@@ -18,9 +18,19 @@ function uploadLanguage({ apiClient, i18n, sessionStore }: Runtime): void {
     .catch(() => undefined);
 }
 
+/**
+ * Any reply can depend on the user and the tier, except the persisted ones, which are public.
+ * `useSessionRefetch` reloads those that a screen still shows.
+ */
+function clearSessionReplies({ queryClient }: Runtime): void {
+  for (const query of queryClient.getQueryCache().getAll()) {
+    if (query.meta?.isPersisted !== true) query.reset();
+  }
+}
+
 /** Keeps the socket, the cached replies and the user's language in step with the session. */
 export function startSessionUpdates(runtime: Runtime): () => void {
-  const { i18n, queryClient, sessionStore, socket } = runtime;
+  const { i18n, sessionStore, socket } = runtime;
 
   const handleLanguageChange = () => uploadLanguage(runtime);
   i18n.on('languageChanged', handleLanguageChange);
@@ -31,9 +41,8 @@ export function startSessionUpdates(runtime: Runtime): () => void {
     // The token is sent only in the handshake.
     if (hasTokenChanged) socket.disconnect().connect();
 
-    // Any reply can depend on the user and the tier, except the persisted ones, which are public.
     if (hasTokenChanged || session.user?.tier !== previousSession.user?.tier) {
-      void queryClient.resetQueries({ predicate: (query) => query.meta?.isPersisted !== true });
+      clearSessionReplies(runtime);
     }
   });
 

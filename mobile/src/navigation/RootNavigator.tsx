@@ -3,6 +3,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import * as SplashScreen from 'expo-splash-screen';
 import { useTranslation } from 'react-i18next';
+import { useSessionRefetch } from '../auth/useSessionRefetch';
 import { getDisplayName } from '../format/names';
 import { useLanguage } from '../i18n/useLanguage';
 import { PushHost } from '../push/PushHost';
@@ -33,7 +34,7 @@ import { ValuationScreen } from '../screens/valuation/ValuationScreen';
 import { createHeaderButtonOptions } from './headerButton';
 import { LINKING_OPTIONS } from './linking';
 import type { StackRoutes } from './routes';
-import { renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
+import { renderHeaderlessLayout, renderMarketDataLayout, renderPlainLayout } from './screenLayouts';
 import { SearchButton } from './SearchButton';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -44,6 +45,7 @@ export function RootNavigator() {
   const { t } = useTranslation();
   const language = useLanguage();
   const theme = useNavigationTheme();
+  useSessionRefetch();
 
   return (
     <NavigationContainer theme={theme} linking={LINKING_OPTIONS} onReady={SplashScreen.hide}>
@@ -182,6 +184,7 @@ export function RootNavigator() {
           <Stack.Screen
             name="Search"
             component={SearchScreen}
+            layout={renderHeaderlessLayout}
             options={{ headerShown: false, title: t('search.title') }}
           />
           <Stack.Screen

@@ -12,6 +12,7 @@ export function startPushDelivery(runtime: Runtime): () => void {
   const { apiClient, queryClient, socket, sessionStore, pushService } = runtime;
   const { addItems, clearItems } = runtime.pushBannerStore.getState();
   const shownIds = new Set<number>();
+  const isCurrentToken = (token: string) => sessionStore.getState().token === token;
 
   async function acknowledgeNotifications(ids: number[]) {
     ids.forEach((id) => shownIds.add(id));
@@ -34,12 +35,13 @@ export function startPushDelivery(runtime: Runtime): () => void {
   }
 
   async function showMissedNotifications(sessionToken: string) {
+    if (!isCurrentToken(sessionToken)) return;
     const { items, next_cursor } = await apiClient.sendRequest({
       path: '/notifications',
       query: { unacknowledged_only: 'true' },
       replySchema: notificationPageSchema,
     });
-    if (items.length === 0 || sessionStore.getState().token !== sessionToken) return;
+    if (items.length === 0 || !isCurrentToken(sessionToken)) return;
 
     addItems(items.filter(({ id }) => !shownIds.has(id)));
     await acknowledgeNotifications(items.map(({ id }) => id));
@@ -56,6 +58,8 @@ export function startPushDelivery(runtime: Runtime): () => void {
   }
 
   function handleMessage({ payload, isShownBySystem }: PushMessage) {
+    // The push service reports a message asynchronously, so a sign-out can come first.
+    if (sessionStore.getState().token === null) return;
     if (!isShownBySystem && !shownIds.has(payload.notification_id)) addItems([payload]);
     acknowledgeNotifications([payload.notification_id]).catch(ignoreFailure);
   }

@@ -5,6 +5,7 @@ import {
 import { createTestEmail, fetchSignInCode } from '@hongpan/dev/test/testAccounts';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { recordRequests } from '../../../test/interceptRequests';
 import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { pressButton, typeText } from '../../../test/userActions';
@@ -22,6 +23,12 @@ async function requestCode(email) {
 async function submitCode(code) {
   await typeText('Verification code', code);
   await pressButton('Sign in');
+}
+
+async function confirmSignOut() {
+  await pressButton('Sign out');
+  await screen.findByText('Sign out?');
+  await pressButton('Sign out');
 }
 
 async function readAllStoredText() {
@@ -54,12 +61,21 @@ describe('Account', () => {
     await renderSignedInApp({ path: 'account', groups: { Retirement: ['0050'] } });
     await screen.findByText('1 / 2');
 
-    await pressButton('Sign out');
-    await screen.findByText('Sign out?');
-    await pressButton('Sign out');
+    await confirmSignOut();
 
     await waitFor(async () => expect(await readAllStoredText()).not.toMatch(/Retirement|@hongpan/));
     expect(await secureTokenStore.readToken()).toBeNull();
+  });
+
+  test("does not request the account's settings again at sign-out", async () => {
+    await renderSignedInApp({ path: 'account' });
+    await screen.findByLabelText('Email missed alerts');
+    const requests = recordRequests();
+
+    await confirmSignOut();
+
+    await screen.findByText('Not set up. Tap to allow.');
+    expect(requests.map(({ path }) => path)).not.toContain('/notifications/settings');
   });
 
   test('deletes the account after a confirmation', async () => {
