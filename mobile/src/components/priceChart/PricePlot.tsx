@@ -12,6 +12,7 @@ import { PriceGrid } from './PriceGrid';
 import { PriceLine } from './PriceLine';
 import { fillEmptySlots, type PriceSeries } from './priceSeries';
 import { useCrosshair } from './useCrosshair';
+import { usePlotTouchHandlers } from './usePlotTouchHandlers';
 import { VolumeBars } from './VolumeBars';
 
 interface PricePlotProps {
@@ -24,6 +25,7 @@ interface PricePlotProps {
 export function PricePlot({ instrument, liveSeries, width, height }: PricePlotProps) {
   const { t } = useTranslation();
   const { crosshairIndex, handlePointerChange } = useCrosshair();
+  const touchHandlers = usePlotTouchHandlers();
 
   // The series is held during a drag, so that a tick does not move the line under the finger.
   const [series, setSeries] = useState(liveSeries);
@@ -55,6 +57,7 @@ export function PricePlot({ instrument, liveSeries, width, height }: PricePlotPr
         role="img"
         aria-label={t('quote.chart.label')}
         style={[styles.plot, { height }]}
+        {...touchHandlers}
       >
         <PriceGrid instrument={instrument} scale={scale} referencePrice={series.referencePrice} />
         <PriceLine

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { stubReplies } from '../../../test/interceptRequests';
 import { api, renderApp } from '../../../test/renderApp';
 
@@ -18,17 +19,38 @@ async function renderFiveBarChart() {
   return screen.findByRole('img', { name: /Price chart/ });
 }
 
-function touchChart(chart, locationX) {
-  const [responder] = chart.findAll((node) => node.props.onMoveShouldSetResponder);
-  act(() => responder.props.onResponderGrant({ nativeEvent: { locationX } }));
+function findResponder(chart) {
+  return chart.findAll((node) => node.props.onMoveShouldSetResponder)[0];
+}
+
+function startTouch(chart, nativeEvent) {
+  chart.props.onStartShouldSetResponderCapture?.({ nativeEvent });
+  act(() => findResponder(chart).props.onResponderGrant({ nativeEvent }));
+}
+
+function moveTouch(chart, nativeEvent) {
+  chart.props.onMoveShouldSetResponderCapture?.({ nativeEvent });
+  act(() => findResponder(chart).props.onResponderMove({ nativeEvent }));
 }
 
 test('the crosshair at 150 px of 200 reads the fourth of five bars', async () => {
   const chart = await renderFiveBarChart();
 
-  touchChart(chart, 5 + 150);
+  startTouch(chart, { locationX: 5 + 150 });
 
   expect(screen.getByTestId('chart-readout')).toHaveTextContent('2024/01/04103.0▲3.0 +3.00%');
+});
+
+test('the crosshair follows a finger that has left the plot for a chip below it', async () => {
+  const [plotPageX, chipPageX] = [16, 160];
+  const chart = await renderFiveBarChart();
+  startTouch(chart, { pageX: plotPageX + 55, locationX: 55 });
+  const pageX = plotPageX + 155;
+  const originPageX = Platform.select({ ios: plotPageX, android: chipPageX });
+
+  moveTouch(chart, { pageX, locationX: pageX - originPageX });
+
+  expect(screen.getByTestId('chart-readout')).toHaveTextContent(/^2024\/01\/04/);
 });
 
 test('a rising price is red', async () => {
