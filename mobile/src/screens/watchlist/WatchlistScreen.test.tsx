@@ -5,13 +5,13 @@ import {
 } from '@hongpan/core/test/watchlistFixtures';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { AppState, Platform } from 'react-native';
 import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
 import { pressButton, typeText } from '../../../test/userActions';
 
-const HOLDING = { symbol: '2330', shares: 1000, cost_price: 500 };
+const HOLDING = { symbol: '2330', shares: 1000, cost_price: 500, bought_on: '2024-08-15' };
 
 async function renderWatchlist(accountOptions = {}) {
   const account = await renderSignedInApp({
@@ -23,15 +23,22 @@ async function renderWatchlist(accountOptions = {}) {
   return account;
 }
 
+/** Returns the props that the system's date picker receives. */
+async function openDatePicker() {
+  if (Platform.OS === 'ios') return screen.getByLabelText('Purchase date').props;
+  await pressButton(/^\d{4}\/\d\d\/\d\d$/);
+  return DateTimePickerAndroid.open.mock.lastCall[0];
+}
+
 async function pickPurchaseDate(date) {
-  if (Platform.OS === 'android') {
-    DateTimePickerAndroid.open.mockImplementationOnce(({ onValueChange }) =>
-      onValueChange({}, date),
-    );
-    await pressButton(/^\d{4}\/\d\d\/\d\d$/);
-  } else {
-    fireEvent(screen.getByLabelText('Purchase date'), 'valueChange', {}, date);
-  }
+  const { onValueChange } = await openDatePicker();
+  act(() => void onValueChange({}, date));
+}
+
+async function openHolding() {
+  await renderSignedInApp({ path: 'portfolio', groups: { Tech: ['2330'] }, holdings: [HOLDING] });
+  fireEvent.press(await screen.findByTestId('portfolio-2330'));
+  await pressButton('1,000 × 500');
 }
 
 function setAppState(appState) {
@@ -183,24 +190,6 @@ describe('groups', () => {
 });
 
 describe('holdings', () => {
-  test('saves a quantity in shares and the picked date to the account', async () => {
-    const account = await renderWatchlist();
-    await pressButton('Add holding');
-    await typeText('Quantity', '1,250');
-    fireEvent.press(screen.getByRole('radio', { name: 'Shares' }));
-    await typeText('Price per share', '$1,234.56');
-    await pickPurchaseDate(new Date(2024, 7, 15, 23, 30));
-
-    await pressButton('Save');
-
-    await waitFor(async () => {
-      const [group] = await account.fetchGroups();
-      expect(group.items[0].holdings).toMatchObject([
-        { shares: 1250, cost_price: 1234.56, bought_on: '2024-08-15' },
-      ]);
-    });
-  });
-
   test('shows an error beside a price with a decimal comma', async () => {
     await renderWatchlist();
     await pressButton('Add holding');
@@ -213,10 +202,7 @@ describe('holdings', () => {
   });
 
   test('edits a holding', async () => {
-    await renderWatchlist({ holdings: [HOLDING] });
-    await pressButton('Portfolio');
-    fireEvent.press(await screen.findByTestId('portfolio-2330'));
-    await pressButton('1,000 × 500');
+    await openHolding();
 
     await typeText('Quantity', '3');
     await pressButton('Save');
@@ -225,10 +211,7 @@ describe('holdings', () => {
   });
 
   test('deletes a holding', async () => {
-    await renderWatchlist({ holdings: [HOLDING] });
-    await pressButton('Portfolio');
-    fireEvent.press(await screen.findByTestId('portfolio-2330'));
-    await pressButton('1,000 × 500');
+    await openHolding();
 
     await pressButton('Delete holding');
 
@@ -241,5 +224,43 @@ describe('holdings', () => {
     await pressButton('Add holding');
 
     expect(await screen.findByText('The free plan has 5 holdings.')).toBeOnTheScreen();
+  });
+});
+
+// Each `pickedTime` is on another date in UTC.
+describe.each([
+  { timeZone: 'Asia/Taipei', pickedTime: '2024-08-15T00:30+08:00', midnight: '2024-08-14T16:00Z' },
+  {
+    timeZone: 'America/Los_Angeles',
+    pickedTime: '2024-08-15T23:30-07:00',
+    midnight: '2024-08-15T07:00Z',
+  },
+])('a holding in $timeZone', ({ timeZone, pickedTime, midnight }) => {
+  beforeEach(() => globalThis.setTimeZone(timeZone));
+
+  test('saves a quantity in shares and the picked date to the account', async () => {
+    const account = await renderWatchlist();
+    await pressButton('Add holding');
+    await typeText('Quantity', '1,250');
+    fireEvent.press(screen.getByRole('radio', { name: 'Shares' }));
+    await typeText('Price per share', '$1,234.56');
+    await pickPurchaseDate(new Date(pickedTime));
+
+    await pressButton('Save');
+
+    await waitFor(async () => {
+      const [group] = await account.fetchGroups();
+      expect(group.items[0].holdings).toMatchObject([
+        { shares: 1250, cost_price: 1234.56, bought_on: '2024-08-15' },
+      ]);
+    });
+  });
+
+  test('opens the date picker on its purchase date', async () => {
+    await openHolding();
+
+    const { value } = await openDatePicker();
+
+    expect(value).toEqual(new Date(midnight));
   });
 });
