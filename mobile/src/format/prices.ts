@@ -2,6 +2,7 @@ import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import { SHARES_PER_LOT } from '@hongpan/core/markets/lots';
 import { isTaiwanMarket } from '@hongpan/core/markets/marketSchemas';
 import { getTickSize } from '@hongpan/core/markets/tickSizes';
+import { roundToDecimals } from '@hongpan/core/numbers/rounding';
 import type { Language } from '../i18n/defineMessages';
 import {
   countDecimals,
@@ -31,6 +32,16 @@ function getDecimalRange(price: number, instrument: PricedInstrument): [min: num
 
 export function formatPrice(price: OptionalNumber, instrument: PricedInstrument): string {
   return formatNumber(price, ...getDecimalRange(price ?? 0, instrument));
+}
+
+/** Rounds `change` to the precision at which `price` is shown. */
+export function roundPriceChange(
+  change: OptionalNumber,
+  price: OptionalNumber,
+  instrument: PricedInstrument,
+): OptionalNumber {
+  const [, maxDecimals] = getDecimalRange(price ?? 0, instrument);
+  return change && roundToDecimals(change, maxDecimals);
 }
 
 /** Formats `change` with an arrow and the precision of `price`: `▼40`, `▲0.15`. */

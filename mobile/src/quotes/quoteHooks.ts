@@ -4,6 +4,7 @@ import type { Quote } from '@hongpan/core/quotes/quoteSchemas';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useStore } from 'zustand';
+import { roundPriceChange, type PricedInstrument } from '../format/prices';
 import { useRuntime } from '../runtime/RuntimeContext';
 import { getDirectionColor, type ColorName } from '../theme/colors';
 import { selectIsStalled, type QuoteState } from './quoteStore';
@@ -50,4 +51,9 @@ export function useIsBoardLive(board: Board): boolean {
 /** Returns the direction color of `change` while `useIsLive(symbol)` is true, and grey otherwise. */
 export function useLiveColor(change: number | null | undefined, symbol?: string): ColorName {
   return useIsLive(symbol) ? getDirectionColor(change) : 'textHint';
+}
+
+/** As `useLiveColor` for a quote's change. One that is shown as zero, as a cross's can be, is neutral. */
+export function useQuoteColor(instrument: PricedInstrument, quote: Quote | undefined): ColorName {
+  return useLiveColor(roundPriceChange(quote?.change, quote?.last, instrument), instrument.symbol);
 }

@@ -8,7 +8,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 import { formatPrice, type PricedInstrument } from '../../format/prices';
-import { useLiveColor } from '../../quotes/quoteHooks';
+import { useQuoteColor } from '../../quotes/quoteHooks';
 import { isAtDailyLimit } from '../../quotes/quoteStatus';
 import { RADIUS, SPACING } from '../../theme/layout';
 import type { TextVariant } from '../../theme/typography';
@@ -24,7 +24,7 @@ interface LivePriceProps {
 /** The last price. It flashes when it changes, and is filled at a daily limit. */
 export function LivePrice({ instrument, quote, variant }: LivePriceProps) {
   const { colors } = useTheme();
-  const color = useLiveColor(quote?.change, instrument.symbol);
+  const color = useQuoteColor(instrument, quote);
   const flashStyle = useFlashStyle(instrument.symbol, quote?.last);
   const isFilled = quote !== undefined && isAtDailyLimit(quote);
   const fillStyle = { backgroundColor: colors[color] };

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { formatSignedPercent } from '../../format/numbers';
 import { formatPriceChange, type PricedInstrument } from '../../format/prices';
-import { useLiveColor, useQuote } from '../../quotes/quoteHooks';
+import { useQuote, useQuoteColor } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { LivePrice } from './LivePrice';
@@ -10,7 +10,7 @@ import { QuoteTimestamp } from './QuoteTimestamp';
 /** The large live price at the top of a screen, with its change and time. */
 export function QuoteHeadline({ instrument }: { instrument: PricedInstrument }) {
   const quote = useQuote(instrument.symbol);
-  const color = useLiveColor(quote?.change, instrument.symbol);
+  const color = useQuoteColor(instrument, quote);
 
   return (
     <View>

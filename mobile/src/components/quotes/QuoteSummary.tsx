@@ -5,7 +5,7 @@ import { getDisplayName } from '../../format/names';
 import { formatSignedPercent } from '../../format/numbers';
 import { formatPriceChange, formatVolume } from '../../format/prices';
 import { useLanguage } from '../../i18n/useLanguage';
-import { useLiveColor, useQuote } from '../../quotes/quoteHooks';
+import { useQuote, useQuoteColor } from '../../quotes/quoteHooks';
 import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 import { LivePrice } from './LivePrice';
@@ -23,7 +23,7 @@ export interface QuoteSummaryProps {
 export function QuoteSummary({ instrument, initialQuote, note }: QuoteSummaryProps) {
   const language = useLanguage();
   const quote = useQuote(instrument.symbol) ?? initialQuote;
-  const color = useLiveColor(quote?.change, instrument.symbol);
+  const color = useQuoteColor(instrument, quote);
   const hasVolume = Boolean(quote?.volume) && instrument.kind !== 'index';
 
   return (

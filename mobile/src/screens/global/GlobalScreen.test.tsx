@@ -59,6 +59,16 @@ describe('the detail of an ADR', () => {
   });
 });
 
+test('a change that is shown as zero has no direction color', async () => {
+  const { items } = await api.sendRequest('GET', '/quotes?symbols=USDJPY');
+  await api.setPrice('USDJPY', items[0].reference_price + 0.001);
+
+  renderApp({ path: 'stock/USDJPY' });
+
+  await screen.findByText('0.00%');
+  await waitFor(() => expect(screen.getByTestId('price-USDJPY')).toHaveStyle({ color: '#f0f3f8' }));
+});
+
 describe('the converter', () => {
   test('takes an amount with a currency sign and separators', async () => {
     await openTwdGbp();

@@ -13,7 +13,7 @@ import { getDisplayName } from '../../../format/names';
 import { formatSignedPercent } from '../../../format/numbers';
 import { formatPriceChange } from '../../../format/prices';
 import { useLanguage } from '../../../i18n/useLanguage';
-import { useIsLive, useLiveColor, useQuote } from '../../../quotes/quoteHooks';
+import { useIsLive, useQuote, useQuoteColor } from '../../../quotes/quoteHooks';
 import { SPACING } from '../../../theme/layout';
 import { CUSTOM_COLUMN_WIDTH } from './useColumnPages';
 
@@ -30,7 +30,7 @@ export function CustomColumnCells({
 }: CustomColumns & { instrument: Instrument }) {
   const language = useLanguage();
   const quote = useQuote(instrument.symbol);
-  const changeColor = useLiveColor(quote?.change, instrument.symbol);
+  const changeColor = useQuoteColor(instrument, quote);
   const isLive = useIsLive(instrument.symbol);
   // The quote's own fields are newer than the polled values of the same keys.
   const liveValues: PartialIndicatorValues = { ...values, ...quote };
