@@ -16,6 +16,8 @@ interface ChipProps {
   /** A selected filter is inverted. A selected group or an active action is tinted. */
   selectedStyle?: 'inverted' | 'tinted';
   role?: 'button' | 'radio' | 'checkbox';
+  /** Shares its row's spare width, so it needs less padding of its own. */
+  isStretched?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -26,6 +28,7 @@ export function Chip({
   isSelected = false,
   selectedStyle = 'inverted',
   role = 'button',
+  isStretched,
   style,
 }: ChipProps) {
   const styles = useStyles();
@@ -36,9 +39,15 @@ export function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       onPress={() => onPress()}
-      style={[styles.target, style]}
+      style={[styles.target, isStretched && styles.stretchedTarget, style]}
     >
-      <View style={[styles.pill, isSelected && styles[selectedStyle]]}>
+      <View
+        style={[
+          styles.pill,
+          isStretched && styles.stretchedPill,
+          isSelected && styles[selectedStyle],
+        ]}
+      >
         {icon && <Icon icon={icon} color={labelColor} size={16} />}
         <AppText variant="label" color={labelColor} numberOfLines={1}>
           {label}
@@ -62,6 +71,8 @@ const useStyles = createStylesHook((colors) => ({
     borderColor: colors.divider,
     backgroundColor: colors.inputBackground,
   },
+  stretchedTarget: { flexGrow: 1 },
+  stretchedPill: { paddingHorizontal: SPACING.sm },
   inverted: { borderColor: colors.primary, backgroundColor: colors.primary },
   tinted: { borderColor: colors.selection, backgroundColor: colors.selectionBackground },
 }));

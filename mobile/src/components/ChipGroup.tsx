@@ -33,7 +33,7 @@ export function ChipGroup<Option extends string>({
           label={getLabel(option)}
           isSelected={option === selectedOption}
           onPress={() => onSelect(option)}
-          style={isStretched && styles.stretchedChip}
+          isStretched={isStretched}
         />
       ))}
     </ScrollView>
@@ -44,5 +44,4 @@ const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0 },
   row: { gap: SPACING.sm },
   stretchedRow: { flexGrow: 1, gap: SPACING.xs },
-  stretchedChip: { flexGrow: 1 },
 });

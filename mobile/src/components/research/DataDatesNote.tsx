@@ -1,6 +1,8 @@
 import type { DataDates } from '@hongpan/core/research/indicatorSchemas';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { formatDate } from '../../format/times';
+import { SPACING } from '../../theme/layout';
 import { AppText } from '../AppText';
 
 const DATE_LABELS = [
@@ -32,8 +34,16 @@ export function DataDatesNote({ dates, fields, prefix }: DataDatesNoteProps) {
   if (parts.length === 0) return null;
 
   return (
-    <AppText variant="caption" color="textHint">
-      {(prefix ? [prefix, ...parts] : parts).join(' · ')}
-    </AppText>
+    <View accessible testID="data-dates" style={styles.parts}>
+      {(prefix ? [prefix, ...parts] : parts).map((part) => (
+        <AppText key={part} variant="caption" color="textHint">
+          {part}
+        </AppText>
+      ))}
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  parts: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md },
+});

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
-import { pressButton, typeText } from '../../../test/userActions';
+import { goBack, pressButton, typeText } from '../../../test/userActions';
 
 describe('strategies', () => {
   async function submitName(name) {
@@ -55,6 +55,16 @@ describe('strategies', () => {
   });
 });
 
+test('leaving the screener with edited rules asks first', async () => {
+  await renderSignedInApp({ path: 'screener', subscription: 'vip' });
+  fireEvent.press(await screen.findByText('Low valuation'));
+  await pressButton('Remove PB');
+
+  goBack();
+
+  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+});
+
 test('a guest sees five fields of Compare and a prompt for the rest', async () => {
   renderApp({ path: 'compare?first=2330&second=2317' });
 
@@ -86,7 +96,7 @@ test('the financials tab shows a guest 24 months of revenue', async () => {
 
   fireEvent.press(await screen.findByText('Revenue'));
 
-  expect(screen.getAllByLabelText(/^Month .* YoY .*%$/)).toHaveLength(24);
+  expect(await screen.findAllByLabelText(/^Month .* YoY .*%$/)).toHaveLength(24);
 });
 
 test('the financials tab dates its ratios and statements', async () => {
@@ -94,9 +104,9 @@ test('the financials tab dates its ratios and statements', async () => {
 
   fireEvent.press(await screen.findByText('Financials'));
 
-  expect(
-    await screen.findByText(/Close \d{4}\/\d\d\/\d\d.*Statements \d{4}Q\d/s),
-  ).toBeOnTheScreen();
+  expect(await screen.findByTestId('data-dates')).toHaveTextContent(
+    /Close \d{4}\/\d\d\/\d\d.*Statements \d{4}Q\d/,
+  );
 });
 
 describe('custom columns', () => {
