@@ -3,7 +3,7 @@ import { expect, test } from '../support/fixtures';
 /** Opens the chip-flow tab of TSMC, and returns the server's reply for it. */
 async function openChipFlow(page, api) {
   await page.goto('/stock/2330');
-  await page.getByRole('tab', { name: 'Chip flow' }).tap();
+  await page.getByRole('tab', { name: 'Chip-flow' }).tap();
   return api.sendRequest('GET', '/chip-flow/2330');
 }
 
@@ -49,5 +49,5 @@ test('a US stock has no chip-flow tab', async ({ page }) => {
   await page.goto('/stock/INTC');
 
   await expect(page.getByRole('tab', { name: 'Overview' })).toBeVisible();
-  await expect(page.getByRole('tab', { name: 'Chip flow' })).toHaveCount(0);
+  await expect(page.getByRole('tab', { name: 'Chip-flow' })).toHaveCount(0);
 });

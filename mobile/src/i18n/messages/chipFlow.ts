@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const chipFlowMessages = defineMessages({
   en: {
-    title: 'Chip flow',
+    title: 'Chip-flow',
     topics: { trades: 'Institutions', foreign_holdings: 'Foreign %', margin_balances: 'Margin' },
     investors: { foreign: 'Foreign', trust: 'Trusts', dealer: 'Dealers', total: 'Total' },
     netBuying: 'Net buying, lots',
@@ -18,7 +18,7 @@ export const chipFlowMessages = defineMessages({
     asOf: 'As of {{date}}',
     change: 'Change',
     foreignHolding: 'Foreign holding',
-    holdingShare: 'Shares held',
+    holdingShare: 'Percent held',
     holdingChange: 'Daily change, percentage points',
     balances: 'Balances, lots',
     margin: 'Margin',

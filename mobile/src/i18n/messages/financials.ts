@@ -22,7 +22,7 @@ export const financialsMessages = defineMessages({
     yearlyDividend: "Cash dividend by year, in today's shares",
     exDate: 'Ex-date',
     cashDividend: 'Cash per share',
-    stockDividend: 'Shares per lot',
+    stockDividend: 'New shares per lot',
   },
   'zh-TW': {
     title: '財報',

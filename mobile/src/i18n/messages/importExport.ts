@@ -8,10 +8,10 @@ export const importExportMessages = defineMessages({
     pickFile: 'Choose a CSV file',
     pickFileHint: 'From a broker, a spreadsheet or Hongpan',
     openFailed: 'The file could not be opened.',
-    paste: 'Or paste a table or a list of codes',
+    paste: 'Or paste a table or a list of symbols',
     pasteExample: 'Symbol,Date,Shares,Price\n0050,2025/1/2,1000,194',
     formatHint:
-      'A table needs the titles Symbol, Shares (or Lots) and Price. Date, Side and Group are optional, and Chinese titles work too. Codes alone, such as 2330 0050 AAPL, fill a watchlist.',
+      'A table needs the titles Symbol, Shares (or Lots) and Price. Date, Side and Group are optional, and Chinese titles work too. Symbols alone, such as 2330 0050 AAPL, fill a watchlist.',
     preview: 'Preview',
     export: 'Export',
     exportCsv: 'Export a CSV file',
