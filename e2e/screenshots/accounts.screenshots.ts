@@ -1,6 +1,7 @@
 import { createAccount, createTestEmail } from '@hongpan/dev/test/testAccounts';
 import { expect, test } from '../support/screenshotFixtures';
 import { openSignedIn } from '../support/signIn';
+import { tapButton } from '../support/tapButton';
 import { getPointIn, startTouch } from '../support/touch';
 
 const GROUP_NAMES = { en: ['My stocks', 'Dividends', 'US'], 'zh-TW': ['我的自選', '存股', '美股'] };
@@ -32,10 +33,6 @@ function createInvestorAccount(api, locale, subscription) {
       { symbol: 'INTC', shares: 40, cost_price: 148.2, bought_on: '2026-06-01' },
     ],
   });
-}
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).tap();
 }
 
 test('guest watchlist and sign-in', async ({ page, t, captureScreen }) => {

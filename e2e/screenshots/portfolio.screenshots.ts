@@ -1,10 +1,7 @@
 import { createAccount } from '@hongpan/dev/test/testAccounts';
 import { expect, test } from '../support/screenshotFixtures';
 import { openSignedIn } from '../support/signIn';
-
-function tapButton(page, name) {
-  return page.getByRole('button', { name }).last().tap();
-}
+import { tapButton } from '../support/tapButton';
 
 async function openPortfolio(page, api, locale) {
   const [firstName, secondName] = locale === 'zh-TW' ? ['核心持股', '存股'] : ['Core', 'Income'];
@@ -37,7 +34,7 @@ test('portfolio', async ({ page, api, locale, t, captureScreen }) => {
     await captureScreen(`portfolio-${tabName}`);
   }
 
-  await tapButton(page, t('portfolio.discount.title'));
+  await page.getByRole('button', { name: t('portfolio.discount.title') }).tap();
   await page.getByRole('textbox').fill('2.8');
   await captureScreen('portfolio-discount');
 });
@@ -76,4 +73,8 @@ test('import and export', async ({ page, t, captureScreen }) => {
   await tapButton(page, t('importExport.preview'));
   await expect(page.getByTestId('import-row-3')).toBeVisible();
   await captureScreen('import-preview');
+
+  await page.getByLabel(/back$/).last().tap();
+  await expect(page.getByText(t('common.discard.title'))).toBeVisible();
+  await captureScreen('import-discard');
 });

@@ -28,6 +28,7 @@ test('screener', async ({ page, api, t, captureScreen }) => {
     .first()
     .tap();
   await expect(page.getByTestId('match-values').first()).toBeVisible();
+  await expect(page.getByTestId('data-dates')).toBeVisible();
   await captureScreen('screener-results');
 });
 

@@ -1,6 +1,7 @@
 import { createInstance } from 'i18next';
 import { fileURLToPath } from 'node:url';
 import { RESOURCES } from '../../mobile/src/i18n/resources';
+import { applyTextScale } from './applyTextScale';
 import { test as baseTest, expect } from './fixtures';
 
 export { expect };
@@ -9,24 +10,6 @@ const OUTPUT_DIRECTORY = fileURLToPath(new URL('../../screenshots', import.meta.
 
 // A page that plays a video never becomes stable.
 const MAX_CAPTURE_COUNT = 6;
-
-/** Runs in the page. The browser preview has no system text size, so this imitates one. */
-function scaleText(textScale) {
-  const elements = [
-    ...document.querySelectorAll('[dir]:not([data-scaled]), input:not([data-scaled])'),
-  ];
-  const sizes = elements.map((element) => {
-    const { fontSize, lineHeight } = getComputedStyle(element);
-    return { element, fontSize: parseFloat(fontSize), lineHeight: parseFloat(lineHeight) };
-  });
-  for (const { element, fontSize, lineHeight } of sizes) {
-    // The tab bar's labels have a fixed size.
-    if (element.closest('a[role=tab]')) continue;
-    element.dataset.scaled = 'true';
-    element.style.fontSize = `${fontSize * textScale}px`;
-    if (lineHeight) element.style.lineHeight = `${lineHeight * textScale}px`;
-  }
-}
 
 /** Runs in the page. Returns the height of the content that its scroll views hide. */
 function measureHiddenHeight() {
@@ -68,7 +51,7 @@ export const test = baseTest.extend({
   captureScreen: async ({ page, viewport, textScale }, provideFixture, testInfo) => {
     await provideFixture(async (name, { isFullHeight = false, isLoading = false } = {}) => {
       if (!isLoading) await expect(page.getByRole('progressbar')).toHaveCount(0);
-      if (textScale !== 1) await page.evaluate(scaleText, textScale);
+      await page.evaluate(applyTextScale, textScale);
       if (isFullHeight) {
         const height = viewport.height + (await page.evaluate(measureHiddenHeight));
         await page.setViewportSize({ width: viewport.width, height });
