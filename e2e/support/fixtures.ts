@@ -24,6 +24,8 @@ export const test = baseTest.extend({
 
     await provideFixture(page);
 
+    // A route handler that is still running would fail when the page closes.
+    await page.unrouteAll({ behavior: 'ignoreErrors' });
     expect(uncaughtErrors).toEqual([]);
   },
 });

@@ -53,6 +53,7 @@ test('the Paywall signs a guest in, starts the trial and returns', async ({ page
 test("signing in moves a guest's list into the account", async ({ page, api }) => {
   await page.goto('/stock/2330');
   await page.getByRole('button', { name: 'Add to watchlist' }).tap();
+  await expect(page.getByRole('button', { name: 'In watchlist' })).toBeVisible();
   await page.goto('/watchlist');
 
   await page.getByRole('button', { name: 'Sign in' }).tap();

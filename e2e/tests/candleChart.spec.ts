@@ -2,6 +2,7 @@ import { createAddHoldingMutation } from '@hongpan/core/test/watchlistFixtures';
 import { createAccount } from '@hongpan/dev/test/testAccounts';
 import { expect, test } from '../support/fixtures';
 import { formatDate } from '../support/formatDate';
+import { pauseClock } from '../support/pauseClock';
 import { openSignedIn } from '../support/signIn';
 import { getPointIn, startTouch, startTouches } from '../support/touch';
 
@@ -19,7 +20,7 @@ async function openDailyChart(page, api, symbol = '2330') {
 /** Swipes from the chart's center. Timers are paused, so a slow machine makes no long press of it. */
 async function swipeChart(page, deltaX, deltaY) {
   const { x, y } = await getPointIn(getChart(page));
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 5_000));
+  await pauseClock(page);
   const touch = await startTouch(page, { x, y });
   await touch.moveTouch({ x: x + deltaX, y: y + deltaY });
   await page.clock.resume();
