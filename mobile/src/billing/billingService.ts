@@ -1,7 +1,7 @@
 import type { User } from '@hongpan/core/auth/authSchemas';
 import type { Plan, PlanId } from '@hongpan/core/billing/billingSchemas';
 
-export type PurchaseOutcome = 'purchased' | 'cancelled' | 'failed' | 'activation_code_required';
+type PurchaseOutcome = 'purchased' | 'cancelled' | 'failed' | 'activation_code_required';
 
 /** Only the server grants VIP. After a purchase, `getEntitlement` returns what it granted. */
 export interface BillingService {

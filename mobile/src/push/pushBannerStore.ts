@@ -2,7 +2,7 @@ import type { PushPayload } from '@hongpan/core/alerts/notificationSchemas';
 import { createStore } from 'zustand/vanilla';
 
 /** A missed notification has no text, because it was fetched instead of pushed. */
-export type BannerItem = PushPayload | Pick<PushPayload, 'symbol'>;
+type BannerItem = PushPayload | Pick<PushPayload, 'symbol'>;
 
 interface PushBannerState {
   /** The notifications that the user has neither opened nor dismissed. */

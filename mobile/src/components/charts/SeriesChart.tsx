@@ -10,7 +10,7 @@ import { createSeriesScale, PLOT_HEIGHT } from './seriesScale';
 
 const MAX_BAR_WIDTH = 28;
 
-export interface ChartSeries {
+interface ChartSeries {
   /** Shown in the legend. */
   name?: string;
   color: ColorName;
