@@ -1,14 +1,16 @@
-import { View } from 'react-native';
+import { sumValues } from '@hongpan/core/numbers/sumValues';
+import { useWindowDimensions, View } from 'react-native';
 import type { ColorName } from '../theme/colors';
 import { SPACING } from '../theme/layout';
-import { MAX_FONT_SCALE } from '../theme/typography';
+import { MAX_FONT_SCALE, TEXT_VARIANTS } from '../theme/typography';
 import { createStylesHook } from '../theme/useTheme';
 import { AppText } from './AppText';
 import { Card } from './Card';
+import { calculateTableFontScale } from './tableFontScale';
 
 const MIN_COLUMN_LENGTH = 5;
-// At a larger text size, a date and four signed six-digit figures exceed a small phone's width.
-const WIDE_TABLE_FONT_SCALE = 1.1;
+// The screen's gutter, the card's border and the row's padding.
+const ROW_INSET = SPACING.lg + 1 + SPACING.md;
 
 export interface TableColumn<Row> {
   title: string;
@@ -25,11 +27,21 @@ interface FigureTableProps<Row> {
 /** A table that fits the width, which its columns share by the length of their figures. */
 export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
   const styles = useStyles();
-  const maxFontScale = columns.length > 4 ? WIDE_TABLE_FONT_SCALE : MAX_FONT_SCALE;
-  const cellStyles = columns.map(({ getText }, index) => [
-    { flex: Math.max(MIN_COLUMN_LENGTH, ...rows.map((row) => getText(row).length)) },
-    index > 0 && styles.figure,
-  ]);
+  const rowWidth = useWindowDimensions().width - 2 * ROW_INSET;
+  const variant = columns.length > 3 ? 'figureCaption' : 'figure';
+  // One more character separates a column from its neighbor.
+  const columnLengths = columns.map(
+    ({ getText }) => Math.max(MIN_COLUMN_LENGTH, ...rows.map((row) => getText(row).length)) + 1,
+  );
+  const cellStyles = columnLengths.map((flex, index) => [{ flex }, index > 0 && styles.figure]);
+  const maxFontScale = calculateTableFontScale(
+    {
+      rowWidth,
+      characterCount: sumValues(columnLengths),
+      fontSize: TEXT_VARIANTS[variant].fontSize,
+    },
+    MAX_FONT_SCALE,
+  );
 
   return (
     <Card isPadded={false}>
@@ -57,7 +69,7 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
           {columns.map(({ getText, getColor }, index) => (
             <AppText
               key={index}
-              variant={columns.length > 3 ? 'figureCaption' : 'figure'}
+              variant={variant}
               color={getColor?.(row)}
               maxFontSizeMultiplier={maxFontScale}
               style={cellStyles[index]}

@@ -40,7 +40,7 @@ export const chipFlowMessages = defineMessages({
     investor: '法人',
     fiveDays: '近 5 日',
     twentyDays: '近 20 日',
-    streak: '連續天數',
+    streak: '連買賣',
     buyStreak: '買{{days}}天',
     sellStreak: '賣{{days}}天',
     date: '日期',

@@ -22,7 +22,7 @@ export const financialsMessages = defineMessages({
     yearlyDividend: "Cash dividend by year, in today's shares",
     exDate: 'Ex-date',
     cashDividend: 'Cash per share',
-    stockDividend: 'New shares per lot',
+    stockDividend: 'Shares per lot',
   },
   'zh-TW': {
     title: '財報',
@@ -45,6 +45,6 @@ export const financialsMessages = defineMessages({
     yearlyDividend: '各年度現金股利（依目前股數還原）',
     exDate: '除權息日',
     cashDividend: '現金股利',
-    stockDividend: '每張配股數',
+    stockDividend: '每張配股',
   },
 });
