@@ -14,5 +14,6 @@ export function createChartCandles(closes, overrides = {}) {
       reference_price: null,
       ...overrides,
     })),
+    'day',
   );
 }

@@ -4,7 +4,9 @@ import {
   calculateMovingAverage,
   calculateRsi,
 } from '../indicators/technicalSeries';
-import type { Candle } from './candleSchemas';
+import { splitIntoRuns } from '../quotes/priceDates';
+import type { Candle, CandlePeriod } from './candleSchemas';
+import { MAX_PERIOD_DAYS } from './periodKeys';
 
 export type CandleIndicatorKey =
   'ma5' | 'ma20' | 'ma60' | 'k' | 'd' | 'rsi' | 'macd' | 'signal' | 'histogram';
@@ -12,8 +14,12 @@ export type CandleIndicatorKey =
 /** An indicator is null until it has enough candles. */
 export type ChartCandle = Candle & Record<CandleIndicatorKey, number | null>;
 
-/** `candles` are oldest first. */
-export function addIndicators(candles: readonly Candle[]): ChartCandle[] {
+/** `candles` are oldest first. Indicators span a holiday, and restart where prices are missing. */
+export function addIndicators(candles: readonly Candle[], period: CandlePeriod): ChartCandle[] {
+  return splitIntoRuns(candles, MAX_PERIOD_DAYS[period]).flatMap(addRunIndicators);
+}
+
+function addRunIndicators(candles: readonly Candle[]): ChartCandle[] {
   const closes = candles.map((candle) => candle.close);
   const ma5Series = calculateMovingAverage(closes, 5);
   const ma20Series = calculateMovingAverage(closes, 20);

@@ -1,5 +1,6 @@
 import type { Quote } from '../quotes/quoteSchemas';
 import { addIndicators, type ChartCandle } from './candleIndicators';
+import type { CandlePeriod } from './candleSchemas';
 
 // Earlier candles weigh less than a millionth in any indicator, so a tick does not reread them.
 const INDICATOR_LOOKBACK_COUNT = 220;
@@ -10,6 +11,7 @@ const INDICATOR_LOOKBACK_COUNT = 220;
  */
 export function updateLastCandle(
   candles: ChartCandle[],
+  period: CandlePeriod,
   lastSessionVolume: number | null,
   quote: Quote,
 ): ChartCandle[] {
@@ -25,5 +27,5 @@ export function updateLastCandle(
     volume: quote.volume === null ? candle.volume : earlierVolume + quote.volume,
   };
   const recentCandles = [...candles.slice(-INDICATOR_LOOKBACK_COUNT, -1), liveCandle];
-  return [...candles.slice(0, -1), ...addIndicators(recentCandles).slice(-1)];
+  return [...candles.slice(0, -1), ...addIndicators(recentCandles, period).slice(-1)];
 }

@@ -13,15 +13,40 @@ export function canCombinePrices(dates: readonly string[]): boolean {
   );
 }
 
-/** Returns the last of `bars`, back to a gap or to where they are too sparse to count as daily. */
+/**
+ * Splits `bars`, oldest first, into runs that an indicator can span. Going back in time, a run ends
+ * at a gap, or where bars that cover `daysPerBar` days each become too sparse.
+ */
+export function splitIntoRuns<Bar extends { date: string }>(
+  bars: readonly Bar[],
+  daysPerBar: number,
+): Bar[][] {
+  const runs: Bar[][] = [];
+  let run: Bar[] = [];
+  for (const bar of [...bars].reverse()) {
+    if (!canExtendRun(run, bar.date, daysPerBar)) {
+      run = [];
+      runs.unshift(run);
+    }
+    run.push(bar);
+  }
+  return runs.map((newestFirst) => newestFirst.reverse());
+}
+
+/** True if a bar of the earlier `date` belongs to `run`, which is newest first. */
+function canExtendRun(run: readonly { date: string }[], date: string, daysPerBar: number): boolean {
+  const [newestBar, oldestBar] = [run[0], run.at(-1)];
+  if (!newestBar || !oldestBar) return false;
+
+  // A bar has the date of its last session, so its own earlier days are not part of the gap.
+  const gapDays = countDays(date, oldestBar.date) - (daysPerBar - 1);
+  const maxAgeDays = MAX_GAP_DAYS + run.length * daysPerBar * MAX_MEAN_INTERVAL_DAYS;
+  return gapDays <= MAX_GAP_DAYS && countDays(date, newestBar.date) <= maxAgeDays;
+}
+
+/** Returns the latest run of daily `bars`. */
 export function selectDailyRun<Bar extends { date: string }>(bars: readonly Bar[]): Bar[] {
-  const newestFirst = [...bars].reverse();
-  const endIndex = newestFirst.findIndex(({ date }, index) => {
-    const gapDays = countDays(date, newestFirst[index - 1]?.date ?? date);
-    const ageDays = countDays(date, newestFirst[0]?.date ?? date);
-    return gapDays > MAX_GAP_DAYS || ageDays > MAX_GAP_DAYS + index * MAX_MEAN_INTERVAL_DAYS;
-  });
-  return endIndex === -1 ? [...bars] : bars.slice(-endIndex);
+  return splitIntoRuns(bars, 1).at(-1) ?? [];
 }
 
 /**

@@ -137,7 +137,7 @@ test("the last daily candle's KD, RSI and MACD equal the screener's", async () =
     '/indicators/values?symbols=2330&keys=stochastic_k,stochastic_d,rsi_14d,macd_histogram';
   const { body } = await server.sendRequest('GET', path, { token });
 
-  const candle = addIndicators((await fetchCandles(server, 'day')).items).at(-1);
+  const candle = addIndicators((await fetchCandles(server, 'day')).items, 'day').at(-1);
 
   expect(body.items[0].values).toEqual({
     stochastic_k: expect.closeTo(candle.k),

@@ -1,5 +1,5 @@
 import type { Candle, CandlePeriod, CandlesReply } from '@hongpan/core/candles/candleSchemas';
-import { getPeriodKey } from '@hongpan/core/candles/periodKeys';
+import { getPeriodKey, MAX_PERIOD_DAYS } from '@hongpan/core/candles/periodKeys';
 import type { Instrument } from '@hongpan/core/instruments/instrumentSchemas';
 import type { TradingCalendar } from '@hongpan/core/markets/tradingCalendar';
 import { selectDailyBars } from '../bars/barTables';
@@ -10,11 +10,7 @@ import { loadBars } from '../fx/crossBars';
 import { createDailyCandles, selectPublishedReferences } from './dailyCandles';
 
 // About 5, 10 and 20 years.
-const PERIOD_LIMITS: Record<CandlePeriod, { candleCount: number; sessionsPerCandle: number }> = {
-  day: { candleCount: 1_250, sessionsPerCandle: 1 },
-  week: { candleCount: 520, sessionsPerCandle: 7 },
-  month: { candleCount: 240, sessionsPerCandle: 31 },
-};
+const CANDLE_COUNTS: Record<CandlePeriod, number> = { day: 1_250, week: 520, month: 240 };
 
 /** Returns the latest split-adjusted candles of `period`, oldest first. */
 export async function loadCandles(
@@ -24,10 +20,10 @@ export async function loadCandles(
   period: CandlePeriod,
 ): Promise<CandlesReply> {
   const { symbol } = instrument;
-  const { candleCount, sessionsPerCandle } = PERIOD_LIMITS[period];
+  const candleCount = CANDLE_COUNTS[period];
   // One more candle is loaded than returned, since the oldest can lack its first sessions.
   const bars = await loadBars(database, symbol, (storedSymbol) =>
-    selectDailyBars(database, storedSymbol, (candleCount + 1) * sessionsPerCandle),
+    selectDailyBars(database, storedSymbol, (candleCount + 1) * MAX_PERIOD_DAYS[period]),
   );
   const lastBar = bars.at(-1);
   if (!lastBar) return { items: [], last_session_volume: null, actions: [] };

@@ -29,8 +29,8 @@ interface IndicatorLinesProps {
 export function IndicatorLines({ lines, candles, scale }: IndicatorLinesProps) {
   const { colors } = useTheme();
   return lines.map(({ key, color }) => {
-    const points = candles.flatMap(({ x, [key]: value }) =>
-      value === null ? [] : { x, y: scale.getY(value) },
+    const points = candles.map(({ x, [key]: value }) =>
+      value === null ? null : { x, y: scale.getY(value) },
     );
     return (
       <Path

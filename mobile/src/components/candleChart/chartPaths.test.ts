@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createBarPaths, getCandleColor } from './chartPaths';
+import { createBarPaths, createLinePath, getCandleColor } from './chartPaths';
 
 test.each([
   ['closes above its open', { open: 90, close: 95 }, 'priceUp'],
@@ -27,4 +27,10 @@ test('a bar of no height is one point high', () => {
   const paths = createBarPaths([{ x: 5, startY: 10, endY: 10, color: 'priceUp' }]);
 
   expect(paths).toEqual([['priceUp', 'M5 9.5v1']]);
+});
+
+test('a line has a gap where a value is missing', () => {
+  const points = [{ x: 1, y: 10 }, { x: 2, y: 20 }, null, { x: 4, y: 40 }, { x: 5, y: 50 }];
+
+  expect(createLinePath(points)).toBe('M1 10L2 20M4 40L5 50');
 });

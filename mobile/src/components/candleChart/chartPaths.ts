@@ -34,8 +34,12 @@ export function createBarPaths(bars: readonly VerticalBar[]): [ColorName, string
   return [...pathsByColor];
 }
 
-export function createLinePath(points: readonly { x: number; y: number }[]): string {
-  return points
-    .map(({ x, y }, index) => `${index ? 'L' : 'M'}${roundCoordinate(x)} ${roundCoordinate(y)}`)
-    .join('');
+/** The line has a gap at each null. */
+export function createLinePath(points: readonly ({ x: number; y: number } | null)[]): string {
+  const commands = points.map((point, index) => {
+    if (!point) return '';
+    const command = points[index - 1] ? 'L' : 'M';
+    return `${command}${roundCoordinate(point.x)} ${roundCoordinate(point.y)}`;
+  });
+  return commands.join('');
 }

@@ -23,13 +23,13 @@ export function useCandleSeries(
 ): CandleSeries | null {
   // A tick redraws the chart at a lower priority than a touch does.
   const quote = useDeferredValue(useQuote(instrument.symbol));
-  const loadedCandles = useMemo(() => addIndicators(reply.items), [reply]);
+  const loadedCandles = useMemo(() => addIndicators(reply.items, period), [reply, period]);
   const exDates = useMemo(() => listExDates(reply, period), [reply, period]);
 
   return useMemo(() => {
     const { last_session_volume, actions } = reply;
     const candles = quote
-      ? updateLastCandle(loadedCandles, last_session_volume, quote)
+      ? updateLastCandle(loadedCandles, period, last_session_volume, quote)
       : loadedCandles;
     const lastCandle = candles.at(-1);
     return lastCandle ? { instrument, period, candles, lastCandle, actions, exDates } : null;
