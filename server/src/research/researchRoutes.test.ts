@@ -72,6 +72,15 @@ describe('GET /fundamentals', () => {
     expect(body).toMatchObject({ pe: 10, eps: 15, values: null });
   });
 
+  test('gives a free user no locked indicator', async () => {
+    const server = await startResearchServer();
+    const { token } = await signInTestUser(server);
+
+    const { body } = await server.sendRequest('GET', '/fundamentals/1101', { token });
+
+    expect(body.values).toBeNull();
+  });
+
   test('gives a VIP the whole catalog', async () => {
     const server = await startResearchServer();
 
