@@ -1,8 +1,10 @@
+import { splitIntoChunks } from '@hongpan/core/collections/splitIntoChunks';
 import {
   createAddHoldingMutation,
   createAddSaleMutation,
   createGroupMutations,
 } from '@hongpan/core/test/watchlistFixtures';
+import { MAX_MUTATIONS_PER_REQUEST } from '@hongpan/core/watchlists/syncSchemas';
 import { randomUUID } from 'node:crypto';
 
 async function signInAs(api, email, subscription) {
@@ -41,14 +43,17 @@ export async function createAccount(
   }
   const findGroupId = (symbol) =>
     groupIds[Object.values(groups).findIndex((symbols) => symbols.includes(symbol))];
-  await sendMutations([
+  const tradeMutations = [
     ...holdings.map(({ symbol, ...fields }) =>
       createAddHoldingMutation(findGroupId(symbol), symbol, fields),
     ),
     ...sales.map(({ symbol, ...fields }) =>
       createAddSaleMutation(findGroupId(symbol), symbol, fields),
     ),
-  ]);
+  ];
+  for (const batch of splitIntoChunks(tradeMutations, MAX_MUTATIONS_PER_REQUEST)) {
+    await sendMutations(batch);
+  }
 
   // The app gets a session of its own, so `sendMutations` acts as a second device.
   return {

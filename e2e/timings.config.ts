@@ -1,0 +1,8 @@
+import { defineConfig } from '@playwright/test';
+import baseConfig from './playwright.config';
+
+export default defineConfig(baseConfig, {
+  testMatch: 'timings/*.timings.ts',
+  workers: 1,
+  timeout: 600_000,
+});
