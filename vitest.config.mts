@@ -15,6 +15,8 @@ export default defineConfig({
         },
       },
     ],
+    // A worker for each core could exceed PostgreSQL's default limit of 100 connections.
+    maxWorkers: 3,
     testTimeout: 60_000,
     hookTimeout: 120_000,
     expect: { poll: { timeout: 20_000 } },
