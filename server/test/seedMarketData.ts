@@ -18,5 +18,7 @@ export function createDividend(symbol, ex_date, cash_dividend, overrides = {}) {
 /** Writes `records` to the database of a test server, and waits until its caches hold them. */
 export async function seedMarketData(server, records, source = 'report') {
   await writeMarketRecords(server, records, source);
+  // The write's NOTIFY starts a reload of its own, which must not continue into the test.
+  await server.listener.waitForPendingMessages();
   await server.cacheReloader.reloadCaches();
 }
