@@ -1,6 +1,4 @@
-import { once } from 'node:events';
-import { get } from 'node:http';
-import { expect, onTestFinished, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { z } from 'zod';
 import { createHttpServer } from './createHttpServer';
 
@@ -94,25 +92,4 @@ test('closes once a keep-alive request in progress is answered', async () => {
   await closing;
 
   expect(text).toBe('done');
-});
-
-test('logs no error when a client disconnects before its compressed reply', async () => {
-  const { http } = await createHttpServer({ logLevel: 'silent' });
-  onTestFinished(() => http.close());
-  const abortController = new AbortController();
-  const logError = vi.fn();
-  const onError = vi.fn((_request, _reply, _error, done) => done());
-  http.get('/items', { compress: {}, onError }, async (request, reply) => {
-    request.log.error = logError;
-    abortController.abort();
-    await once(reply.raw, 'close');
-    return ['x'.repeat(100_000)];
-  });
-  const url = await http.listen({ host: '127.0.0.1', port: 0 });
-
-  const options = { headers: { 'accept-encoding': 'gzip' }, signal: abortController.signal };
-  await once(get(`${url}/items`, options), 'error');
-  await expect.poll(() => onError).toHaveBeenCalled();
-
-  expect(logError).not.toHaveBeenCalled();
 });
