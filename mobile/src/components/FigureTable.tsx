@@ -24,15 +24,18 @@ interface FigureTableProps<Row> {
   rows: readonly Row[];
 }
 
+/** Returns the length of the longest figure or word of the title, and 1 for the gap beside it. */
+function getColumnLength<Row>({ title, getText }: TableColumn<Row>, rows: readonly Row[]): number {
+  const texts = [...title.split(' '), ...rows.map((row) => getText(row))];
+  return Math.max(MIN_COLUMN_LENGTH, ...texts.map((text) => text.length)) + 1;
+}
+
 /** A table that fits the width, which its columns share by the length of their figures. */
 export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
   const styles = useStyles();
   const rowWidth = useWindowDimensions().width - 2 * ROW_INSET;
   const variant = columns.length > 3 ? 'figureCaption' : 'figure';
-  // One more character separates a column from its neighbor.
-  const columnLengths = columns.map(
-    ({ getText }) => Math.max(MIN_COLUMN_LENGTH, ...rows.map((row) => getText(row).length)) + 1,
-  );
+  const columnLengths = columns.map((column) => getColumnLength(column, rows));
   const cellStyles = columnLengths.map((flex, index) => [{ flex }, index > 0 && styles.figure]);
   const maxFontScale = calculateTableFontScale(
     {
@@ -47,15 +50,16 @@ export function FigureTable<Row>({ columns, rows }: FigureTableProps<Row>) {
     <Card isPadded={false}>
       <View aria-hidden style={[styles.row, styles.header]}>
         {columns.map(({ title }, index) => (
-          <AppText
-            key={index}
-            variant="caption"
-            color="textHint"
-            maxFontSizeMultiplier={maxFontScale}
-            style={cellStyles[index]}
-          >
-            {title}
-          </AppText>
+          <View key={index} style={{ flex: columnLengths[index] }}>
+            <AppText
+              variant="caption"
+              color="textHint"
+              maxFontSizeMultiplier={maxFontScale}
+              style={index > 0 && styles.figureTitle}
+            >
+              {title}
+            </AppText>
+          </View>
         ))}
       </View>
       {rows.map((row, rowIndex) => (
@@ -97,4 +101,5 @@ const useStyles = createStylesHook((colors) => ({
     backgroundColor: colors.inputBackground,
   },
   figure: { textAlign: 'right' },
+  figureTitle: { paddingLeft: SPACING.sm, textAlign: 'right' },
 }));
