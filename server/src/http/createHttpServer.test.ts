@@ -1,4 +1,6 @@
-import { expect, test } from 'vitest';
+import { once } from 'node:events';
+import { request as createRequest } from 'node:http';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { z } from 'zod';
 import { createHttpServer } from './createHttpServer';
 
@@ -92,4 +94,26 @@ test('closes once a keep-alive request in progress is answered', async () => {
   await closing;
 
   expect(text).toBe('done');
+});
+
+test('logs no error when a client disconnects before the compressed reply to its POST', async () => {
+  const { http } = await createHttpServer({ logLevel: 'silent' });
+  onTestFinished(() => http.close());
+  const abortController = new AbortController();
+  const logError = vi.fn();
+  const onError = vi.fn((_request, _reply, _error, done) => done());
+  http.post('/items', { compress: {}, onError }, async (request, reply) => {
+    request.log.error = logError;
+    abortController.abort();
+    await once(reply.raw, 'close');
+    return ['x'.repeat(100_000)];
+  });
+  const url = await http.listen({ host: '127.0.0.1', port: 0 });
+
+  const headers = { 'accept-encoding': 'gzip', 'content-type': 'application/json' };
+  const options = { method: 'POST', headers, signal: abortController.signal };
+  await once(createRequest(`${url}/items`, options).end('{}'), 'error');
+  await expect.poll(() => onError).toHaveBeenCalled();
+
+  expect(logError).not.toHaveBeenCalled();
 });

@@ -24,7 +24,9 @@ export function sendError(
   reply: FastifyReply,
 ): void {
   const { statusCode, code, message } = convertToHttpError(error);
-  if (statusCode >= 500) request.log.error(error);
+  // A compressed reply fails with this code if its client has disconnected.
+  const isClientAbort = error.code === 'ERR_STREAM_PREMATURE_CLOSE';
+  if (statusCode >= 500 && !isClientAbort) request.log.error(error);
   if (statusCode === 503) reply.header('retry-after', RETRY_AFTER_SECONDS);
   reply.status(statusCode).send({ error: { code, message } } satisfies ErrorReply);
 }
