@@ -48,6 +48,7 @@ export class ChannelListener {
   async connect(): Promise<void> {
     const client = new pg.Client({
       connectionString: this.databaseUrl,
+      application_name: 'hongpan_listener',
       connectionTimeoutMillis: RESPONSE_TIMEOUT_MS,
       query_timeout: RESPONSE_TIMEOUT_MS,
     });

@@ -64,14 +64,14 @@ test("delivers an event for a room to another server's socket", async () => {
   expect(await push).toEqual([{ title: '台積電' }]);
 });
 
-test('sends a price that changed while the LISTEN connections were cut', async () => {
+test('sends a price that changed while the LISTEN connection was cut', async () => {
   const server = await startQuoteServer();
   const { socket } = await subscribeClient(server, ['2330']);
   await server.pool.query('UPDATE quotes SET last = 103');
   const quotes = waitForEvent(socket, 'quote');
 
   await server.pool.query(`SELECT pg_terminate_backend(pid) FROM pg_stat_activity
-    WHERE datname = current_database() AND query LIKE 'LISTEN%'`);
+    WHERE datname = current_database() AND application_name = 'hongpan_listener'`);
 
   expect(await quotes).toMatchObject([{ last: 103 }]);
 });
