@@ -1,5 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { DeviceEventEmitter, Platform } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 
 /** Presses the last button with this name, which is the one in an open sheet or dialog. */
 export async function pressButton(name) {
@@ -9,6 +9,12 @@ export async function pressButton(name) {
 
 export async function typeText(label, text) {
   fireEvent.changeText(await screen.findByLabelText(label), text);
+}
+
+/** Opens the deep link `path` in the running app. */
+export function openDeepLink(path) {
+  const [, listener] = Linking.addEventListener.mock.lastCall;
+  act(() => listener({ url: `hongpan://${path}` }));
 }
 
 /** Sends the event of Android's back, or of a swipe-back that the top screen prevents on iOS. */

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { api, renderApp } from '../../../test/renderApp';
 import { renderSignedInApp } from '../../../test/renderSignedInApp';
-import { goBack, pressButton, typeText } from '../../../test/userActions';
+import { goBack, openDeepLink, pressButton, typeText } from '../../../test/userActions';
 
 describe('strategies', () => {
   async function submitName(name) {
@@ -55,14 +55,35 @@ describe('strategies', () => {
   });
 });
 
-test('leaving the screener with edited rules asks first', async () => {
-  await renderSignedInApp({ path: 'screener', subscription: 'vip' });
-  fireEvent.press(await screen.findByText('Low valuation'));
-  await pressButton('Remove PB');
+describe('a screener with edited rules', () => {
+  beforeEach(async () => {
+    await renderSignedInApp({ path: 'screener', subscription: 'vip' });
+    fireEvent.press(await screen.findByText('Low valuation'));
+    await pressButton('Remove PB');
+  });
 
-  goBack();
+  test('asks before Back leaves it', async () => {
+    goBack();
 
-  expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('asks before a deep link removes it from under its results', async () => {
+    await pressButton(/^Show /);
+
+    openDeepLink('watchlist');
+
+    expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
+  });
+
+  test('follows that deep link once the rules are discarded', async () => {
+    await pressButton(/^Show /);
+    openDeepLink('watchlist');
+
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Add your first stock')).toBeOnTheScreen();
+  });
 });
 
 test('a guest sees five fields of Compare and a prompt for the rest', async () => {
