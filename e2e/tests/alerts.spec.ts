@@ -69,7 +69,7 @@ test('tapping a push opens its stock', async ({ page, api }) => {
   await expect(page).toHaveURL('/stock/2330');
 });
 
-test("the banner leaves the header's buttons in reach", async ({ page, api }) => {
+test("the banner does not cover the header's buttons", async ({ page, api }) => {
   await openWithAlerts(page, api, '/more', { ...RULE, value: 2300 });
   await expect(getPushBanner(page)).toBeVisible();
 

@@ -41,7 +41,7 @@ export function calculateGrowthFactors(
  * Returns the return in percent from the last close on or before `startDate` to the latest close,
  * with each dividend reinvested at the first close from its ex-date. `closes` and `actions` are
  * oldest first. Returns null if `closes` does not reach both sides of `startDate`, or if a
- * dividend of the period has no amount, and no price factor that makes up for it.
+ * dividend of the period has no amount, and no price factor that includes it.
  */
 export function calculateTotalReturn(
   closes: readonly DatedClose[],

@@ -41,6 +41,13 @@ async function openHolding() {
   await pressButton('1,000 × 500');
 }
 
+function waitForStoredHolding(account, expectedFields) {
+  return waitFor(async () => {
+    const [group] = await account.fetchGroups();
+    expect(group.items[0].holdings).toMatchObject([expectedFields]);
+  });
+}
+
 function setAppState(appState) {
   const changeCalls = AppState.addEventListener.mock.calls.filter(([type]) => type === 'change');
   changeCalls.forEach(([, listener]) => listener(appState));
@@ -190,6 +197,18 @@ describe('groups', () => {
 });
 
 describe('holdings', () => {
+  test('saves a quantity in shares and a formatted price as numbers', async () => {
+    const account = await renderWatchlist();
+    await pressButton('Add holding');
+    await typeText('Quantity', '1,250');
+    fireEvent.press(screen.getByRole('radio', { name: 'Shares' }));
+    await typeText('Price per share', '$1,234.56');
+
+    await pressButton('Save');
+
+    await waitForStoredHolding(account, { shares: 1250, cost_price: 1234.56 });
+  });
+
   test('shows an error beside a price with a decimal comma', async () => {
     await renderWatchlist();
     await pressButton('Add holding');
@@ -238,22 +257,16 @@ describe.each([
 ])('a holding in $timeZone', ({ timeZone, pickedTime, midnight }) => {
   beforeEach(() => globalThis.setTimeZone(timeZone));
 
-  test('saves a quantity in shares and the picked date to the account', async () => {
+  test('saves the picked date to the account', async () => {
     const account = await renderWatchlist();
     await pressButton('Add holding');
-    await typeText('Quantity', '1,250');
-    fireEvent.press(screen.getByRole('radio', { name: 'Shares' }));
-    await typeText('Price per share', '$1,234.56');
+    await typeText('Quantity', '1');
+    await typeText('Price per share', '500');
     await pickPurchaseDate(new Date(pickedTime));
 
     await pressButton('Save');
 
-    await waitFor(async () => {
-      const [group] = await account.fetchGroups();
-      expect(group.items[0].holdings).toMatchObject([
-        { shares: 1250, cost_price: 1234.56, bought_on: '2024-08-15' },
-      ]);
-    });
+    await waitForStoredHolding(account, { bought_on: '2024-08-15' });
   });
 
   test('opens the date picker on its purchase date', async () => {
