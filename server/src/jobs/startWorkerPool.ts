@@ -32,21 +32,24 @@ export async function startWorkerPool(
   };
   const workerPool = runTaskList({ preset: { worker }, noHandleSignals: true }, tasks, pool);
   const logError = (error: unknown) => logger.error(error, 'A worker pool failed');
+  let exit: Promise<void> | undefined;
+  const stopWorkers = () =>
+    (exit ??= Promise.resolve(workerPool.gracefulShutdown()).catch(logError));
 
   const listenFailure = once(events, 'pool:listen:error');
   const fetchFailure = once(events, 'worker:getJob:error');
   const shutdown = once(events, 'pool:gracefulShutdown');
   // The worker pool keeps this connection for its lifetime.
-  const aliveMark = once(events, 'pool:listen:success')
+  const lockAcquisition = once(events, 'pool:listen:success')
     .then(([event]) =>
       markWorkerPoolAlive((event as { client: pg.PoolClient }).client, workerPool.id),
     )
     .catch(logError);
-  // Both follow the LISTEN query. A pool that is stopped during it can release its client twice.
-  await Promise.race([aliveMark, listenFailure]);
 
-  return {
-    failure: Promise.race([listenFailure, fetchFailure, shutdown]),
-    stopWorkers: () => Promise.resolve(workerPool.gracefulShutdown()).catch(logError),
-  };
+  // A worker pool that is stopped during a LISTEN query can release its client twice. So the first
+  // such query is awaited, and a failure stops the worker pool before it starts another.
+  void listenFailure.then(stopWorkers);
+  await Promise.race([lockAcquisition, listenFailure]);
+
+  return { failure: Promise.race([listenFailure, fetchFailure, shutdown]), stopWorkers };
 }
