@@ -23,10 +23,15 @@ function createRequestCounter(requestsPerMinute: number): (ip?: string) => numbe
     ttlResolution: 0,
     noUpdateTTL: true,
   });
+  // Parsing an IPv6 address would add another tenth.
+  const addressesByIp = new LRUCache<string, string>({
+    max: MAX_ADDRESS_COUNT,
+    memoMethod: (ip) => normalizeIP(ip),
+  });
 
   // A connection that its client has reset has no address.
   return (ip = '') => {
-    const address = normalizeIP(ip);
+    const address = addressesByIp.memo(ip);
     const requestCount = (requestCounts.get(address) ?? 0) + 1;
     requestCounts.set(address, requestCount);
     if (requestCount <= requestsPerMinute) return null;
