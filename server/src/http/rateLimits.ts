@@ -17,11 +17,11 @@ const MAX_ADDRESS_COUNT = 10_000;
  */
 function createRequestCounter(requestsPerMinute: number): (ip?: string) => number | null {
   // The counter of @fastify/rate-limit is asynchronous, which adds a tenth to a request for quotes.
-  const requestCounts = new LRUCache<string, number>({
+  const counters = new LRUCache<string, { requestCount: number }>({
     max: MAX_ADDRESS_COUNT,
     ttl: MINUTE_MS,
     ttlResolution: 0,
-    noUpdateTTL: true,
+    memoMethod: () => ({ requestCount: 0 }),
   });
   // Parsing an IPv6 address would add another tenth.
   const addressesByIp = new LRUCache<string, string>({
@@ -32,10 +32,8 @@ function createRequestCounter(requestsPerMinute: number): (ip?: string) => numbe
   // A connection that its client has reset has no address.
   return (ip = '') => {
     const address = addressesByIp.memo(ip);
-    const requestCount = (requestCounts.get(address) ?? 0) + 1;
-    requestCounts.set(address, requestCount);
-    if (requestCount <= requestsPerMinute) return null;
-    return Math.ceil(requestCounts.getRemainingTTL(address) / 1000);
+    if (++counters.memo(address).requestCount <= requestsPerMinute) return null;
+    return Math.ceil(counters.getRemainingTTL(address) / 1000);
   };
 }
 
