@@ -20,7 +20,7 @@ export default function createConfig(): ExpoConfig {
   return {
     name: 'Hongpan',
     slug: 'hongpan',
-    version: '1.0.0',
+    version: '1.0.1',
     scheme: 'hongpan',
     platforms: ['ios', 'android'],
     orientation: 'portrait',
